@@ -1,0 +1,14 @@
+"""Settings from environment variables. No secret or address has a default."""
+
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    database_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    signature_directory: Path
+    push_timeout_seconds: float = 20
+    password_hash_rounds: int = 12

@@ -1,0 +1,26 @@
+"""The two ways in which an ERP call fails."""
+
+from http import HTTPStatus
+
+from orderlane.error_codes import ErrorCode
+from orderlane.errors import ApiError
+
+
+class ErpUnavailableError(ApiError):
+    """The ERP gave no usable answer, so the outcome of a write is unknown."""
+
+    def __init__(self, message: str) -> None:
+        super().__init__(HTTPStatus.BAD_GATEWAY, ErrorCode.ERP_UNAVAILABLE, message)
+
+
+class ErpRejectedError(ApiError):
+    """The ERP refused the request for a business reason and stored nothing."""
+
+    def __init__(self, erp_code: str, message: str) -> None:
+        super().__init__(
+            HTTPStatus.UNPROCESSABLE_ENTITY,
+            ErrorCode.ERP_REJECTED,
+            message,
+            {"erpCode": erp_code, "erpMessage": message},
+        )
+        self.erp_code = erp_code

@@ -1,0 +1,44 @@
+"""The FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from orderlane.auth.router import router as auth_router
+from orderlane.config import Settings
+from orderlane.database import create_database_engine, create_session_factory
+from orderlane.errors import ErrorBody, install_error_handlers
+
+ROUTERS = [
+    auth_router,
+]
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    engine = create_database_engine(app.state.settings.database_url)
+    app.state.session_factory = create_session_factory(engine)
+    yield
+    await engine.dispose()
+
+
+def build_api() -> FastAPI:
+    """Build the routes without settings, which is enough to describe them."""
+    app = FastAPI(
+        title="Orderlane",
+        lifespan=manage_resources,
+        responses={"default": {"model": ErrorBody}},
+        generate_unique_id_function=lambda route: route.name,
+        openapi_url=None,
+    )
+    install_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = build_api()
+    app.state.settings = settings
+    return app

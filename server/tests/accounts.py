@@ -1,0 +1,25 @@
+from orderlane.auth.passwords import hash_password
+from orderlane.auth.tokens import issue_token
+from orderlane.users.service import add_user
+
+PASSWORD = "correct-horse-1"
+
+
+async def create_user(session, role="rep", user_name=None, **column_values):
+    user = await add_user(
+        session,
+        user_name=user_name or role,
+        name="Test User",
+        password_hash=await hash_password(PASSWORD, rounds=4),
+        role=role,
+    )
+    for name, value in column_values.items():
+        setattr(user, name, value)
+    await session.commit()
+    return user
+
+
+async def create_auth_headers(session, settings, user):
+    token = await issue_token(session, settings, user, "Test device")
+    await session.commit()
+    return {"Authorization": f"Bearer {token}"}
