@@ -10,6 +10,21 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "audit_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("actor_user_name", sa.Text(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_table(
         "company_settings",
         sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -198,6 +213,31 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_extra_fields_revision_id"), "extra_fields", ["revision", "id"], unique=False
+    )
+    op.create_table(
+        "failed_attempts",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_name_hash", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_failed_attempts")),
+    )
+    op.create_index(
+        op.f("ix_failed_attempts_client_address"),
+        "failed_attempts",
+        ["client_address"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_failed_attempts_user_name_hash"),
+        "failed_attempts",
+        ["user_name_hash"],
+        unique=False,
     )
     op.create_table(
         "hotlists",
