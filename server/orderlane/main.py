@@ -9,9 +9,11 @@ from orderlane.auth.router import router as auth_router
 from orderlane.config import Settings
 from orderlane.database import create_database_engine, create_session_factory
 from orderlane.errors import ErrorBody, install_error_handlers
+from orderlane.transactions.router import router as transactions_router
 
 ROUTERS = [
     auth_router,
+    transactions_router,
 ]
 
 

@@ -4,43 +4,52 @@ from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, WrapValidator
 
 from orderlane.error_codes import ErrorCode
+from orderlane.hotlists.schemas import HotlistChange
 from orderlane.schemas import ApiModel, DecimalString
+from orderlane.transactions.field_types import BoundedDecimal, MultilineText, SingleLineText
 
 TransactionType = Literal["order", "quote", "invoice", "creditMemo"]
 SubmissionKind = Literal["transaction", "customer"]
 SubmissionState = Literal["queued", "synced", "failed", "hold", "review", "cancelled"]
-NonNegativeDecimal = Annotated[DecimalString, Field(ge=0)]
+NonNegativeDecimal = Annotated[BoundedDecimal, Field(ge=0)]
+
+# Unlike `SkipValidation`, this keeps the reference to the item's schema in the OpenAPI file.
+DEFER_VALIDATION = WrapValidator(lambda value, _validate: value)
+
+MAX_RECORD_COUNT = 100
+MAX_LINE_COUNT = 2000
+MAX_VERSION = 2**31 - 1
 
 
 class TransactionLine(ApiModel):
-    item_code: str
-    description: str
-    qty: Annotated[DecimalString, Field(gt=0, le=99_999)]
+    item_code: SingleLineText
+    description: SingleLineText
+    qty: Annotated[BoundedDecimal, Field(gt=0, le=99_999)]
     unit_price: NonNegativeDecimal
     is_price_overridden: bool
     discountable: bool
     drop_ship: bool
-    warehouse: str
+    warehouse: SingleLineText
 
 
 class TransactionContent(ApiModel):
     """`customer_id` is an ERP customer's id or a pushed customer's `local_id`."""
 
     type: TransactionType
-    customer_id: str
-    ship_to_code: str
-    salesperson_code: str
-    warehouse: str
+    customer_id: SingleLineText
+    ship_to_code: SingleLineText
+    salesperson_code: SingleLineText
+    warehouse: SingleLineText
     order_date: date
     ship_date: date
-    po: str = Field(max_length=30)
-    comment: str = Field(max_length=2000)
-    discount_pct: Annotated[DecimalString, Field(ge=0, le=100)]
+    po: SingleLineText = Field(max_length=30)
+    comment: MultilineText = Field(max_length=2000)
+    discount_pct: Annotated[BoundedDecimal, Field(ge=0, le=100)]
     freight: NonNegativeDecimal
-    lines: list[TransactionLine] = Field(min_length=1)
+    lines: list[TransactionLine] = Field(min_length=1, max_length=MAX_LINE_COUNT)
 
 
 class Totals(ApiModel):
@@ -62,15 +71,15 @@ class Recalculation(ApiModel):
 
 class OfflinePayment(ApiModel):
     method: Literal["cash", "check"]
-    amount: Annotated[DecimalString, Field(gt=0)]
-    check_number: str
+    amount: Annotated[BoundedDecimal, Field(gt=0)]
+    check_number: SingleLineText
 
 
 class PushedRecord(ApiModel):
     """`was_sent_before` is true when an earlier push of any version may have arrived."""
 
     local_id: UUID
-    version: int = Field(ge=1)
+    version: int = Field(ge=1, le=MAX_VERSION)
     was_sent_before: bool
     is_cancelled: bool
 
@@ -78,29 +87,29 @@ class PushedRecord(ApiModel):
 class PushedTransaction(PushedRecord, TransactionContent):
     """An order with a `quote_number` turns that ERP quote into an order."""
 
-    total: DecimalString
+    total: NonNegativeDecimal
     override_credit: bool
-    quote_number: str | None
+    quote_number: SingleLineText | None
     payment: OfflinePayment | None
     signature_id: UUID | None
-    confirmation_email: str | None
+    confirmation_email: SingleLineText | None
     language: Literal["en", "es"]
 
 
 class PushedCustomer(PushedRecord):
-    name: str = Field(min_length=1, max_length=50)
-    address1: str = Field(max_length=40)
-    address2: str = Field(max_length=40)
-    city: str = Field(max_length=30)
-    state: str = Field(max_length=2)
-    zip: str = Field(max_length=10)
-    country: str = Field(max_length=3)
-    phone: str = Field(max_length=20)
-    email: str = Field(max_length=250)
-    salesperson_code: str
-    tax_schedule: str
-    terms_code: str
-    price_level: str = Field(max_length=1)
+    name: SingleLineText = Field(min_length=1, max_length=50)
+    address1: SingleLineText = Field(max_length=40)
+    address2: SingleLineText = Field(max_length=40)
+    city: SingleLineText = Field(max_length=30)
+    state: SingleLineText = Field(max_length=2)
+    zip: SingleLineText = Field(max_length=10)
+    country: SingleLineText = Field(max_length=3)
+    phone: SingleLineText = Field(max_length=20)
+    email: SingleLineText = Field(max_length=250)
+    salesperson_code: SingleLineText
+    tax_schedule: SingleLineText
+    terms_code: SingleLineText
+    price_level: SingleLineText = Field(max_length=1)
 
 
 class PriceChange(ApiModel):
@@ -128,3 +137,17 @@ class SubmissionRow(ApiModel):
     error_text: str | None
     error_params: dict[str, str]
     price_changes: list[PriceChange]
+
+
+class PushRequest(ApiModel):
+    """The service validates each record by itself, so that an invalid one fails alone."""
+
+    customers: list[Annotated[PushedCustomer, DEFER_VALIDATION]]
+    transactions: list[Annotated[PushedTransaction, DEFER_VALIDATION]]
+    hotlist_changes: list[Annotated[HotlistChange, DEFER_VALIDATION]]
+
+
+class PushResponse(ApiModel):
+    """One result for each customer and then each transaction, in request order."""
+
+    results: list[SubmissionRow]
