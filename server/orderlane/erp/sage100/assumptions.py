@@ -1,0 +1,30 @@
+"""Facts about Sage 100 that no public source confirms. docs/sage100.md lists them for a site."""
+
+# Tables that a site may lack. A missing one switches its feature off.
+OPTIONAL_TABLES = frozenset(
+    {
+        "IM_ItemMemo",
+        "AR_PriceLevelByCustPriceCode",
+        "SO_PurchaseCtrlByCustByItem",
+        "SO_PurchaseCtrlByCustByProdLn",
+        "SO_PurchaseCtrlByStateByItem",
+        "SO_PurchaseCtrlByStateByProdLn",
+        "SY_SalesTaxSchedule",
+        "SY_SalesTaxScheduleDetail",
+    }
+)
+
+# IM_AliasItem.Type
+CUSTOMER_ALIAS_TYPE = "C"
+VENDOR_ALIAS_TYPE = "V"
+
+# SO_Options.SelectItemsBasedOn and SO_Options.ControlPurchasesBasedOn
+ALLOW_LIST_CODE = "A"
+CONTROL_BY_STATE_CODE = "S"
+
+# The CI_Item column with the count of standard units in one sales unit. Prices, quantity breaks
+# and stock are stored per standard unit.
+SALES_UNIT_FACTOR_COLUMN = "SalesUMConvFctr"
+
+# Fiscal periods are calendar months, and period 1 of a fiscal year is this month of that year.
+FISCAL_YEAR_FIRST_MONTH = 1
