@@ -4,16 +4,22 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from orderlane.auth.router import router as auth_router
 from orderlane.config import Settings
 from orderlane.database import create_database_engine, create_session_factory
 from orderlane.errors import ErrorBody, install_error_handlers
+from orderlane.sync.listener import run_revision_listener
+from orderlane.sync.router import router as sync_router
+from orderlane.sync.socket import router as socket_router
 from orderlane.transactions.router import router as transactions_router
 
 ROUTERS = [
     auth_router,
     transactions_router,
+    sync_router,
+    socket_router,
 ]
 
 
@@ -21,7 +27,9 @@ ROUTERS = [
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(app.state.settings.database_url)
     app.state.session_factory = create_session_factory(engine)
-    yield
+    async with run_revision_listener(app.state.settings.database_url) as revision_listener:
+        app.state.revision_listener = revision_listener
+        yield
     await engine.dispose()
 
 
@@ -35,6 +43,7 @@ def build_api() -> FastAPI:
         openapi_url=None,
     )
     install_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -2,12 +2,27 @@
 
 from http import HTTPStatus
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SelectBase,
+    SQLColumnExpression,
+    Text,
+    false,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+    union,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from orderlane.company.models import CompanySettings
 from orderlane.customers.models import Customer, PurchaseHistory
 from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
+from orderlane.items.models import PriceLevelOverride
 from orderlane.transactions.models import Submission
 from orderlane.users.models import User
 from orderlane.users.permissions import Permission
@@ -23,33 +38,83 @@ def has_all_customers(user: User) -> bool:
     return user.role != "portal" and user.customer_scope == "all"
 
 
-def build_customer_filter(user: User, customer_id: IdColumn) -> ColumnElement[bool]:
-    """Return the condition that `customer_id` is in the access scope of `user`."""
-    if has_all_customers(user):
-        return true()
-    is_listed = customer_id.in_(user.allowed_customer_ids or [])
+def select_customer_ids(user: User) -> SelectBase[str]:
+    """Select the customer ids in the scope of a `user` for whom `has_all_customers` is false."""
+    listed_ids = select(func.unnest(literal(user.allowed_customer_ids or [], ARRAY(Text))))
     if user.role == "portal":
-        return is_listed
+        return listed_ids
     created_ids = select(Submission.customer_id).where(
         Submission.user_id == user.id, Submission.kind == "customer", Submission.state == "synced"
     )
-    assigned_ids = select(Customer.id).where(Customer.salesperson_code == user.salesperson_code)
-    is_assigned = (
-        customer_id.in_(assigned_ids.correlate(None))
-        if user.customer_scope == "salesperson"
-        else is_listed
+    if user.customer_scope == "list":
+        return union(listed_ids, created_ids.correlate(None))
+    # The collations must agree for UNION; an empty code does not match unassigned customers.
+    assigned_ids = select(Customer.id.collate("default")).where(
+        Customer.salesperson_code == user.salesperson_code, Customer.salesperson_code != ""
     )
-    return or_(is_assigned, customer_id.in_(created_ids.correlate(None)))
+    return union(assigned_ids.correlate(None), created_ids.correlate(None))
+
+
+def select_item_codes(user: User) -> SelectBase[str]:
+    """Select the codes of the items that customers in the scope of `user` have bought."""
+    return (
+        select(PurchaseHistory.item_code)
+        .where(
+            ~PurchaseHistory.is_deleted, build_customer_filter(user, PurchaseHistory.customer_id)
+        )
+        .correlate(None)
+    )
+
+
+def select_bill_to_ids(user: User) -> SelectBase[str | None]:
+    """Select the bill-to customers whose price rules apply to customers in the scope of `user`."""
+    return (
+        select(Customer.national_account_id)
+        .where(~Customer.is_deleted, build_customer_filter(user, Customer.id))
+        .correlate(None)
+    )
+
+
+def select_price_levels(user: User) -> SelectBase[str]:
+    """Select the price levels of customers in the scope of `user`, and of a new customer."""
+    customer_levels = select(Customer.price_level).where(
+        ~Customer.is_deleted, build_customer_filter(user, Customer.id)
+    )
+    override_levels = select(PriceLevelOverride.price_level).where(
+        ~PriceLevelOverride.is_deleted,
+        build_pricing_customer_filter(user, PriceLevelOverride.customer_id),
+    )
+    default_levels = select(CompanySettings.default_price_level).where(
+        build_permission_filter(user, "create_customer")
+    )
+    return union(
+        *(levels.correlate(None) for levels in (customer_levels, override_levels, default_levels))
+    )
+
+
+def build_permission_filter(user: User, permission: Permission) -> ColumnElement[bool]:
+    return true() if has_permission(user, permission) else false()
+
+
+def build_customer_filter(user: User, customer_id: IdColumn) -> ColumnElement[bool]:
+    """Return the condition that `customer_id` is in the access scope of `user`."""
+    return true() if has_all_customers(user) else customer_id.in_(select_customer_ids(user))
+
+
+def build_pricing_customer_filter(user: User, customer_id: IdColumn) -> ColumnElement[bool]:
+    """Return the condition that the prices of `customer_id` apply within the scope of `user`."""
+    return or_(build_customer_filter(user, customer_id), customer_id.in_(select_bill_to_ids(user)))
+
+
+def build_price_level_filter(user: User, price_level: IdColumn) -> ColumnElement[bool]:
+    return true() if has_all_customers(user) else price_level.in_(select_price_levels(user))
 
 
 def build_item_filter(user: User, item_code: IdColumn) -> ColumnElement[bool]:
     """Return the condition that `user` may see `item_code`."""
     if has_permission(user, "view_all_items"):
         return true()
-    purchased_codes = select(PurchaseHistory.item_code).where(
-        ~PurchaseHistory.is_deleted, build_customer_filter(user, PurchaseHistory.customer_id)
-    )
-    return item_code.in_(purchased_codes.correlate(None))
+    return item_code.in_(select_item_codes(user))
 
 
 def require_permission(user: User, permission: Permission) -> None:
