@@ -6,6 +6,7 @@ from enum import StrEnum
 class ErrorCode(StrEnum):
     # Requests
     INVALID_REQUEST = "invalid_request"
+    INVALID_TEXT = "invalid_text"
     NOT_FOUND = "not_found"
     REQUEST_TOO_LARGE = "request_too_large"
     DATABASE_UNAVAILABLE = "database_unavailable"
@@ -13,12 +14,19 @@ class ErrorCode(StrEnum):
 
     # Accounts
     WRONG_CREDENTIALS = "wrong_credentials"
+    WRONG_PASSWORD = "wrong_password"
+    TOO_MANY_ATTEMPTS = "too_many_attempts"
+    PASSWORD_TOO_SHORT = "password_too_short"
+    PASSWORD_TOO_LONG = "password_too_long"
+    USER_NAME_TAKEN = "user_name_taken"
+    LAST_ADMINISTRATOR = "last_administrator"
     SESSION_EXPIRED = "session_expired"
     PERMISSION_DENIED = "permission_denied"
     CUSTOMER_NOT_ALLOWED = "customer_not_allowed"
 
     # ERP
     ERP_NOT_CONFIGURED = "erp_not_configured"
+    ERP_CREDENTIALS_REQUIRED = "erp_credentials_required"
     ERP_UNAVAILABLE = "erp_unavailable"
     ERP_REJECTED = "erp_rejected"
 

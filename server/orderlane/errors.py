@@ -11,6 +11,11 @@ from starlette.exceptions import HTTPException
 from orderlane.error_codes import ErrorCode
 from orderlane.schemas import ApiModel
 
+ERROR_CODES_BY_STATUS = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
+}
+
 
 class ErrorBody(ApiModel):
     code: ErrorCode
@@ -54,7 +59,7 @@ def install_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         status = HTTPStatus(error.status_code)
-        code = ErrorCode.NOT_FOUND if status == HTTPStatus.NOT_FOUND else ErrorCode.INVALID_REQUEST
+        code = ERROR_CODES_BY_STATUS.get(status, ErrorCode.INVALID_REQUEST)
         return ApiError(status, code, error.detail).build_response()
 
     @app.exception_handler(OperationalError)

@@ -3,20 +3,34 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from orderlane.audit.router import router as audit_router
+from orderlane.auth.admin_router import router as sessions_router
 from orderlane.auth.router import router as auth_router
+from orderlane.company.router import router as company_router
 from orderlane.config import Settings
 from orderlane.database import create_database_engine, create_session_factory
 from orderlane.errors import ErrorBody, install_error_handlers
+from orderlane.health import router as health_router
+from orderlane.reference.router import router as lookups_router
+from orderlane.request_limit import RequestLimitMiddleware
+from orderlane.request_text import reject_invalid_text
 from orderlane.sync.listener import run_revision_listener
 from orderlane.sync.router import router as sync_router
 from orderlane.sync.socket import router as socket_router
 from orderlane.transactions.router import router as transactions_router
+from orderlane.users.router import router as users_router
 
 ROUTERS = [
     auth_router,
+    audit_router,
+    sessions_router,
+    company_router,
+    health_router,
+    lookups_router,
+    users_router,
     transactions_router,
     sync_router,
     socket_router,
@@ -38,10 +52,12 @@ def build_api() -> FastAPI:
     app = FastAPI(
         title="Orderlane",
         lifespan=manage_resources,
+        dependencies=[Depends(reject_invalid_text)],
         responses={"default": {"model": ErrorBody}},
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,
     )
+    app.add_middleware(RequestLimitMiddleware)
     install_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     for router in ROUTERS:

@@ -23,3 +23,11 @@ async def create_auth_headers(session, settings, user):
     token = await issue_token(session, settings, user, "Test device")
     await session.commit()
     return {"Authorization": f"Bearer {token}"}
+
+
+async def post_login(client, user_name, password=PASSWORD):
+    return await client.post("/auth/login", json={"userName": user_name, "password": password})
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]

@@ -10,6 +10,7 @@ from orderlane.config import Settings
 from orderlane.database import Base, create_database_engine, create_session_factory
 from orderlane.main import create_app
 from orderlane.migrate import migrate_database
+from tests.accounts import create_auth_headers, create_user
 
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost/orderlane_dev"))
 
@@ -77,3 +78,13 @@ async def client(app):
     transport = httpx.ASGITransport(app)
     async with httpx.AsyncClient(transport=transport, base_url="http://localhost") as client:
         yield client
+
+
+@pytest.fixture
+async def admin(session):
+    return await create_user(session, role="admin")
+
+
+@pytest.fixture
+async def admin_headers(session, settings, admin):
+    return await create_auth_headers(session, settings, admin)

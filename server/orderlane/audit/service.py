@@ -1,10 +1,15 @@
 """The audit log."""
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.audit.actions import AuditAction
 from orderlane.audit.models import AuditEvent
+from orderlane.audit.schemas import AuditEventRow, AuditLogPage
+from orderlane.schemas import ApiModel
 from orderlane.users.models import User
+
+PAGE_SIZE = 50
 
 
 def record_audit_event(
@@ -27,3 +32,33 @@ def record_audit_event(
             details=details or {},
         )
     )
+
+
+def describe_changes(before: ApiModel, after: ApiModel) -> dict[str, str]:
+    """Return the new value of each field that differs, as the `details` of an event."""
+    old_values = before.model_dump(mode="json", by_alias=True)
+    return {
+        name: ", ".join(value) if isinstance(value, list) else format_scalar(value)
+        for name, value in after.model_dump(mode="json", by_alias=True).items()
+        if name in old_values and value != old_values[name]
+    }
+
+
+def format_scalar(value: str | int | bool | None) -> str:
+    if isinstance(value, bool):
+        return str(value).lower()
+    return "" if value is None else str(value)
+
+
+async def load_audit_page(
+    session: AsyncSession, before_id: int | None, actions: list[AuditAction]
+) -> AuditLogPage:
+    """Return the newest events older than `before_id`. Empty `actions` selects every action."""
+    query = select(AuditEvent).order_by(AuditEvent.id.desc()).limit(PAGE_SIZE + 1)
+    if before_id is not None:
+        query = query.where(AuditEvent.id < before_id)
+    if actions:
+        query = query.where(AuditEvent.action.in_(actions))
+    events = [AuditEventRow.model_validate(event) for event in await session.scalars(query)]
+    next_before_id = events[PAGE_SIZE - 1].id if len(events) > PAGE_SIZE else None
+    return AuditLogPage(events=events[:PAGE_SIZE], next_before_id=next_before_id)

@@ -1,22 +1,45 @@
 """Routes under /auth."""
 
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
-from orderlane.auth.schemas import LoginRequest, LoginResponse
-from orderlane.auth.service import authenticate_password
-from orderlane.auth.tokens import issue_token
+from orderlane.auth.dependencies import ClientAddress, CurrentSessionId, CurrentUser
+from orderlane.auth.schemas import LoginRequest, LoginResponse, PasswordChange
+from orderlane.auth.service import change_own_password, sign_in, sign_out
 from orderlane.database import DatabaseSession
 from orderlane.dependencies import AppSettings
-from orderlane.users.schemas import UserRow
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/login")
 async def create_session(
-    body: LoginRequest, session: DatabaseSession, settings: AppSettings
+    body: LoginRequest, session: DatabaseSession, settings: AppSettings, address: ClientAddress
 ) -> LoginResponse:
-    user = await authenticate_password(session, body.user_name, body.password.get_secret_value())
-    token = await issue_token(session, settings, user, body.device_name)
+    response = await sign_in(session, settings, body, address)
     await session.commit()
-    return LoginResponse(token=token, user=UserRow.model_validate(user))
+    return response
+
+
+@router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
+async def delete_session(
+    user: CurrentUser, session_id: CurrentSessionId, session: DatabaseSession
+) -> None:
+    await sign_out(session, user, session_id)
+    await session.commit()
+
+
+@router.put("/password", status_code=HTTPStatus.NO_CONTENT)
+async def change_password(
+    body: PasswordChange,
+    user: CurrentUser,
+    session_id: CurrentSessionId,
+    session: DatabaseSession,
+    settings: AppSettings,
+    address: ClientAddress,
+) -> None:
+    await change_own_password(
+        session, settings, user, body, session_id=session_id, client_address=address
+    )
+    await session.commit()

@@ -1,5 +1,8 @@
 """Sign-in requests and responses."""
 
+from datetime import datetime
+from uuid import UUID
+
 from pydantic import Field, SecretStr
 
 from orderlane.schemas import ApiModel
@@ -15,3 +18,17 @@ class LoginRequest(ApiModel):
 class LoginResponse(ApiModel):
     token: str
     user: UserRow
+
+
+class PasswordChange(ApiModel):
+    current_password: SecretStr
+    new_password: SecretStr
+
+
+class DeviceSession(ApiModel):
+    id: UUID
+    user_id: str
+    user_display_name: str
+    device_name: str
+    created_at: datetime
+    is_current: bool

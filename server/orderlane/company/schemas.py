@@ -1,6 +1,6 @@
 """Company settings."""
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from orderlane.schemas import ApiModel
 
@@ -8,6 +8,8 @@ COMPANY_ID = "company"
 
 
 class CompanySettingsFields(ApiModel):
+    model_config = ConfigDict(str_strip_whitespace=True)
+
     name: str = Field(default="", max_length=100)
     currency: str = Field(default="USD", pattern="^[A-Z]{3}$")
     check_credit: bool = True
@@ -16,12 +18,12 @@ class CompanySettingsFields(ApiModel):
     require_warehouse: bool = False
     require_signature: bool = False
     ship_days: int = Field(default=1, ge=0, le=365)
-    default_tax_schedule: str = ""
-    default_terms_code: str = ""
-    default_price_level: str = ""
-    cash_payment_type: str = "CASH"
-    check_payment_type: str = "CHECK"
-    card_payment_type: str = "CARD"
+    default_tax_schedule: str = Field(default="", max_length=9)
+    default_terms_code: str = Field(default="", max_length=2)
+    default_price_level: str = Field(default="", max_length=1)
+    cash_payment_type: str = Field(default="CASH", min_length=1, max_length=5)
+    check_payment_type: str = Field(default="CHECK", min_length=1, max_length=5)
+    card_payment_type: str = Field(default="CARD", min_length=1, max_length=5)
 
 
 class CompanySettingsRow(CompanySettingsFields):

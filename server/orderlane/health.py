@@ -1,0 +1,22 @@
+"""The route /health."""
+
+from typing import Literal
+
+from fastapi import APIRouter
+
+from orderlane.database import DatabaseSession
+from orderlane.erp.status import MirrorState, load_mirror_state
+from orderlane.schemas import ApiModel
+
+router = APIRouter(tags=["health"])
+
+
+class Health(ApiModel):
+    database: Literal["ok"]
+    erp: MirrorState
+
+
+@router.get("/health")
+async def get_health(session: DatabaseSession) -> Health:
+    """Answer 503 without PostgreSQL. An ERP fault answers 200, because devices can still sync."""
+    return Health(database="ok", erp=await load_mirror_state(session))
