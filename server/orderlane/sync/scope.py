@@ -1,7 +1,6 @@
 """Hashes of a user's access scope. A table whose hash changes is sent again."""
 
 from hashlib import blake2b
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ScalarSelect, SelectBase, func, literal, select
@@ -16,8 +15,8 @@ from orderlane.users.models import User
 SCOPE_HASH_BYTES = 8
 
 
-def list_restricted_id_sets(user: User) -> dict[IdSet, SelectBase[Any]]:
-    id_sets: dict[IdSet, SelectBase[Any]] = {}
+def list_restricted_id_sets(user: User) -> dict[IdSet, SelectBase]:
+    id_sets: dict[IdSet, SelectBase] = {}
     if not access.has_all_customers(user):
         id_sets["customers"] = access.select_customer_ids(user)
         id_sets["bill_tos"] = access.select_bill_to_ids(user)
@@ -27,7 +26,7 @@ def list_restricted_id_sets(user: User) -> dict[IdSet, SelectBase[Any]]:
     return id_sets
 
 
-def select_digest(ids: SelectBase[Any]) -> ScalarSelect[str]:
+def select_digest(ids: SelectBase) -> ScalarSelect[str]:
     row_id = ids.subquery().c[0].collate("C")
     joined_ids = func.string_agg(row_id.distinct(), aggregate_order_by(literal("\n"), row_id))
     return select(func.md5(func.coalesce(joined_ids, ""))).scalar_subquery()

@@ -38,7 +38,7 @@ def has_all_customers(user: User) -> bool:
     return user.role != "portal" and user.customer_scope == "all"
 
 
-def select_customer_ids(user: User) -> SelectBase[str]:
+def select_customer_ids(user: User) -> SelectBase:
     """Select the customer ids in the scope of a `user` for whom `has_all_customers` is false."""
     listed_ids = select(func.unnest(literal(user.allowed_customer_ids or [], ARRAY(Text))))
     if user.role == "portal":
@@ -55,7 +55,7 @@ def select_customer_ids(user: User) -> SelectBase[str]:
     return union(assigned_ids.correlate(None), created_ids.correlate(None))
 
 
-def select_item_codes(user: User) -> SelectBase[str]:
+def select_item_codes(user: User) -> SelectBase:
     """Select the codes of the items that customers in the scope of `user` have bought."""
     return (
         select(PurchaseHistory.item_code)
@@ -66,7 +66,7 @@ def select_item_codes(user: User) -> SelectBase[str]:
     )
 
 
-def select_bill_to_ids(user: User) -> SelectBase[str | None]:
+def select_bill_to_ids(user: User) -> SelectBase:
     """Select the bill-to customers whose price rules apply to customers in the scope of `user`."""
     return (
         select(Customer.national_account_id)
@@ -75,7 +75,7 @@ def select_bill_to_ids(user: User) -> SelectBase[str | None]:
     )
 
 
-def select_price_levels(user: User) -> SelectBase[str]:
+def select_price_levels(user: User) -> SelectBase:
     """Select the price levels of customers in the scope of `user`, and of a new customer."""
     customer_levels = select(Customer.price_level).where(
         ~Customer.is_deleted, build_customer_filter(user, Customer.id)
