@@ -10,6 +10,8 @@ from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
 
 INVALID_CHARACTER = re.compile("[\x00\ud800-\udfff]")
+# A push cleans each of its records by itself, so that one record never blocks the others.
+SELF_VALIDATING_ROUTE = "push_changes"
 
 
 def require_valid_text(value: object) -> None:
@@ -32,7 +34,10 @@ def require_valid_text(value: object) -> None:
 async def reject_invalid_text(connection: HTTPConnection) -> None:
     """Check the path, the query and the body that FastAPI has parsed for the route."""
     require_valid_text([connection.path_params, connection.query_params.multi_items()])
-    if not isinstance(connection, Request) or connection.scope["route"].body_field is None:
+    if not isinstance(connection, Request):
+        return
+    route = connection.scope["route"]
+    if route.body_field is None or route.name == SELF_VALIDATING_ROUTE:
         return
     if "json" in connection.headers.get("content-type", "").lower():
         require_valid_text(await read_json_body(connection))

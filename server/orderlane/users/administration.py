@@ -41,7 +41,7 @@ def apply_access(user: User, access: UserAccess) -> None:
 
 
 async def register_user(
-    session: AsyncSession, settings: Settings, admin: User | None, new_user: NewUser
+    session: AsyncSession, settings: Settings, admin: User, new_user: NewUser
 ) -> User:
     password = new_user.password.get_secret_value()
     user = await add_user(
@@ -54,6 +54,16 @@ async def register_user(
     apply_access(user, new_user)
     record_audit_event(session, admin, "user_created", user.user_name, {"role": user.role})
     return user
+
+
+async def register_admin(
+    session: AsyncSession, settings: Settings, user_name: str, name: str, password: str
+) -> None:
+    password_hash = await hash_password(password, settings.password_hash_rounds)
+    user = await add_user(
+        session, user_name=user_name, name=name.strip(), password_hash=password_hash, role="admin"
+    )
+    record_audit_event(session, None, "user_created", user.user_name, {"role": user.role})
 
 
 async def require_enabled_admin(session: AsyncSession) -> None:
