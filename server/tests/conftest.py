@@ -12,6 +12,8 @@ from orderlane.main import create_app
 from orderlane.migrate import migrate_database
 from tests.accounts import create_auth_headers, create_user
 
+pytest_plugins = ["tests.sage_fixtures"]
+
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost/orderlane_dev"))
 
 
