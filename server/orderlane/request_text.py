@@ -11,7 +11,7 @@ from orderlane.errors import ApiError
 
 INVALID_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 # A push cleans each of its records by itself, so that one record never blocks the others.
-SELF_VALIDATING_ROUTE = "push_changes"
+SELF_VALIDATING_ROUTES = ("push_changes", "recalculate_transaction")
 
 
 def require_valid_text(value: object) -> None:
@@ -37,7 +37,7 @@ async def reject_invalid_text(connection: HTTPConnection) -> None:
     if not isinstance(connection, Request):
         return
     route = connection.scope["route"]
-    if route.body_field is None or route.name == SELF_VALIDATING_ROUTE:
+    if route.body_field is None or route.name in SELF_VALIDATING_ROUTES:
         return
     if "json" in connection.headers.get("content-type", "").lower():
         require_valid_text(await read_json_body(connection))

@@ -24,3 +24,7 @@ class ErpRejectedError(ApiError):
             {"erpCode": erp_code, "erpMessage": message},
         )
         self.erp_code = erp_code
+
+
+class ErpNumberInUseError(ErpRejectedError):
+    """The ERP refused to create a record because another one has its number."""

@@ -2,6 +2,7 @@
 
 from typing import Literal
 
+from orderlane.field_types import SingleLineText
 from orderlane.schemas import ApiModel
 
 HotlistKind = Literal["customer", "item", "contact"]
@@ -18,8 +19,8 @@ class HotlistRow(ApiModel):
 class HotlistChange(ApiModel):
     """`create` reads `kind` and `name`; `rename`, `name`; `add` and `remove`, `member_id`."""
 
-    hotlist_id: str
+    hotlist_id: SingleLineText
     operation: Literal["create", "rename", "delete", "add", "remove"]
     kind: HotlistKind | None
-    name: str | None
-    member_id: str | None
+    name: SingleLineText | None
+    member_id: SingleLineText | None

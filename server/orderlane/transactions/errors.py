@@ -27,8 +27,8 @@ class CreditError(SubmissionError):
     """The credit check fails, and the transaction goes on `hold`."""
 
 
-class CustomerPendingError(SubmissionError):
-    """The customer has no ERP number yet, and the transaction stays `queued`."""
+class DependencyPendingError(SubmissionError):
+    """The transaction needs the result of another record, and stays `queued`."""
 
 
 class OutcomeUnknownError(SubmissionError):

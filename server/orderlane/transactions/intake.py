@@ -8,7 +8,7 @@ from orderlane.transactions.errors import SubmissionError
 from orderlane.transactions.models import Submission
 from orderlane.transactions.parsing import ParsedRecord
 from orderlane.transactions.schemas import SubmissionKind, SubmissionRow
-from orderlane.transactions.transitions import notify_workers, set_submission_state
+from orderlane.transactions.transitions import set_submission_state
 from orderlane.users.models import User
 
 REPLACEABLE_STATES = ("failed", "hold")
@@ -61,9 +61,7 @@ async def repeat_submission(
     if version > submission.version:
         submission.version = version
         submission.revision = revision
-    if submission.state == "queued":
-        submission.retry_at = None
-        await notify_workers(session)
+    submission.retry_at = None
     await session.flush()
 
 

@@ -34,6 +34,8 @@ class Submission(SyncedModel):
     # The end of the backoff. A queued submission without one has had no answer yet.
     retry_at: Mapped[datetime | None]
     retry_count: Mapped[int] = mapped_column(default=0)
+    # The content that passed the checks, which every repeat of the create call sends unchanged.
+    approved_payload: Mapped[JsonObject] = mapped_column(default=dict)
     # The total that passed the credit check, which counts as exposure until it is booked.
     approved_total: Mapped[Decimal | None]
     is_credit_overridden: Mapped[bool] = mapped_column(default=False)

@@ -1,6 +1,8 @@
 """One push: store its records, then wait for the worker's results."""
 
 import asyncio
+import logging
+from contextlib import suppress
 from http import HTTPStatus
 
 from pydantic import ValidationError
@@ -9,6 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
+from orderlane.hotlists.schemas import HotlistChange
+from orderlane.hotlists.service import apply_hotlist_changes
+from orderlane.sync.listener import RevisionListener
 from orderlane.sync.revisions import allocate_revision
 from orderlane.transactions.intake import build_unstored_result, store_record
 from orderlane.transactions.models import Submission
@@ -21,7 +26,9 @@ from orderlane.transactions.schemas import (
 )
 from orderlane.users.models import User
 
-POLL_INTERVAL_SECONDS = 0.1
+MIN_QUERY_INTERVAL_SECONDS = 0.1
+
+logger = logging.getLogger(__name__)
 
 
 async def store_push(
@@ -33,6 +40,9 @@ async def store_push(
         *(parse_or_reject("customer", raw_record) for raw_record in request.customers),
         *(parse_or_reject("transaction", raw_record) for raw_record in request.transactions),
     ]
+    await apply_hotlist_changes(session, user, parse_hotlist_changes(request))
+    if not records:
+        return []
     revision = await allocate_revision(session)
     return [
         await store_record(session, user, record, revision)
@@ -60,18 +70,34 @@ def parse_or_reject(kind: SubmissionKind, raw_record: object) -> ParsedRecord | 
         return build_unstored_result(kind, "", 0, convert_validation_error(error))
 
 
+def parse_hotlist_changes(request: PushRequest) -> list[HotlistChange]:
+    """A change has no result, so an invalid one is logged and the next pull corrects the list."""
+    changes = []
+    for raw_change in request.hotlist_changes:
+        try:
+            changes.append(HotlistChange.model_validate(raw_change))
+        except ValidationError as error:
+            logger.warning("Skipped a hotlist change: %s", convert_validation_error(error))
+    return changes
+
+
 async def wait_for_results(
-    session: AsyncSession, results: list[SubmissionRow], timeout_seconds: float
+    session: AsyncSession,
+    listener: RevisionListener,
+    results: list[SubmissionRow],
+    timeout_seconds: float,
 ) -> list[SubmissionRow]:
     """Return `results` once the worker has answered each queued one, or at the timeout."""
     queued_ids = [result.id for result in results if is_awaiting_worker(result)]
     if not queued_ids:
         return results
     deadline = asyncio.get_running_loop().time() + timeout_seconds
-    while await has_unanswered_submission(session, queued_ids):
-        if asyncio.get_running_loop().time() >= deadline:
-            break
-        await asyncio.sleep(POLL_INTERVAL_SECONDS)
+    with listener.subscribe() as revision_event, suppress(TimeoutError):
+        while await has_unanswered_submission(session, queued_ids):
+            async with asyncio.timeout_at(deadline):
+                await asyncio.sleep(MIN_QUERY_INTERVAL_SECONDS)
+                await revision_event.wait()
+            revision_event.clear()
     submissions = await session.scalars(
         select(Submission)
         .where(Submission.id.in_(queued_ids))

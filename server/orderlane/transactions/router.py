@@ -1,22 +1,39 @@
 """The routes by which a device writes."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from orderlane.auth.dependencies import CurrentUser
 from orderlane.database import DatabaseSession
 from orderlane.dependencies import AppSettings
 from orderlane.transactions.push import store_push, wait_for_results
-from orderlane.transactions.schemas import PushRequest, PushResponse
+from orderlane.transactions.recalculation import preview_draft
+from orderlane.transactions.schemas import (
+    PushRequest,
+    PushResponse,
+    Recalculation,
+    TransactionContent,
+)
 
 router = APIRouter(tags=["transactions"])
 
 
 @router.post("/sync/push")
 async def push_changes(
-    request: PushRequest, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+    push: PushRequest,
+    request: Request,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
 ) -> PushResponse:
-    results = await store_push(session, user, request)
+    results = await store_push(session, user, push)
     await session.commit()
-    return PushResponse(
-        results=await wait_for_results(session, results, settings.push_timeout_seconds)
-    )
+    listener = request.app.state.revision_listener
+    results = await wait_for_results(session, listener, results, settings.push_timeout_seconds)
+    return PushResponse(results=results)
+
+
+@router.post("/transactions/recalc")
+async def recalculate_transaction(
+    draft: TransactionContent, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> Recalculation:
+    return await preview_draft(session, settings, user, draft)

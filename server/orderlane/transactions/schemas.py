@@ -7,9 +7,9 @@ from uuid import UUID
 from pydantic import Field, WrapValidator
 
 from orderlane.error_codes import ErrorCode
+from orderlane.field_types import BoundedDecimal, MultilineText, SingleLineText
 from orderlane.hotlists.schemas import HotlistChange
 from orderlane.schemas import ApiModel, DecimalString
-from orderlane.transactions.field_types import BoundedDecimal, MultilineText, SingleLineText
 
 TransactionType = Literal["order", "quote", "invoice", "creditMemo"]
 SubmissionKind = Literal["transaction", "customer"]

@@ -1,6 +1,6 @@
 """The state changes of a submission. The caller commits."""
 
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.errors import ApiError
@@ -9,12 +9,6 @@ from orderlane.transactions.errors import PriceChangedError
 from orderlane.transactions.models import Submission
 from orderlane.transactions.schemas import SubmissionState
 
-SUBMISSION_CHANNEL = "orderlane_submission"
-
-
-async def notify_workers(session: AsyncSession) -> None:
-    await session.execute(select(func.pg_notify(SUBMISSION_CHANNEL, "")))
-
 
 async def set_submission_state(
     session: AsyncSession,
@@ -22,7 +16,7 @@ async def set_submission_state(
     state: SubmissionState,
     error: ApiError | None = None,
 ) -> None:
-    """Record `state` and its reason under a new revision, and end any backoff."""
+    """Record `state` and its reason under a new revision, which wakes workers and pushes."""
     submission.revision = await allocate_revision(session)
     submission.state = state
     submission.retry_at = None
@@ -36,7 +30,6 @@ async def set_submission_state(
         submission.approved_total = None
     if submission.kind == "customer":
         await wake_dependent_transactions(session, submission.id)
-    await notify_workers(session)
 
 
 async def wake_dependent_transactions(session: AsyncSession, customer_local_id: str) -> None:

@@ -28,3 +28,24 @@ SALES_UNIT_FACTOR_COLUMN = "SalesUMConvFctr"
 
 # Fiscal periods are calendar months, and period 1 of a fiscal year is this month of that year.
 FISCAL_YEAR_FIRST_MONTH = 1
+
+# MasFault codes with these prefixes, other than WS_AlreadyExists, describe the service or the
+# logon. They are no verdict on the record, which stays queued.
+SERVICE_FAULT_PREFIXES = ("WS_", "SY_")
+
+# PreAuthorizeCreditCard's ApprovalIndicator for an approval.
+CARD_APPROVAL_INDICATOR = "A"
+
+# The item code of a comment line.
+COMMENT_ITEM_CODE = "/C"
+
+# The SOAP member that carries user-defined fields, with the names of its children.
+USER_FIELDS_MEMBER = "OtherFields"
+USER_FIELD_ELEMENT = "Field"
+USER_FIELD_NAME_MEMBER = "MasFieldName"
+
+# The SData resource that creates an invoice, and the children of its payload. A credit memo's
+# quantities and freight are negative.
+INVOICE_RESOURCE = "SO_InvoiceHeaderSPECIAL"
+INVOICE_LINE_RESOURCE = "SO_InvoiceHeaderSPECIALSECOND"
+INVOICE_PAYMENT_RESOURCE = "SO_InvoicePayment"

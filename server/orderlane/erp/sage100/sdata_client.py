@@ -10,6 +10,7 @@ from lxml import etree
 from orderlane.erp.connection import ErpConfig
 from orderlane.erp.errors import ErpUnavailableError
 from orderlane.erp.sage100.record import Record
+from orderlane.erp.sage100.tls import get_ssl_context
 
 NAMESPACES = {
     "atom": "http://www.w3.org/2005/Atom",
@@ -78,5 +79,6 @@ async def open_sdata_client(config: ErpConfig) -> AsyncIterator[httpx.AsyncClien
         base_url=f"{provider_url}/sdata/MasApp/MasContract/{company}/",
         auth=(config.user_name, config.password.get_secret_value()),
         timeout=TIMEOUT,
+        verify=get_ssl_context(),
     ) as client:
         yield client

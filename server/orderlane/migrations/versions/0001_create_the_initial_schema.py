@@ -591,6 +591,7 @@ def upgrade() -> None:
         sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.Column("approved_payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("approved_total", sa.Numeric(), nullable=True),
         sa.Column("is_credit_overridden", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),

@@ -1,0 +1,104 @@
+"""Every check that a transaction passes before it is booked or a card is charged for it."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from orderlane.company.service import load_company_settings
+from orderlane.erp.client import ErpClient
+from orderlane.error_codes import ErrorCode
+from orderlane.reference.models import ErpOptions
+from orderlane.transactions.content_checks import authorize_content
+from orderlane.transactions.credit_approval import require_credit
+from orderlane.transactions.errors import PriceChangedError, SubmissionError
+from orderlane.transactions.schemas import PriceChange, PushedTransaction
+from orderlane.users.access import has_permission, require_permission
+from orderlane.users.models import User
+
+INVOICE_TYPES = ("invoice", "creditMemo")
+PAYABLE_TYPES = ("order", "invoice")
+
+
+@dataclass(frozen=True)
+class Approval:
+    """`transaction` is what the ERP receives, and `total` is the ERP's total for it."""
+
+    transaction: PushedTransaction
+    total: Decimal
+
+
+async def approve_transaction(
+    session: AsyncSession,
+    erp: ErpClient,
+    user: User,
+    transaction: PushedTransaction,
+    *,
+    is_credit_overridden: bool = False,
+) -> Approval:
+    """Check access, company rules, prices and credit, or raise the `ApiError` that says why not.
+
+    Commits `session` before the ERP call. On return it holds the bill-to customer's credit lock,
+    so the caller records the approval and commits.
+    """
+    transaction, customer = await authorize_content(session, user, transaction)
+    require_allowed_payment(user, transaction)
+    await require_company_rules(session, user, transaction)
+    await session.commit()
+    approval = Approval(transaction, await verify_prices(erp, user, transaction))
+    if not is_credit_overridden:
+        await require_credit(session, user, customer, transaction, approval.total)
+    return approval
+
+
+def require_allowed_payment(user: User, transaction: PushedTransaction) -> None:
+    if transaction.payment is None:
+        return
+    require_permission(user, "create_payment")
+    if transaction.type not in PAYABLE_TYPES:
+        raise SubmissionError(
+            ErrorCode.PAYMENT_NOT_ALLOWED, f"The type {transaction.type!r} takes no payment."
+        )
+
+
+async def require_company_rules(
+    session: AsyncSession, user: User, transaction: PushedTransaction
+) -> None:
+    company = await load_company_settings(session)
+    if user.role != "portal" and not transaction.salesperson_code:
+        raise SubmissionError(ErrorCode.SALESPERSON_REQUIRED, "salespersonCode is empty.")
+    if company.require_signature and transaction.signature_id is None:
+        raise SubmissionError(ErrorCode.SIGNATURE_REQUIRED, "signatureId is null.")
+    for line in transaction.lines:
+        if company.require_warehouse and not line.warehouse:
+            raise SubmissionError(
+                ErrorCode.WAREHOUSE_REQUIRED,
+                f"The line of item {line.item_code!r} has no warehouse.",
+                {"itemCode": line.item_code},
+            )
+    if transaction.type in INVOICE_TYPES and not await session.scalar(
+        select(ErpOptions.can_create_invoices)
+    ):
+        raise SubmissionError(
+            ErrorCode.INVOICES_UNAVAILABLE, f"The type {transaction.type!r} needs SData."
+        )
+
+
+async def verify_prices(erp: ErpClient, user: User, transaction: PushedTransaction) -> Decimal:
+    """Return the ERP's total. With `override_price`, the ERP is given each line's own price."""
+    is_price_kept = has_permission(user, "override_price")
+    lines = [
+        line.model_copy(update={"is_price_overridden": is_price_kept}) for line in transaction.lines
+    ]
+    preview = await erp.preview_transaction(transaction.model_copy(update={"lines": lines}))
+    price_changes = [
+        PriceChange(
+            line_index=index, item_code=line.item_code, old_price=line.unit_price, new_price=price
+        )
+        for index, (line, price) in enumerate(zip(lines, preview.unit_prices, strict=True))
+        if price != line.unit_price
+    ]
+    if price_changes:
+        raise PriceChangedError(price_changes)
+    return preview.totals.total
