@@ -1,0 +1,113 @@
+"""The job that keeps the mirror equal to the ERP."""
+
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, date, datetime, timedelta
+from decimal import Decimal
+
+from sqlalchemy import case, func, select, text
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+
+from orderlane.config import Settings
+from orderlane.documents.models import Document
+from orderlane.erp.connection import ErpConfig, find_erp_config
+from orderlane.erp.datasets import Dataset, MirrorWarning, ReadRequest
+from orderlane.erp.errors import ErpUnavailableError
+from orderlane.erp.mirror.datasets import refresh_dataset
+from orderlane.erp.mirror.status import (
+    is_full_scan_due,
+    is_refresh_due,
+    load_mirror_status,
+    record_failure,
+    record_success,
+)
+from orderlane.erp.mirror.targets import INCREMENTAL_DATASETS
+from orderlane.erp.reader import open_erp_reader
+from orderlane.error_codes import ErrorCode
+
+logger = logging.getLogger(__name__)
+
+# The two-key form of an advisory lock cannot collide with the one-key locks of submissions.
+REFRESH_LOCK_KEYS = (0x4F52444C, 1)
+# `DateUpdated` is a date in the ERP's time zone.
+UPDATE_OVERLAP = timedelta(days=1)
+
+
+@asynccontextmanager
+async def open_locked_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession | None]:
+    """Yield a session that keeps one connection, or None while another refresh holds the lock."""
+    async with (
+        engine.connect() as connection,
+        AsyncSession(connection, expire_on_commit=False) as session,
+    ):
+        if not await session.scalar(select(func.pg_try_advisory_lock(*REFRESH_LOCK_KEYS))):
+            yield None
+            return
+        try:
+            yield session
+        finally:
+            await session.rollback()
+            await session.execute(text("DISCARD TEMP"))
+            await session.execute(select(func.pg_advisory_unlock(*REFRESH_LOCK_KEYS)))
+            await session.commit()
+
+
+async def load_invoice_balances(session: AsyncSession) -> dict[str, Decimal | None]:
+    balance = func.sum(case((Document.status == "open", Document.balance)))
+    rows = await session.execute(
+        select(Document.number, balance)
+        .where(
+            Document.kind.in_(["invoice", "creditMemo"]),
+            Document.status != "paid",
+            ~Document.is_deleted,
+        )
+        .group_by(Document.number)
+    )
+    return {number: amount for number, amount in rows}
+
+
+async def refresh_datasets(
+    session: AsyncSession, config: ErpConfig, today: date, updated_since: date | None
+) -> list[MirrorWarning]:
+    request = ReadRequest(today, updated_since, await load_invoice_balances(session))
+    warnings = []
+    async with open_erp_reader(config) as reader:
+        for dataset in INCREMENTAL_DATASETS if updated_since else Dataset:
+            warnings += await refresh_dataset(session, reader, dataset, request)
+    return warnings
+
+
+async def run_refresh(session: AsyncSession, config: ErpConfig, now: datetime) -> None:
+    status = await load_mirror_status(session)
+    updated_since = None
+    if status.last_refresh_at and not is_full_scan_due(status, config, now):
+        updated_since = status.last_refresh_at.astimezone().date() - UPDATE_OVERLAP
+    try:
+        warnings = await refresh_datasets(session, config, now.astimezone().date(), updated_since)
+    except ErpUnavailableError as error:
+        logger.warning("The mirror refresh failed: %s", error)
+        await session.rollback()
+        await record_failure(session, error.body.code, str(error))
+    except Exception as error:
+        logger.exception("The mirror refresh failed.")
+        await session.rollback()
+        await record_failure(session, ErrorCode.INTERNAL_ERROR, type(error).__name__)
+    else:
+        await record_success(session, status, now, warnings, is_full_scan=updated_since is None)
+    await session.commit()
+
+
+async def refresh_mirror(engine: AsyncEngine, config: ErpConfig) -> None:
+    """Refresh now, unless a refresh is running. The outcome is recorded in MirrorStatus."""
+    async with open_locked_session(engine) as session:
+        if session:
+            await run_refresh(session, config, datetime.now(UTC))
+
+
+async def refresh_mirror_when_due(engine: AsyncEngine, settings: Settings) -> None:
+    async with open_locked_session(engine) as session:
+        if session and (config := await find_erp_config(session, settings)):
+            now = datetime.now(UTC)
+            if is_refresh_due(await load_mirror_status(session), config, now):
+                await run_refresh(session, config, now)

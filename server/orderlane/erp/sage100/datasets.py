@@ -1,0 +1,163 @@
+"""Which tables each dataset loads, and in which order."""
+
+from collections.abc import Awaitable, Callable, Iterable, Iterator
+from datetime import date
+from itertools import chain
+
+from orderlane.documents.schemas import DocumentRow
+from orderlane.erp.datasets import Dataset, ReadRequest, ReadResult
+from orderlane.erp.sage100.mapping.balances import map_balances
+from orderlane.erp.sage100.mapping.customers import map_customer_details, map_customers
+from orderlane.erp.sage100.mapping.invoices import find_changed_invoices, map_posted_invoices
+from orderlane.erp.sage100.mapping.items import map_items
+from orderlane.erp.sage100.mapping.orders import map_orders, map_unposted_invoices
+from orderlane.erp.sage100.mapping.price_codes import map_price_code_rules
+from orderlane.erp.sage100.mapping.prices import PRICE_CODE_RECORD, map_item_rules
+from orderlane.erp.sage100.mapping.purchases import map_purchase_history
+from orderlane.erp.sage100.mapping.reference import CONTROL_TABLES, map_reference
+from orderlane.erp.sage100.mapping.sales import map_sales
+from orderlane.erp.sage100.snapshot import Snapshot
+from orderlane.erp.sage100.table_reader import Comparison
+
+# Above this count of changed rows, reading whole tables takes fewer requests than reading by key.
+MAX_CHANGED_KEYS = 2500
+
+REFERENCE_TABLES = (
+    *("CI_Options", "SO_Options", "AR_Salesperson", "AR_TermsCode", "IM_Warehouse"),
+    *("SY_SalesTaxSchedule", "SY_SalesTaxScheduleDetail", "SY_SalesTaxCodeDetail"),
+    *CONTROL_TABLES["customer"],
+    *CONTROL_TABLES["state"],
+)
+CUSTOMER_DETAIL_TABLES = (
+    *("AR_CustomerContact", "SO_ShipToAddress", "AR_CustomerMemo"),
+    "AR_PriceLevelByCustPriceCode",
+)
+POSTED_INVOICE_TABLES = ("AR_InvoiceHistoryHeader", "AR_InvoiceHistoryDetail", "AR_OpenInvoice")
+UNPOSTED_INVOICE_TABLES = ("SO_InvoiceHeader", "SO_InvoiceDetail")
+ORDER_TABLES = ("SO_SalesOrderHeader", "SO_SalesOrderDetail")
+ITEM_DETAIL_TABLES = ("IM_AliasItem", "IM_ItemWarehouse", "IM_ItemMemo", "IM_PriceCode")
+
+
+def limit_keys(values: Iterable[str]) -> list[str] | None:
+    """Return the distinct `values`, or None when there are too many to read by key."""
+    keys = set()
+    for value in values:
+        keys.add(value)
+        if len(keys) > MAX_CHANGED_KEYS:
+            return None
+    return list(keys)
+
+
+async def load_updated(snapshot: Snapshot, table: str, since: date) -> None:
+    await snapshot.load(table, Comparison("DateUpdated", "ge", since))
+
+
+async def read_reference(snapshot: Snapshot, _: ReadRequest) -> Iterator[ReadResult]:
+    for table in REFERENCE_TABLES:
+        await snapshot.load(table)
+    return map_reference(snapshot)
+
+
+async def read_accounts(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
+    """Read against the flow from order to receivable: what moves meanwhile is not read twice."""
+    await snapshot.load("AR_OpenInvoice", Comparison("Balance", "ne", 0))
+    if request.updated_since:
+        is_recent = Comparison("InvoiceDate", "ge", request.updated_since)
+        await snapshot.load("AR_InvoiceHistoryHeader", is_recent)
+    numbers = find_changed_invoices(snapshot, request)
+    for table in POSTED_INVOICE_TABLES:
+        await snapshot.load_matching(table, "InvoiceNo", numbers)
+    for table in (*UNPOSTED_INVOICE_TABLES, *ORDER_TABLES):
+        await snapshot.load(table)
+    for table in ("AR_Options", "AR_BillToSoldTo", "AR_Customer"):
+        await snapshot.load(table)
+    return chain(
+        map_customers(snapshot),
+        map_balances(snapshot),
+        map_posted_invoices(snapshot, numbers),
+        map_unposted_invoices(snapshot),
+        map_orders(snapshot),
+    )
+
+
+async def read_customer_details(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
+    numbers = None
+    if request.updated_since:
+        await load_updated(snapshot, "AR_Customer", request.updated_since)
+        numbers = limit_keys(snapshot.iterate_column("AR_Customer", "CustomerNo"))
+    for table in CUSTOMER_DETAIL_TABLES:
+        await snapshot.load_matching(table, "CustomerNo", numbers)
+    return map_customer_details(snapshot)
+
+
+async def find_changed_items(snapshot: Snapshot, since: date) -> list[str] | None:
+    """Return the items that were edited, and those whose stock an edited order commits."""
+    await load_updated(snapshot, "CI_Item", since)
+    await load_updated(snapshot, "SO_SalesOrderHeader", since)
+    order_numbers = limit_keys(snapshot.iterate_column("SO_SalesOrderHeader", "SalesOrderNo"))
+    await snapshot.load_matching("SO_SalesOrderDetail", "SalesOrderNo", order_numbers)
+    return limit_keys(
+        chain(
+            snapshot.iterate_column("CI_Item", "ItemCode"),
+            snapshot.iterate_column("SO_SalesOrderDetail", "ItemCode"),
+        )
+    )
+
+
+async def read_catalog(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
+    since = request.updated_since
+    item_codes = await find_changed_items(snapshot, since) if since else None
+    await snapshot.load("CI_Options")
+    for table in ("CI_Item", *ITEM_DETAIL_TABLES):
+        await snapshot.load_matching(table, "ItemCode", item_codes)
+    description_keys = None
+    if item_codes is not None:
+        await snapshot.load("IM_PriceCode", Comparison("PriceCodeRecord", "eq", PRICE_CODE_RECORD))
+        description_keys = list(snapshot.iterate_column("CI_Item", "ExtendedDescriptionKey"))
+    await snapshot.load_matching(
+        "CI_ExtendedDescription", "ExtendedDescriptionKey", description_keys
+    )
+    return chain(
+        map_items(snapshot),
+        map_item_rules(snapshot),
+        map_price_code_rules(snapshot, has_all_items=since is None),
+    )
+
+
+def get_history_start(today: date, month_count: int) -> date:
+    """Return the first day of a month, so that old invoices expire monthly and not daily."""
+    year, month_index = divmod(today.year * 12 + today.month - 1 - month_count, 12)
+    return date(max(year, 1900), month_index + 1, 1)
+
+
+async def read_history(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
+    start_date = get_history_start(request.today, snapshot.config.history_months)
+    is_in_period = Comparison("InvoiceDate", "ge", start_date)
+    await snapshot.load("AR_InvoiceHistoryHeader", is_in_period)
+    # Lines have no date, so the lowest invoice number bounds them.
+    first_number = next(snapshot.iterate_invoice_numbers(), None)
+    if first_number is not None:
+        await snapshot.load("AR_InvoiceHistoryDetail", Comparison("InvoiceNo", "ge", first_number))
+    await snapshot.load("AR_OpenInvoice", is_in_period)
+    await snapshot.load("AR_OpenInvoice", Comparison("Balance", "ne", 0))
+    is_recent_year = Comparison("FiscalYear", "ge", str(request.today.year - 2))
+    await snapshot.load("AR_CustomerSalespersonHistory", is_recent_year)
+    await snapshot.load("AR_Options")
+    await snapshot.load("AR_Customer")
+    invoices = map_posted_invoices(snapshot, snapshot.iterate_invoice_numbers())
+    return chain(
+        (row for row in invoices if not isinstance(row, DocumentRow) or row.status == "paid"),
+        map_sales(snapshot),
+        map_purchase_history(snapshot),
+    )
+
+
+DATASET_READERS: dict[
+    Dataset, Callable[[Snapshot, ReadRequest], Awaitable[Iterator[ReadResult]]]
+] = {
+    Dataset.REFERENCE: read_reference,
+    Dataset.ACCOUNTS: read_accounts,
+    Dataset.CUSTOMER_DETAILS: read_customer_details,
+    Dataset.CATALOG: read_catalog,
+    Dataset.HISTORY: read_history,
+}
