@@ -6,12 +6,18 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from orderlane.config import Settings
 from orderlane.database import create_database_engine
+from orderlane.erp.mirror.job import refresh_mirror_when_due
 
 
 async def run_worker(settings: Settings) -> None:
     """Run the jobs until the task is cancelled."""
     engine = create_database_engine(settings.database_url)
     scheduler = AsyncIOScheduler(job_defaults={"coalesce": True, "misfire_grace_time": None})
+    # The second instance finds the refresh lock taken and returns, instead of being logged as
+    # skipped each second of a long scan.
+    scheduler.add_job(
+        refresh_mirror_when_due, "interval", [engine, settings], seconds=1, max_instances=2
+    )
     scheduler.start()
     try:
         await asyncio.Event().wait()

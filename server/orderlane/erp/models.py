@@ -30,6 +30,7 @@ class MirrorStatus(Base):
     __tablename__ = "mirror_status"
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    last_attempt_at: Mapped[datetime | None]
     last_refresh_at: Mapped[datetime | None]
     last_full_scan_at: Mapped[datetime | None]
     full_scan_requested_at: Mapped[datetime | None]

@@ -28,7 +28,10 @@ async def find_changes(
     is_current = sa.exists().where(
         model.id == staged.c.id,
         (model.revision > base_revision)
-        | (~model.is_deleted & sa.tuple_(*stored_columns).is_not_distinct_from(sa.tuple_(*staged.c))),
+        | (
+            ~model.is_deleted
+            & sa.tuple_(*stored_columns).is_not_distinct_from(sa.tuple_(*staged.c))
+        ),
     )
     is_invalid = sa.exists().where(
         INVALID_IDS.c.table_name == model.__tablename__,
@@ -73,7 +76,10 @@ async def find_batch_end(
     """Return the last id of the next `row_count` changes, or None when none remain."""
     changes = get_changes_table(model)
     batch = (
-        sa.select(changes.c.id).where(changes.c.id > after_id).order_by(changes.c.id).limit(row_count)
+        sa.select(changes.c.id)
+        .where(changes.c.id > after_id)
+        .order_by(changes.c.id)
+        .limit(row_count)
     ).subquery()
     last_id: str | None = await session.scalar(sa.select(sa.func.max(batch.c.id)))
     return last_id

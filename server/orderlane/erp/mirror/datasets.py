@@ -60,7 +60,9 @@ async def stage_dataset(
     return warnings
 
 
-async def write_in_one_revision(session: AsyncSession, dataset: Dataset, base_revision: int) -> None:
+async def write_in_one_revision(
+    session: AsyncSession, dataset: Dataset, base_revision: int
+) -> None:
     revision = None
     for target in TARGETS[dataset]:
         if last_id := await find_batch_end(session, target.model, "", row_count=None):

@@ -38,7 +38,9 @@ def get_item_code(record: Record) -> str:
     return record.require_text("ItemCode")
 
 
-def build_child_id(get_parent_id: Callable[[Record], str], *columns: str) -> Callable[[Record], str]:
+def build_child_id(
+    get_parent_id: Callable[[Record], str], *columns: str
+) -> Callable[[Record], str]:
     """Return a function that appends the values of `columns` to a record's parent id."""
     return lambda record: ":".join([get_parent_id(record), *map(record.get_text, columns)])
 
