@@ -306,6 +306,7 @@ def upgrade() -> None:
     op.create_table(
         "mirror_status",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_refresh_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_full_scan_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("full_scan_requested_at", sa.DateTime(timezone=True), nullable=True),
