@@ -1,0 +1,38 @@
+import type { DeviceServices } from '@/lib/device/services';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+
+function subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void {
+  const notifyListener = () => listener(navigator.onLine);
+  window.addEventListener('online', notifyListener);
+  window.addEventListener('offline', notifyListener);
+  notifyListener();
+  return () => {
+    window.removeEventListener('online', notifyListener);
+    window.removeEventListener('offline', notifyListener);
+  };
+}
+
+/** Replacements for the services that a browser lacks. */
+export const browserStandIns = {
+  // Storage
+  secureStorage: {
+    getItemAsync: async (key) => localStorage.getItem(key),
+    setItemAsync: async (key, value) => localStorage.setItem(key, value),
+    deleteItemAsync: async (key) => localStorage.removeItem(key),
+  },
+
+  // Network
+  subscribeToConnectivity,
+
+  // Sync
+
+  // Search and scanning
+
+  // Contact actions
+
+  // App lock
+
+  // Transaction entry
+  DatePicker: BrowserDatePicker,
+} satisfies Partial<DeviceServices>;

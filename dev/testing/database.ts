@@ -1,0 +1,10 @@
+import { createDatabase, type Database } from '@/lib/db/database';
+import { prepareDatabase } from '@/lib/db/prepareDatabase';
+
+import { openNodeSqlite } from '../stand-ins/nodeSqlite';
+
+export async function createTestDatabase(connection = openNodeSqlite()): Promise<Database> {
+  const database = createDatabase(connection);
+  await prepareDatabase(database);
+  return database;
+}

@@ -1,0 +1,39 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+// Only libraries' native halves are mocked, with the mocks that they ship where they have one.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 900 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+  };
+});
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm: string, text: string) =>
+      createHash(algorithm).update(text).digest('hex'),
+    randomUUID,
+  };
+});
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+beforeEach(() => AsyncStorage.clear());

@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, sizes, spacing } from '@/constants/theme';
+
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface AmountRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+}
+
+/** One line of a sum, inside a `Card`. */
+export function AmountRow({ label, value, valueColor }: AmountRowProps) {
+  return (
+    <Row accessible gap="md" justify="space-between">
+      <Text style={styles.shrinking}>{label}</Text>
+      <Text variant="rowTitle" color={valueColor} isNumeric>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+/** A labelled value inside a `RowCard`; with `onPress`, the value is a link. */
+export function FactRow({
+  label,
+  value,
+  valueColor,
+  onPress,
+}: AmountRowProps & { onPress?: () => void }) {
+  const row = (
+    <Row accessible={!onPress} gap="lg" justify="space-between" style={styles.fact}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      <Text
+        variant="rowTitle"
+        color={valueColor ?? (onPress ? 'accent' : 'text')}
+        align="right"
+        style={styles.shrinking}
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+  return onPress ? (
+    <Touchable role="link" onPress={() => onPress()}>
+      {row}
+    </Touchable>
+  ) : (
+    row
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  label: { maxWidth: '45%' },
+  shrinking: { flexShrink: 1 },
+});

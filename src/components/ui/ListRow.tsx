@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type ColorName, spacing } from '@/constants/theme';
+import { createStyles } from '@/hooks/useTheme';
+
+import { Icon } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** An amount or a count, at the trailing edge above `badge`. */
+  value?: string;
+  badge?: ReactNode;
+  /** A control at the trailing edge, for a row without `onPress`. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  value,
+  badge,
+  trailing,
+  hasChevron,
+  isSelected,
+  onPress,
+}: ListRowProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <Column grows>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {value || badge ? (
+        <Column align="flex-end" style={styles.summary}>
+          {value ? (
+            <Text variant="rowTitle" align="right" isNumeric>
+              {value}
+            </Text>
+          ) : null}
+          {badge}
+        </Column>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  selected: { backgroundColor: colors.surfaceMuted },
+  summary: { gap: 2, maxWidth: '50%' },
+}));

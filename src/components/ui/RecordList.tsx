@@ -1,0 +1,132 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { radii, spacing } from '@/constants/theme';
+import type { ListQuery } from '@/hooks/useLocalQuery';
+import { createStyles } from '@/hooks/useTheme';
+
+import { Divider } from './Card';
+import { ErrorState } from './EmptyState';
+import { useContentStyle } from './Screen';
+import { SectionLabel } from './Section';
+import { Skeleton } from './Skeleton';
+import { Column } from './Stack';
+
+interface CardListProps<Row> extends Pick<
+  FlashListProps<Row>,
+  'refreshing' | 'onRefresh' | 'onEndReached'
+> {
+  ref?: Ref<FlashListRef<Row>>;
+  rows: Row[];
+  getKey: (row: Row) => string;
+  renderRow: (row: Row, index: number) => ReactNode;
+  /** Starts a new card, under this label, wherever the label changes. */
+  getSectionTitle?: (row: Row) => string;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A virtualized list whose rows form one card for each section. */
+export function CardList<Row>({
+  rows,
+  getKey,
+  renderRow,
+  getSectionTitle,
+  header,
+  footer,
+  ...listProps
+}: CardListProps<Row>) {
+  const styles = useStyles();
+  const { paddingTop, paddingBottom, ...columnStyle } = useContentStyle();
+
+  function renderItem({ item, index }: { item: Row; index: number }) {
+    const title = getSectionTitle?.(item);
+    const isSectionEdge = (neighbor?: Row) =>
+      neighbor === undefined || getSectionTitle?.(neighbor) !== title;
+    const isFirst = isSectionEdge(rows[index - 1]);
+    return (
+      <View style={columnStyle}>
+        {isFirst && title ? (
+          <View style={index > 0 ? styles.nextLabel : styles.label}>
+            <SectionLabel title={title} />
+          </View>
+        ) : null}
+        <View
+          style={[
+            styles.cell,
+            isFirst && styles.firstCell,
+            isSectionEdge(rows[index + 1]) && styles.lastCell,
+          ]}
+        >
+          {!isFirst && <Divider isInset />}
+          {renderRow(item, index)}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      data={rows}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingTop, paddingBottom }}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="md" style={[columnStyle, styles.header]}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListFooterComponent={
+        footer ? (
+          <Column gap="md" style={[columnStyle, styles.footer]}>
+            {footer}
+          </Column>
+        ) : null
+      }
+    />
+  );
+}
+
+interface RecordListProps<Row> extends Omit<CardListProps<Row>, 'rows' | 'onEndReached'> {
+  query: ListQuery<Row>;
+  emptyState: ReactElement;
+}
+
+/** A `CardList` of a query's rows, with its loading, error and empty states. */
+export function RecordList<Row>({ query, emptyState, ...listProps }: RecordListProps<Row>) {
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (!query.rows) return <Skeleton />;
+  if (query.rows.length === 0) return emptyState;
+  return <CardList {...listProps} rows={query.rows} onEndReached={query.loadNextPage} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
+  label: { paddingBottom: spacing.sm },
+  nextLabel: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  cell: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    overflow: 'hidden',
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

@@ -1,0 +1,95 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { type RefreshControlProps, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/constants/theme';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { createStyles } from '@/hooks/useTheme';
+
+import { Column } from './Stack';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** The content of the fixed bottom bar, which stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const ContentInsetContext = createContext(0);
+
+/** Returns the style of scrolling content: page margins, a readable width and the safe area. */
+export function useContentStyle() {
+  const paddingBottom = useContext(ContentInsetContext) + spacing.lg;
+  return { ...useStyles().content, paddingBottom };
+}
+
+export function Screen({ header, footer, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTablet = useIsTablet();
+  const bottomInset = isInsideTabs && !isTablet ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.screen}
+    >
+      {header}
+      <ContentInsetContext value={footer ? 0 : bottomInset}>
+        <Column grows>{children}</Column>
+      </ContentInsetContext>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+          <Column gap="sm" style={styles.footerContent}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollContentProps {
+  children: ReactNode;
+  refreshControl?: ReactElement<RefreshControlProps>;
+}
+
+export function ScrollContent({ children, refreshControl }: ScrollContentProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[useContentStyle(), styles.cards]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+  cards: { flexGrow: 1, gap: spacing.md },
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    paddingTop: spacing.md,
+  },
+  footerContent: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+}));

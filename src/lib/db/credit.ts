@@ -1,0 +1,72 @@
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
+
+import { COMMITTED_STATES, type CreditAccount, OPEN_ORDER_STATUSES } from '@/domain/credit';
+import { sumDecimals } from '@/domain/decimals';
+
+import type { Database } from './database';
+import { customerBalances, customers, documents, transactions } from './schema';
+
+/**
+ * Loads what counts against the limit that applies to `customerId`, leaving out the transaction
+ * `excludedLocalId`. Returns null when the device lacks that limit; the server then checks alone.
+ */
+export async function loadCreditAccount(
+  database: Database,
+  customerId: string,
+  excludedLocalId = '',
+): Promise<CreditAccount | null> {
+  const customer = await database
+    .select()
+    .from(customers)
+    .where(eq(customers.id, customerId))
+    .get();
+  const billToId = customer?.nationalAccountId ?? customerId;
+  const memberIds = database
+    .select({ id: customers.id })
+    .from(customers)
+    .where(or(eq(customers.id, billToId), eq(customers.nationalAccountId, billToId)));
+
+  const balances = await database
+    .select()
+    .from(customerBalances)
+    .where(inArray(customerBalances.id, memberIds));
+  const billToBalance = balances.find(({ id }) => id === billToId);
+  if (!billToBalance) return null;
+
+  const { kind, status, balance, orderNumber } = documents;
+  const openDocuments = await database
+    .select({ kind, status, balance, orderNumber })
+    .from(documents)
+    .where(
+      and(
+        inArray(documents.customerId, memberIds),
+        inArray(status, [...OPEN_ORDER_STATUSES, 'unposted']),
+      ),
+    );
+
+  const { type, state, isPulled, totals, bookedTotal } = transactions;
+  const committedTransactions = await database
+    .select({ type, state, isPulled, totals, bookedTotal })
+    .from(transactions)
+    .where(
+      and(
+        inArray(transactions.customerId, memberIds),
+        inArray(state, COMMITTED_STATES),
+        eq(transactions.isCancelled, false),
+        ne(transactions.localId, excludedLocalId),
+      ),
+    );
+
+  return {
+    creditLimit: billToBalance.creditLimit,
+    isOnCreditHold: balances.some(
+      (row) => row.isOnCreditHold && [billToId, customerId].includes(row.id),
+    ),
+    balance: sumDecimals(balances.map((row) => row.balance)).toFixed(2),
+    documents: openDocuments,
+    transactions: committedTransactions.map((row) => ({
+      ...row,
+      total: row.bookedTotal ?? row.totals.total,
+    })),
+  };
+}

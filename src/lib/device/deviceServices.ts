@@ -1,0 +1,28 @@
+import axios from 'axios';
+import * as SecureStore from 'expo-secure-store';
+
+import { subscribeToConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import type { DeviceServices } from './services';
+import { openSqlite } from './sqlite';
+
+export const deviceServices: DeviceServices = {
+  // Storage
+  openSqlite,
+  secureStorage: SecureStore,
+
+  // Network
+  httpAdapter: axios.getAdapter('xhr'),
+  subscribeToConnectivity,
+
+  // Sync
+
+  // Search and scanning
+
+  // Contact actions
+
+  // App lock
+
+  // Transaction entry
+  DatePicker,
+};

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Customers: undefined;
+  Items: undefined;
+  Transactions: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Customers, contacts and documents
+  CustomerDetail: { customerId: string };
+  Contacts: undefined;
+  OpenOrders: undefined;
+  OpenInvoices: undefined;
+  DocumentDetail: { documentId: string };
+
+  // Items and hotlists
+  ItemDetail: { itemCode: string; customerId?: string };
+  Hotlists: undefined;
+
+  // Editor
+  Editor: undefined;
+
+  // Checkout and transactions
+  Review: undefined;
+  TransactionDetail: { localId: string };
+
+  // Settings and administration
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const settingsSchema = z.object({
+  language: z.enum(['device', 'en', 'es']).catch('device'),
+  theme: z.enum(['device', 'light', 'dark']).catch('device'),
+  itemListDefault: z.enum(['select', 'lastPurchase', 'none']).catch('none'),
+  /** Null uses the company's value. */
+  shipDays: z.number().nullable().catch(null),
+  showSrp: z.boolean().catch(true),
+  showMemos: z.boolean().catch(true),
+  sendAutomatically: z.boolean().catch(true),
+  isAppLockEnabled: z.boolean().catch(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const useSettings = create<Settings>()(
+  persist(() => settingsSchema.parse({}), {
+    name: 'settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    merge: (stored) => settingsSchema.parse(stored ?? {}),
+    skipHydration: true,
+  }),
+);
