@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
+import axios, { type AxiosResponse, type CreateAxiosDefaults } from 'axios';
 
 import { AppError, toAppError } from './errors';
 import { type Client, createClient } from './generated/client';
@@ -7,7 +7,7 @@ export type ApiClient = Client;
 
 interface ApiClientOptions {
   serverUrl: string;
-  adapter: AxiosAdapter;
+  adapter: CreateAxiosDefaults['adapter'];
   getToken?: () => string | undefined;
   onSessionExpired?: () => void;
 }

@@ -1,4 +1,3 @@
-import axios from 'axios';
 import * as SecureStore from 'expo-secure-store';
 
 import { subscribeToConnectivity } from './connectivity';
@@ -12,7 +11,7 @@ export const deviceServices: DeviceServices = {
   secureStorage: SecureStore,
 
   // Network
-  httpAdapter: axios.getAdapter('xhr'),
+  httpAdapter: 'xhr',
   subscribeToConnectivity,
 
   // Sync

@@ -1,4 +1,4 @@
-import type { AxiosAdapter } from 'axios';
+import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { SqliteConnection } from '@/lib/db/database';
@@ -26,7 +26,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
 
   // Network
-  httpAdapter: AxiosAdapter;
+  httpAdapter: CreateAxiosDefaults['adapter'];
   /** Calls `listener` with the current state and each change; returns the unsubscribe function. */
   subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void;
 
