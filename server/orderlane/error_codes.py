@@ -57,3 +57,5 @@ class ErrorCode(StrEnum):
 
     # Payments and signatures
     SIGNATURE_TOO_LARGE = "signature_too_large"
+    SIGNATURE_NOT_PNG = "signature_not_png"
+    SIGNATURE_CONFLICT = "signature_conflict"

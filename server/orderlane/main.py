@@ -17,6 +17,7 @@ from orderlane.health import router as health_router
 from orderlane.reference.router import router as lookups_router
 from orderlane.request_limit import RequestLimitMiddleware
 from orderlane.request_text import reject_invalid_text
+from orderlane.signatures.router import router as signatures_router
 from orderlane.sync.listener import run_revision_listener
 from orderlane.sync.router import router as sync_router
 from orderlane.sync.socket import router as socket_router
@@ -32,6 +33,7 @@ ROUTERS = [
     lookups_router,
     users_router,
     transactions_router,
+    signatures_router,
     sync_router,
     socket_router,
 ]

@@ -93,7 +93,7 @@ OPERATIONS: dict[str, tuple[dict[str, str], str | None]] = {
 
 
 def render_wsdl(service_url: str) -> str:
-    return WSDL_TEMPLATE.render(
+    wsdl: str = WSDL_TEMPLATE.render(
         namespace=NAMESPACE,
         action_prefix=ACTION_PREFIX,
         service_url=service_url,
@@ -101,3 +101,4 @@ def render_wsdl(service_url: str) -> str:
         array_item_types=ARRAY_ITEM_TYPES,
         operations=OPERATIONS,
     )
+    return wsdl

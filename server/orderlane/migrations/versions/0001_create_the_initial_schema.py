@@ -569,6 +569,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_card_payments_user_id"), "card_payments", ["user_id"], unique=False)
     op.create_table(
+        "signatures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("customer_id", sa.Text(), nullable=False),
+        sa.Column("transaction_local_id", sa.Uuid(), nullable=True),
+        sa.Column("order_number", sa.Text(), nullable=True),
+        sa.Column("signer", sa.Text(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signed_total", sa.Numeric(), nullable=False),
+        sa.Column("image_sha256", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_signatures_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signatures")),
+    )
+    op.create_table(
         "submissions",
         sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("user_id", sa.Text(collation="C"), nullable=False),
