@@ -6,8 +6,8 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import AwareDatetime, Field, model_validator
 
+from orderlane.field_types import BoundedDecimal, SingleLineText
 from orderlane.schemas import ApiModel
-from orderlane.transactions.field_types import BoundedDecimal, SingleLineText
 
 
 class SignatureFields(ApiModel):
