@@ -12,6 +12,7 @@ from orderlane.auth.router import router as auth_router
 from orderlane.company.router import router as company_router
 from orderlane.config import Settings
 from orderlane.database import create_database_engine, create_session_factory
+from orderlane.erp.admin.router import router as erp_connection_router
 from orderlane.errors import ErrorBody, install_error_handlers
 from orderlane.health import router as health_router
 from orderlane.reference.router import router as lookups_router
@@ -29,6 +30,7 @@ ROUTERS = [
     audit_router,
     sessions_router,
     company_router,
+    erp_connection_router,
     health_router,
     lookups_router,
     users_router,

@@ -3,11 +3,13 @@
 from http import HTTPStatus
 from typing import Literal
 
+from cryptography.fernet import InvalidToken
 from pydantic import Field, SecretStr
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.config import Settings
 from orderlane.encryption import decrypt_text, encrypt_text
+from orderlane.erp.errors import ErpCredentialsRequiredError
 from orderlane.erp.models import SINGLE_ROW_ID, ErpConnection
 from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
@@ -33,14 +35,21 @@ class ErpConfig(ErpConnectionFields):
     sql_url: SecretStr = SecretStr("")
 
 
+def decrypt_credential(settings: Settings, ciphertext: str, field: str) -> SecretStr:
+    try:
+        return SecretStr(decrypt_text(settings, ciphertext))
+    except InvalidToken:
+        raise ErpCredentialsRequiredError(field) from None
+
+
 async def find_erp_config(session: AsyncSession, settings: Settings) -> ErpConfig | None:
     stored = await session.get(ErpConnection, SINGLE_ROW_ID, populate_existing=True)
     if stored is None:
         return None
     return ErpConfig(
         **ErpConnectionFields.model_validate(stored).model_dump(),
-        password=SecretStr(decrypt_text(settings, stored.encrypted_password)),
-        sql_url=SecretStr(decrypt_text(settings, stored.encrypted_sql_url)),
+        password=decrypt_credential(settings, stored.encrypted_password, "password"),
+        sql_url=decrypt_credential(settings, stored.encrypted_sql_url, "sqlUrl"),
     )
 
 

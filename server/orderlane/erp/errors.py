@@ -1,4 +1,4 @@
-"""The two ways in which an ERP call fails."""
+"""The ways in which an ERP call fails."""
 
 from http import HTTPStatus
 
@@ -28,3 +28,15 @@ class ErpRejectedError(ApiError):
 
 class ErpNumberInUseError(ErpRejectedError):
     """The ERP refused to create a record because another one has its number."""
+
+
+class ErpCredentialsRequiredError(ApiError):
+    """The administrator has to enter a credential of the connection again."""
+
+    def __init__(self, field: str) -> None:
+        super().__init__(
+            HTTPStatus.CONFLICT,
+            ErrorCode.ERP_CREDENTIALS_REQUIRED,
+            f"The ERP connection's {field} is not stored for this address and SECRET_KEY.",
+            {"field": field},
+        )

@@ -40,12 +40,16 @@ async def request_full_scan(session: AsyncSession) -> None:
     await save_mirror_status(session, full_scan_requested_at=datetime.now(UTC))
 
 
+def is_scan_pending(status: MirrorStatus) -> bool:
+    """A request whose scan failed is not pending: it waits for the interval, like any retry."""
+    requested_at, attempted_at = status.full_scan_requested_at, status.last_attempt_at
+    if requested_at is None:
+        return False
+    return status.error_code is None or attempted_at is None or requested_at > attempted_at
+
+
 def is_refresh_due(status: MirrorStatus, config: ErpConfig, now: datetime) -> bool:
-    if status.last_attempt_at is None:
-        return True
-    requested_at = status.full_scan_requested_at
-    # A request whose scan failed waits for the interval, like any other retry.
-    if requested_at and (status.error_code is None or requested_at > status.last_attempt_at):
+    if status.last_attempt_at is None or is_scan_pending(status):
         return True
     return now >= status.last_attempt_at + timedelta(seconds=config.refresh_interval_seconds)
 
