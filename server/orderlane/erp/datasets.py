@@ -17,6 +17,7 @@ class Dataset(Enum):
     ACCOUNTS = auto()
     CUSTOMER_DETAILS = auto()
     CATALOG = auto()
+    STOCK = auto()
     HISTORY = auto()
 
 

@@ -33,10 +33,6 @@ async def find_changes(
             & sa.tuple_(*stored_columns).is_not_distinct_from(sa.tuple_(*staged.c))
         ),
     )
-    is_invalid = sa.exists().where(
-        INVALID_IDS.c.table_name == model.__tablename__,
-        sa.func.starts_with(model.id + ":", INVALID_IDS.c.id + ":"),
-    )
     changed_rows = sa.select(*staged.c, sa.false()).where(~is_current)
     missing_rows = sa.select(*stored_columns, sa.true()).where(
         scope,
@@ -45,10 +41,24 @@ async def find_changes(
         ~sa.exists().where(staged.c.id == model.id),
     )
     await session.execute(sa.text(f"ANALYZE {staged.name}"))
-    for rows in (changed_rows, missing_rows.where(~is_invalid)):
+    for rows in (changed_rows, missing_rows):
         await session.execute(
             insert(changes).from_select(list(changes.c), rows).on_conflict_do_nothing()
         )
+
+
+async def keep_invalid_rows(session: AsyncSession, model: Model) -> None:
+    """Withdraw the tombstones of rows that the read lacks because they are malformed."""
+    changes = get_changes_table(model)
+    # The range lets the primary key find each prefix: ";" is the character after ":".
+    await session.execute(
+        sa.delete(changes).where(
+            changes.c.is_deleted,
+            INVALID_IDS.c.table_name == model.__tablename__,
+            changes.c.id.between(INVALID_IDS.c.id, INVALID_IDS.c.id + ";"),
+            sa.func.starts_with(changes.c.id + ":", INVALID_IDS.c.id + ":"),
+        )
+    )
 
 
 async def defer_unconfirmed_deletions(session: AsyncSession, model: Model) -> int:

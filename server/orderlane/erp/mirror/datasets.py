@@ -11,6 +11,7 @@ from orderlane.erp.mirror.changes import (
     defer_unconfirmed_deletions,
     find_batch_end,
     find_changes,
+    keep_invalid_rows,
     write_changes,
 )
 from orderlane.erp.mirror.staging import (
@@ -97,6 +98,7 @@ async def refresh_dataset(
         for target in TARGETS[dataset]:
             scope = target.incremental_scope if request.updated_since else target.full_scope
             await find_changes(session, target.model, scope, base_revision)
+            await keep_invalid_rows(session, target.model)
             unconfirmed_count += await defer_unconfirmed_deletions(session, target.model)
         await session.commit()
         if not unconfirmed_count:

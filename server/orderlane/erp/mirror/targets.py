@@ -46,6 +46,7 @@ TARGETS: dict[Dataset, list[Target]] = {
     Dataset.ACCOUNTS: [
         Target(customer_models.Customer, customer_rows.CustomerRow, true(), true()),
         Target(customer_models.CustomerBalance, customer_rows.CustomerBalanceRow, true(), true()),
+        Target(item_models.PriceLevelOverride, item_rows.PriceLevelOverrideRow, true(), true()),
         Target(ExtraField, ExtraFieldRow, IS_CUSTOMER_FIELD, IS_CUSTOMER_FIELD),
         Target(Document, DocumentRow, Document.status != "paid", ~IS_POSTED_INVOICE),
     ],
@@ -53,7 +54,6 @@ TARGETS: dict[Dataset, list[Target]] = {
         Target(customer_models.Contact, customer_rows.ContactRow),
         Target(customer_models.ShipTo, customer_rows.ShipToRow),
         Target(Memo, MemoRow, Memo.customer_id.is_not(None)),
-        Target(item_models.PriceLevelOverride, item_rows.PriceLevelOverrideRow),
     ],
     Dataset.CATALOG: [
         # Rules come first, so that a device never holds a new item without them.
@@ -69,7 +69,6 @@ TARGETS: dict[Dataset, list[Target]] = {
             item_rows.ItemAliasRow,
             incremental_scope=item_models.ItemAlias.item_code.in_(STAGED_ITEM_CODES),
         ),
-        Target(item_models.WarehouseQuantity, item_rows.WarehouseQuantityRow),
         Target(Memo, MemoRow, Memo.item_code.is_not(None), Memo.item_code.in_(STAGED_ITEM_CODES)),
         Target(
             ExtraField,
@@ -78,6 +77,7 @@ TARGETS: dict[Dataset, list[Target]] = {
             ExtraField.item_code.in_(STAGED_ITEM_CODES),
         ),
     ],
+    Dataset.STOCK: [Target(item_models.WarehouseQuantity, item_rows.WarehouseQuantityRow)],
     Dataset.HISTORY: [
         Target(customer_models.CustomerSales, customer_rows.CustomerSalesRow),
         Target(customer_models.PurchaseHistory, customer_rows.PurchaseHistoryRow),
@@ -85,4 +85,4 @@ TARGETS: dict[Dataset, list[Target]] = {
     ],
 }
 
-INCREMENTAL_DATASETS = (Dataset.ACCOUNTS, Dataset.CUSTOMER_DETAILS, Dataset.CATALOG)
+INCREMENTAL_DATASETS = (Dataset.ACCOUNTS, Dataset.CUSTOMER_DETAILS, Dataset.CATALOG, Dataset.STOCK)

@@ -6,12 +6,14 @@ from itertools import chain
 
 from orderlane.documents.schemas import DocumentRow
 from orderlane.erp.datasets import Dataset, ReadRequest, ReadResult
+from orderlane.erp.sage100.assumptions import SALES_UNIT_FACTOR_COLUMN
 from orderlane.erp.sage100.mapping.balances import map_balances
 from orderlane.erp.sage100.mapping.customers import map_customer_details, map_customers
 from orderlane.erp.sage100.mapping.invoices import find_changed_invoices, map_posted_invoices
-from orderlane.erp.sage100.mapping.items import map_items
+from orderlane.erp.sage100.mapping.items import map_items, map_stock
 from orderlane.erp.sage100.mapping.orders import map_orders, map_unposted_invoices
 from orderlane.erp.sage100.mapping.price_codes import map_price_code_rules
+from orderlane.erp.sage100.mapping.price_levels import map_price_level_overrides
 from orderlane.erp.sage100.mapping.prices import PRICE_CODE_RECORD, map_item_rules
 from orderlane.erp.sage100.mapping.purchases import map_purchase_history
 from orderlane.erp.sage100.mapping.reference import CONTROL_TABLES, map_reference
@@ -28,14 +30,11 @@ REFERENCE_TABLES = (
     *CONTROL_TABLES["customer"],
     *CONTROL_TABLES["state"],
 )
-CUSTOMER_DETAIL_TABLES = (
-    *("AR_CustomerContact", "SO_ShipToAddress", "AR_CustomerMemo"),
-    "AR_PriceLevelByCustPriceCode",
-)
+CUSTOMER_DETAIL_TABLES = ("AR_CustomerContact", "SO_ShipToAddress", "AR_CustomerMemo")
 POSTED_INVOICE_TABLES = ("AR_InvoiceHistoryHeader", "AR_InvoiceHistoryDetail", "AR_OpenInvoice")
 UNPOSTED_INVOICE_TABLES = ("SO_InvoiceHeader", "SO_InvoiceDetail")
 ORDER_TABLES = ("SO_SalesOrderHeader", "SO_SalesOrderDetail")
-ITEM_DETAIL_TABLES = ("IM_AliasItem", "IM_ItemWarehouse", "IM_ItemMemo", "IM_PriceCode")
+ITEM_TABLES = ("CI_Item", "IM_AliasItem", "IM_ItemMemo", "IM_PriceCode")
 
 
 def limit_keys(values: Iterable[str]) -> list[str] | None:
@@ -48,8 +47,9 @@ def limit_keys(values: Iterable[str]) -> list[str] | None:
     return list(keys)
 
 
-async def load_updated(snapshot: Snapshot, table: str, since: date) -> None:
-    await snapshot.load(table, Comparison("DateUpdated", "ge", since))
+async def load_updated(snapshot: Snapshot, table: str, request: ReadRequest) -> None:
+    since = request.updated_since
+    await snapshot.load(table, *([Comparison("DateUpdated", "ge", since)] if since else []))
 
 
 async def read_reference(snapshot: Snapshot, _: ReadRequest) -> Iterator[ReadResult]:
@@ -69,10 +69,11 @@ async def read_accounts(snapshot: Snapshot, request: ReadRequest) -> Iterator[Re
         await snapshot.load_matching(table, "InvoiceNo", numbers)
     for table in (*UNPOSTED_INVOICE_TABLES, *ORDER_TABLES):
         await snapshot.load(table)
-    for table in ("AR_Options", "AR_BillToSoldTo", "AR_Customer"):
+    for table in ("AR_Options", "AR_BillToSoldTo", "AR_PriceLevelByCustPriceCode", "AR_Customer"):
         await snapshot.load(table)
     return chain(
         map_customers(snapshot),
+        map_price_level_overrides(snapshot),
         map_balances(snapshot),
         map_posted_invoices(snapshot, numbers),
         map_unposted_invoices(snapshot),
@@ -81,34 +82,22 @@ async def read_accounts(snapshot: Snapshot, request: ReadRequest) -> Iterator[Re
 
 
 async def read_customer_details(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
-    numbers = None
-    if request.updated_since:
-        await load_updated(snapshot, "AR_Customer", request.updated_since)
-        numbers = limit_keys(snapshot.iterate_column("AR_Customer", "CustomerNo"))
     for table in CUSTOMER_DETAIL_TABLES:
-        await snapshot.load_matching(table, "CustomerNo", numbers)
+        await load_updated(snapshot, table, request)
     return map_customer_details(snapshot)
 
 
-async def find_changed_items(snapshot: Snapshot, since: date) -> list[str] | None:
-    """Return the items that were edited, and those whose stock an edited order commits."""
-    await load_updated(snapshot, "CI_Item", since)
-    await load_updated(snapshot, "SO_SalesOrderHeader", since)
-    order_numbers = limit_keys(snapshot.iterate_column("SO_SalesOrderHeader", "SalesOrderNo"))
-    await snapshot.load_matching("SO_SalesOrderDetail", "SalesOrderNo", order_numbers)
-    return limit_keys(
-        chain(
-            snapshot.iterate_column("CI_Item", "ItemCode"),
-            snapshot.iterate_column("SO_SalesOrderDetail", "ItemCode"),
-        )
-    )
-
-
 async def read_catalog(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
-    since = request.updated_since
-    item_codes = await find_changed_items(snapshot, since) if since else None
+    """A refresh reads every row of an item that has one updated row."""
+    item_codes = None
+    if request.updated_since:
+        for table in ITEM_TABLES:
+            await load_updated(snapshot, table, request)
+        item_codes = limit_keys(
+            code for table in ITEM_TABLES for code in snapshot.iterate_column(table, "ItemCode")
+        )
     await snapshot.load("CI_Options")
-    for table in ("CI_Item", *ITEM_DETAIL_TABLES):
+    for table in ITEM_TABLES:
         await snapshot.load_matching(table, "ItemCode", item_codes)
     description_keys = None
     if item_codes is not None:
@@ -120,8 +109,19 @@ async def read_catalog(snapshot: Snapshot, request: ReadRequest) -> Iterator[Rea
     return chain(
         map_items(snapshot),
         map_item_rules(snapshot),
-        map_price_code_rules(snapshot, has_all_items=since is None),
+        map_price_code_rules(snapshot, has_all_items=request.updated_since is None),
     )
+
+
+async def read_stock(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
+    await load_updated(snapshot, "IM_ItemWarehouse", request)
+    item_codes = limit_keys(snapshot.iterate_column("IM_ItemWarehouse", "ItemCode"))
+    if request.updated_since and item_codes is not None:
+        await snapshot.load_matching("CI_Item", "ItemCode", item_codes)
+    else:
+        has_conversion = [Comparison(SALES_UNIT_FACTOR_COLUMN, "ne", factor) for factor in (0, 1)]
+        await snapshot.load("CI_Item", *has_conversion)
+    return map_stock(snapshot)
 
 
 def get_history_start(today: date, month_count: int) -> date:
@@ -159,5 +159,6 @@ DATASET_READERS: dict[
     Dataset.ACCOUNTS: read_accounts,
     Dataset.CUSTOMER_DETAILS: read_customer_details,
     Dataset.CATALOG: read_catalog,
+    Dataset.STOCK: read_stock,
     Dataset.HISTORY: read_history,
 }

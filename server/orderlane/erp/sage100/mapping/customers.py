@@ -17,7 +17,6 @@ from orderlane.erp.sage100.mapping.common import (
 from orderlane.erp.sage100.mapping.memos import build_extra_fields, build_memo
 from orderlane.erp.sage100.record import Record
 from orderlane.erp.sage100.snapshot import Snapshot
-from orderlane.items.schemas import PriceLevelOverrideRow
 from orderlane.memos.schemas import ExtraFieldRow, MemoRow
 
 
@@ -25,12 +24,18 @@ def join_address_lines(record: Record, *columns: str) -> str:
     return ", ".join(record[column] for column in columns if column in record)
 
 
+def find_bill_to_link(snapshot: Snapshot, customer: Record) -> Record:
+    return snapshot.find("AR_BillToSoldTo", *get_customer_key(customer))
+
+
+def get_bill_to_key(link: Record) -> tuple[str, str]:
+    return link.get_text("BillToDivisionNo"), link.get_text("BillToCustomerNo")
+
+
 def build_customer(snapshot: Snapshot, customer: Record, row_id: str) -> Iterator[CustomerRow]:
-    link = snapshot.find("AR_BillToSoldTo", *get_customer_key(customer))
+    link = find_bill_to_link(snapshot, customer)
     bill_to_id = find_related_customer_id(link, "BillTo")
-    bill_to = snapshot.find(
-        "AR_Customer", link.get_text("BillToDivisionNo"), link.get_text("BillToCustomerNo")
-    )
+    bill_to = snapshot.find("AR_Customer", *get_bill_to_key(link))
     yield CustomerRow(
         id=row_id,
         division=customer.get_text("ARDivisionNo"),
@@ -86,20 +91,6 @@ def build_ship_to(_: Snapshot, ship_to: Record, row_id: str) -> Iterator[ShipToR
     )
 
 
-def build_level_override(
-    _: Snapshot, override: Record, row_id: str
-) -> Iterator[PriceLevelOverrideRow]:
-    start_date = override.get_date("EffectiveDate")
-    yield PriceLevelOverrideRow(
-        id=f"{row_id}:{start_date or ''}",
-        customer_id=get_customer_id(override),
-        product_line=override.require_text("ProductLine"),
-        price_level=override.get_text("PriceLevel"),
-        start_date=start_date,
-        end_date=override.get_date("EndDate"),
-    )
-
-
 def map_customers(snapshot: Snapshot) -> Iterator[ReadResult]:
     yield from map_table(snapshot, "AR_Customer", CustomerRow, get_customer_id, build_customer)
     yield from map_table(
@@ -112,12 +103,6 @@ def map_customer_details(snapshot: Snapshot) -> Iterator[ReadResult]:
         ("AR_CustomerContact", ContactRow, ["ContactCode"], build_contact),
         ("SO_ShipToAddress", ShipToRow, ["ShipToCode"], build_ship_to),
         ("AR_CustomerMemo", MemoRow, ["MemoCode", "SeqNo"], build_memo),
-        (
-            "AR_PriceLevelByCustPriceCode",
-            PriceLevelOverrideRow,
-            ["ProductLine"],
-            build_level_override,
-        ),
     ):
         get_row_id = build_child_id(get_customer_id, *key_columns)
         yield from map_table(snapshot, table, row_type, get_row_id, build_rows)

@@ -75,10 +75,7 @@ def build_alias(_: Snapshot, alias: Record, row_id: str) -> Iterator[ItemAliasRo
 
 
 def build_stock(snapshot: Snapshot, stock: Record, row_id: str) -> Iterator[WarehouseQuantityRow]:
-    item = snapshot.find("CI_Item", get_item_code(stock))
-    if not item:
-        return
-    factor = get_unit_factor(item)
+    factor = get_unit_factor(snapshot.find("CI_Item", get_item_code(stock)))
     yield WarehouseQuantityRow(
         id=row_id,
         item_code=get_item_code(stock),
@@ -91,12 +88,13 @@ def build_stock(snapshot: Snapshot, stock: Record, row_id: str) -> Iterator[Ware
 
 
 def map_items(snapshot: Snapshot) -> Iterator[ReadResult]:
-    get_stock_id = build_child_id(get_item_code, "WarehouseCode")
     get_memo_id = build_child_id(get_owner_id, "MemoCode", "SeqNo")
     yield from map_table(snapshot, "CI_Item", ItemRow, get_item_code, build_item)
     yield from map_table(snapshot, "CI_Item", ExtraFieldRow, get_owner_id, build_extra_fields)
     yield from map_table(snapshot, "IM_AliasItem", ItemAliasRow, get_alias_id, build_alias)
-    yield from map_table(
-        snapshot, "IM_ItemWarehouse", WarehouseQuantityRow, get_stock_id, build_stock
-    )
     yield from map_table(snapshot, "IM_ItemMemo", MemoRow, get_memo_id, build_memo)
+
+
+def map_stock(snapshot: Snapshot) -> Iterator[ReadResult]:
+    get_row_id = build_child_id(get_item_code, "WarehouseCode")
+    return map_table(snapshot, "IM_ItemWarehouse", WarehouseQuantityRow, get_row_id, build_stock)

@@ -50,10 +50,9 @@ def iterate_tiers(rule: Record, factor: Decimal) -> Iterator[tuple[int, Decimal,
     break_qty = Decimal(0)
     for tier in range(1, TIER_COUNT + 1):
         upper_bound = rule.get_decimal(f"BreakQuantity{tier}")
-        if tier == 1 or upper_bound:
-            yield tier, break_qty, rule.get_decimal(f"DiscountMarkup{tier}")
         if not upper_bound:
             return
+        yield tier, break_qty, rule.get_decimal(f"DiscountMarkup{tier}")
         break_qty = (upper_bound / factor).quantize(QUANTITY_STEP, ROUND_FLOOR) + QUANTITY_STEP
 
 
@@ -113,7 +112,8 @@ def build_promotion(_: Snapshot, item: Record, row_id: str) -> Iterator[PriceRul
     else:
         return
     start_date, end_date = item.get_date("SaleStartingDate"), item.get_date("SaleEndingDate")
-    if start_date and end_date:
+    # A zero without dates is an item that was never on sale.
+    if value or end_date:
         yield PriceRuleRow(
             id=row_id,
             scope="promotion",
