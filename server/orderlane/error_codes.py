@@ -56,6 +56,12 @@ class ErrorCode(StrEnum):
     ERP_RECORD_ALREADY_LINKED = "erp_record_already_linked"
 
     # Payments and signatures
+    CARD_NUMBER_INVALID = "card_number_invalid"
+    PAYMENT_EXCEEDS_TOTAL = "payment_exceeds_total"
+    PAYMENT_PENDING = "payment_pending"
+    PAYMENT_CHANGED = "payment_changed"
+    LOCKED_BY_PAYMENT = "locked_by_payment"
+    TRANSACTION_ALREADY_SENT = "transaction_already_sent"
     SIGNATURE_TOO_LARGE = "signature_too_large"
     SIGNATURE_NOT_PNG = "signature_not_png"
     SIGNATURE_CONFLICT = "signature_conflict"

@@ -15,6 +15,7 @@ from orderlane.database import create_database_engine, create_session_factory
 from orderlane.erp.admin.router import router as erp_connection_router
 from orderlane.errors import ErrorBody, install_error_handlers
 from orderlane.health import router as health_router
+from orderlane.payments.router import router as payments_router
 from orderlane.reference.router import router as lookups_router
 from orderlane.request_limit import RequestLimitMiddleware
 from orderlane.request_text import reject_invalid_text
@@ -35,6 +36,7 @@ ROUTERS = [
     lookups_router,
     users_router,
     transactions_router,
+    payments_router,
     signatures_router,
     sync_router,
     socket_router,
