@@ -47,7 +47,7 @@ export const useFieldStyles = createStyles((colors) => ({
   },
   padded: { gap: spacing.sm, paddingHorizontal: 14 },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: 'none' },
   disabled: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
   input: {
     ...typography.input,
