@@ -23,6 +23,7 @@ from orderlane.signatures.router import router as signatures_router
 from orderlane.sync.listener import run_revision_listener
 from orderlane.sync.router import router as sync_router
 from orderlane.sync.socket import router as socket_router
+from orderlane.transactions.admin_router import router as submissions_router
 from orderlane.transactions.router import router as transactions_router
 from orderlane.users.router import router as users_router
 
@@ -38,6 +39,7 @@ ROUTERS = [
     transactions_router,
     payments_router,
     signatures_router,
+    submissions_router,
     sync_router,
     socket_router,
 ]

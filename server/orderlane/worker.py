@@ -1,12 +1,11 @@
 """The background jobs."""
 
-import asyncio
-
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from orderlane.config import Settings
 from orderlane.database import create_database_engine
 from orderlane.erp.mirror.job import refresh_mirror_when_due
+from orderlane.transactions.worker import run_submission_worker
 
 
 async def run_worker(settings: Settings) -> None:
@@ -20,7 +19,7 @@ async def run_worker(settings: Settings) -> None:
     )
     scheduler.start()
     try:
-        await asyncio.Event().wait()
+        await run_submission_worker(engine, settings)
     finally:
         scheduler.shutdown(wait=False)
         await engine.dispose()

@@ -1,6 +1,7 @@
 """The interface through which records are priced and created in the ERP."""
 
 from contextlib import AbstractAsyncContextManager
+from decimal import Decimal
 from typing import Protocol
 
 from pydantic import SecretStr
@@ -28,6 +29,9 @@ class ErpClient(Protocol):
 
     async def preview_transaction(self, content: TransactionContent) -> Recalculation:
         """Price `content` without storing it. Only an overridden line keeps its own price."""
+
+    async def read_order_total(self, number: str) -> Decimal:
+        """Return the total of an open order or quote."""
 
     async def allocate_order_number(self) -> str:
         """Consume the next number for an order or a quote."""

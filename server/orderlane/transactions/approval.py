@@ -13,6 +13,7 @@ from orderlane.reference.models import ErpOptions
 from orderlane.transactions.content_checks import authorize_content
 from orderlane.transactions.credit_approval import require_credit
 from orderlane.transactions.errors import PriceChangedError, SubmissionError
+from orderlane.transactions.quote_checks import authorize_quote_conversion, read_quote_total
 from orderlane.transactions.schemas import PriceChange, PushedTransaction
 from orderlane.users.access import has_permission, require_permission
 from orderlane.users.models import User
@@ -42,14 +43,25 @@ async def approve_transaction(
     Commits `session` before the ERP call. On return it holds the bill-to customer's credit lock,
     so the caller records the approval and commits.
     """
-    transaction, customer = await authorize_content(session, user, transaction)
     require_allowed_payment(user, transaction)
-    await require_company_rules(session, user, transaction)
-    await session.commit()
-    approval = Approval(transaction, await verify_prices(erp, user, transaction))
+    if quote_number := transaction.quote_number:
+        customer = await authorize_quote_conversion(session, user, transaction)
+        transaction = transaction.model_copy(update={"customer_id": customer.id})
+        await session.commit()
+        total = await read_quote_total(erp, quote_number, customer.id)
+    else:
+        transaction, customer = await authorize_content(session, user, transaction)
+        await require_company_rules(session, user, transaction)
+        await session.commit()
+        total = await verify_prices(erp, user, transaction)
     if not is_credit_overridden:
-        await require_credit(session, user, customer, transaction, approval.total)
-    return approval
+        await require_credit(session, user, customer, transaction, total)
+    return Approval(transaction, total)
+
+
+def require_salesperson(salesperson_code: str) -> None:
+    if not salesperson_code:
+        raise SubmissionError(ErrorCode.SALESPERSON_REQUIRED, "salespersonCode is empty.")
 
 
 def require_allowed_payment(user: User, transaction: PushedTransaction) -> None:
@@ -66,8 +78,8 @@ async def require_company_rules(
     session: AsyncSession, user: User, transaction: PushedTransaction
 ) -> None:
     company = await load_company_settings(session)
-    if user.role != "portal" and not transaction.salesperson_code:
-        raise SubmissionError(ErrorCode.SALESPERSON_REQUIRED, "salespersonCode is empty.")
+    if user.role != "portal":
+        require_salesperson(transaction.salesperson_code)
     if company.require_signature and transaction.signature_id is None:
         raise SubmissionError(ErrorCode.SIGNATURE_REQUIRED, "signatureId is null.")
     for line in transaction.lines:

@@ -10,7 +10,6 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
-    case,
     exists,
     func,
     or_,
@@ -18,6 +17,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from orderlane.advisory_locks import build_lock_key
 from orderlane.customers.models import Customer, CustomerBalance
 from orderlane.documents.models import Document
 from orderlane.transactions.models import Submission
@@ -60,7 +60,7 @@ async def check_credit(
 ) -> CreditCheck:
     """Lock the bill-to customer until `session` commits, and measure its exposure."""
     bill_to_id = get_bill_to_id(customer)
-    lock_key = func.hashtextextended(f"credit:{bill_to_id}", 0)
+    lock_key = build_lock_key(f"credit:{bill_to_id}")
     await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
     member_ids = select(Customer.id).where(
         or_(Customer.id == bill_to_id, Customer.national_account_id == bill_to_id)
@@ -105,7 +105,7 @@ def select_open_documents_total(bill_to_id: str) -> ScalarSelect[Decimal]:
         Document.kind == "invoice", Document.status == "unposted", Document.order_number.is_(None)
     )
     return select_sum(
-        case((is_open_order, Document.balance), else_=Document.total),
+        Document.balance,
         Document.bill_to_customer_id == bill_to_id,
         ~Document.is_deleted,
         or_(is_open_order, is_unposted_invoice),

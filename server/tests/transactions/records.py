@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from orderlane.erp.sage100.idempotency_key import encode_idempotency_key
+
 
 def build_line(item_code="TEA-CHAI-6", qty="1", unit_price="50.00", **fields):
     return {
@@ -71,3 +73,11 @@ def build_push(*transactions, customers=(), hotlist_changes=()):
         "transactions": list(transactions),
         "hotlistChanges": list(hotlist_changes),
     }
+
+
+def find_erp_rows(sage, record, table_name="SO_SalesOrderHeader"):
+    return sage.company.find_rows(table_name, Comment=encode_idempotency_key(record["localId"]))
+
+
+def get_outcome(result):
+    return result["state"], result["errorCode"]

@@ -1,30 +1,16 @@
-import json
+import asyncio
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 
+from orderlane.hotlists.models import Hotlist
 from orderlane.transactions.models import Submission
-from tests.accounts import create_auth_headers, create_user
 from tests.transactions.records import build_customer, build_line, build_push, build_transaction
 
 
-@pytest.fixture
-async def headers(session, settings):
+@pytest.fixture(autouse=True)
+def disable_waiting(settings):
     settings.push_timeout_seconds = 0
-    return await create_auth_headers(session, settings, await create_user(session))
-
-
-@pytest.fixture
-def push(client, headers):
-    async def push_records(*transactions, **other_records):
-        response = await client.post(
-            "/sync/push",
-            content=json.dumps(build_push(*transactions, **other_records)),
-            headers={**headers, "Content-Type": "application/json"},
-        )
-        return response.json()["results"]
-
-    return push_records
 
 
 async def set_stored_state(session, state):
@@ -32,8 +18,8 @@ async def set_stored_state(session, state):
     await session.commit()
 
 
-async def test_a_record_without_a_result_is_answered_queued(push):
-    results = await push(build_transaction(), customers=[build_customer()])
+async def test_a_record_without_a_result_is_answered_queued(rep):
+    results = await rep.push(build_transaction(), customers=[build_customer()])
 
     assert [(row["kind"], row["state"]) for row in results] == [
         ("customer", "queued"),
@@ -56,104 +42,127 @@ async def test_a_record_without_a_result_is_answered_queued(push):
         ({"version": 2**31}, "version"),
     ],
 )
-async def test_an_invalid_record_fails_alone(push, fields, field_name):
-    invalid, valid = await push(build_transaction(**fields), build_transaction())
+async def test_an_invalid_record_fails_alone(rep, fields, field_name):
+    invalid, valid = await rep.push(build_transaction(**fields), build_transaction())
 
     assert (invalid["state"], invalid["errorParams"]) == ("failed", {"field": field_name})
     assert valid["state"] == "queued"
 
 
-async def test_a_transaction_with_2001_lines_fails(push):
-    [result] = await push(build_transaction(lines=[build_line()] * 2001))
+async def test_a_transaction_with_2001_lines_fails(rep):
+    [result] = await rep.push(build_transaction(lines=[build_line()] * 2001))
 
     assert (result["state"], result["errorCode"]) == ("failed", "too_many_lines")
 
 
-async def test_a_push_of_101_records_is_refused(client, headers):
+async def test_a_push_of_101_records_is_refused(rep):
     body = build_push(*(build_transaction() for _ in range(101)))
 
-    response = await client.post("/sync/push", json=body, headers=headers)
+    response = await rep.post("/sync/push", body)
 
     assert (response.status_code, response.json()["code"]) == (413, "too_many_records")
 
 
-async def test_control_characters_are_removed_from_text(push, session):
+async def test_control_characters_are_removed_from_text(rep, session):
     record = build_transaction(po=" 4\x004\x1b1\ud8007\tA\n", comment="Back\x00 door\r\nRing\x07")
 
-    await push(record)
+    await rep.push(record)
 
     payload = (await session.get(Submission, record["localId"])).payload
     assert (payload["po"], payload["comment"]) == ("4417 A", "Back door\nRing")
 
 
-async def test_the_same_version_returns_the_stored_result(push, session):
+async def test_the_same_version_returns_the_stored_result(rep, session):
     record = build_transaction()
-    await push(record)
+    await rep.push(record)
     await set_stored_state(session, "hold")
 
-    [result] = await push({**record, "wasSentBefore": True})
+    [result] = await rep.push({**record, "wasSentBefore": True})
 
     assert (result["state"], result["errorCode"]) == ("hold", None)
 
 
 @pytest.mark.parametrize("state", ["failed", "hold"])
-async def test_a_newer_version_replaces_a_refused_submission(push, session, state):
+async def test_a_newer_version_replaces_a_refused_submission(rep, session, state):
     record = build_transaction()
-    await push(record)
+    await rep.push(record)
     await set_stored_state(session, state)
 
-    [result] = await push({**record, "version": 2, "po": "EDITED"})
+    [result] = await rep.push({**record, "version": 2, "po": "EDITED"})
 
     assert (result["version"], result["state"], result["errorCode"]) == (2, "queued", None)
 
 
 @pytest.mark.parametrize("state", ["queued", "synced", "review"])
 @pytest.mark.parametrize("change", [{"po": "EDITED"}, {"isCancelled": True}])
-async def test_a_change_to_an_accepted_submission_is_a_conflict(push, session, state, change):
+async def test_a_change_to_an_accepted_submission_is_a_conflict(rep, session, state, change):
     record = build_transaction()
-    await push(record)
+    await rep.push(record)
     await set_stored_state(session, state)
 
-    [result] = await push({**record, "version": 2, **change})
+    [result] = await rep.push({**record, "version": 2, **change})
 
     assert (result["state"], result["errorCode"]) == (state, "version_conflict")
 
 
-async def test_a_newer_version_with_the_same_content_receives_the_stored_result(push, session):
+async def test_a_newer_version_with_the_same_content_receives_the_stored_result(rep, session):
     record = build_transaction()
-    await push(record)
+    await rep.push(record)
     await set_stored_state(session, "synced")
 
-    [result] = await push({**record, "version": 2})
+    [result] = await rep.push({**record, "version": 2})
 
     assert (result["version"], result["state"], result["errorCode"]) == (2, "synced", None)
 
 
-async def test_an_invalid_record_can_be_cancelled(push):
+async def test_an_invalid_record_can_be_cancelled(rep):
     record = build_transaction(lines=[])
-    await push(record)
+    await rep.push(record)
 
-    [result] = await push({**record, "version": 2, "isCancelled": True})
-
-    assert result["state"] == "cancelled"
-
-
-async def test_a_delayed_push_does_not_undo_a_cancellation(push):
-    record = build_transaction()
-    await push({**record, "version": 2, "isCancelled": True})
-
-    [result] = await push(record)
+    [result] = await rep.push({**record, "version": 2, "isCancelled": True})
 
     assert result["state"] == "cancelled"
 
 
-async def test_the_local_id_of_another_user_reveals_nothing(push, client, session, settings):
+async def test_a_delayed_push_does_not_undo_a_cancellation(rep):
     record = build_transaction()
-    await push(record)
-    other_user = await create_user(session, user_name="other")
-    other_headers = await create_auth_headers(session, settings, other_user)
+    await rep.push({**record, "version": 2, "isCancelled": True})
 
-    response = await client.post("/sync/push", json=build_push(record), headers=other_headers)
+    [result] = await rep.push(record)
 
-    [result] = response.json()["results"]
+    assert result["state"] == "cancelled"
+
+
+async def test_the_local_id_of_another_user_reveals_nothing(rep, create_device):
+    record = build_transaction()
+    await rep.push(record)
+    other_rep = await create_device(user_name="other")
+
+    [result] = await other_rep.push(record)
+
     assert (result["state"], result["customerId"]) == ("failed", "")
+
+
+async def test_hotlist_changes_apply_without_the_invalid_one(rep, session):
+    change = {"hotlistId": "list-1", "kind": "item", "name": "Fall\x00", "memberId": "SYR-VAN"}
+    changes = [{**change, "operation": operation} for operation in ["create", "shuffle", "add"]]
+
+    await rep.push(hotlist_changes=changes)
+
+    hotlist = await session.get(Hotlist, "list-1")
+    assert (hotlist.name, hotlist.member_ids) == ("Fall", ["SYR-VAN"])
+
+
+async def test_waiting_pushes_hold_no_pooled_connection(
+    rep, settings, session, mirror, start_worker
+):
+    settings.push_timeout_seconds = 20
+    push_count = 20  # More than the 15 connections of the pool.
+    pushes = asyncio.gather(*(rep.push(build_transaction()) for _ in range(push_count)))
+
+    while await session.scalar(select(func.count(Submission.id))) < push_count:
+        await session.commit()
+    async with start_worker():
+        responses = await pushes
+
+    assert [result["state"] for [result] in responses] == ["synced"] * push_count

@@ -23,7 +23,7 @@ class ContractTransport(Transport):
     """Loads every document from the configured host, whatever host the WSDL names."""
 
     def __init__(self, service_url: str) -> None:
-        super().__init__()
+        super().__init__()  # type: ignore[no-untyped-call]  # zeep has no annotations here
         self.service_url = httpx.URL(service_url)
 
     def load(self, url: str) -> bytes:

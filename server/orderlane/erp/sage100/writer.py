@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
+from decimal import Decimal
 
 from pydantic import SecretStr
 
@@ -54,6 +55,10 @@ class SageWriter:
         order = soap_orders.build_preview_order(content)
         response = await self.soap.call_operation("PreviewSalesOrder", salesOrder=order)
         return soap_orders.parse_preview(require_result(response), content)
+
+    async def read_order_total(self, number: str) -> Decimal:
+        response = await self.soap.call_operation("GetSalesOrder", salesOrderNo=number)
+        return soap_orders.parse_totals(parse_record(require_result(response))).total
 
     async def allocate_order_number(self) -> str:
         return require_result_text(await self.soap.call_operation("GetNextSalesOrderNo"))
