@@ -110,6 +110,7 @@ CREATE TABLE `customers` (
 --> statement-breakpoint
 CREATE INDEX `customers_by_name` ON `customers` ("name" collate nocase);--> statement-breakpoint
 CREATE INDEX `customers_by_national_account_id` ON `customers` (`nationalAccountId`);--> statement-breakpoint
+CREATE INDEX `customers_by_local_id` ON `customers` (`localId`) WHERE "customers"."localId" is not null;--> statement-breakpoint
 CREATE TABLE `purchase_history` (
 	`id` text PRIMARY KEY NOT NULL,
 	`customerId` text NOT NULL,

@@ -1,0 +1,77 @@
+import { and, eq, or } from 'drizzle-orm';
+
+import type { CustomerRow } from '@/lib/api/generated';
+
+import type { Database } from './database';
+import { customers, type PendingCustomer, pendingCustomers, shipTos } from './schema';
+
+export interface Customer extends CustomerRow {
+  /** The record that this device created, until a pull brings the ERP's own. */
+  pending: PendingCustomer | null;
+}
+
+export function convertPendingCustomer(pending: PendingCustomer): Customer {
+  return {
+    id: pending.state === 'synced' && pending.erpNumber ? pending.erpNumber : pending.localId,
+    division: '',
+    number: '',
+    name: pending.name,
+    address1: pending.address1,
+    address2: pending.address2,
+    city: pending.city,
+    state: pending.addressState,
+    zip: pending.zip,
+    country: pending.country,
+    phone: pending.phone,
+    email: pending.email,
+    taxSchedule: pending.taxSchedule,
+    termsCode: pending.termsCode,
+    priceLevel: pending.priceLevel,
+    salespersonCode: pending.salespersonCode,
+    primaryShipToCode: '',
+    discountPct: '0',
+    status: 'active',
+    nationalAccountId: null,
+    localId: pending.localId,
+    pending,
+  };
+}
+
+/**
+ * `customerId` is an ERP id or a new customer's `localId`. A `localId` keeps resolving after the
+ * ERP assigns its number, so the result's `id` can differ from `customerId`.
+ */
+export async function findCustomer(
+  database: Database,
+  customerId: string,
+): Promise<Customer | null> {
+  const pending = await database
+    .select()
+    .from(pendingCustomers)
+    .where(
+      and(
+        eq(pendingCustomers.isCancelled, false),
+        or(
+          eq(pendingCustomers.localId, customerId),
+          and(eq(pendingCustomers.state, 'synced'), eq(pendingCustomers.erpNumber, customerId)),
+        ),
+      ),
+    )
+    .get();
+  const pendingCustomer = pending ? convertPendingCustomer(pending) : null;
+  const id = pendingCustomer?.id ?? customerId;
+  const pulled = await database
+    .select()
+    .from(customers)
+    .where(or(eq(customers.id, id), eq(customers.localId, id)))
+    .get();
+  return pulled ? { ...pulled, pending: null } : pendingCustomer;
+}
+
+export function listShipTos(database: Database, customerId: string) {
+  return database
+    .select()
+    .from(shipTos)
+    .where(eq(shipTos.customerId, customerId))
+    .orderBy(shipTos.code);
+}
