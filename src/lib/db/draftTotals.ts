@@ -1,0 +1,52 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Draft } from '@/domain/draft';
+import { estimateTotals, type Totals } from '@/domain/totals';
+
+import type { Database } from './database';
+import { customers, documents, pendingCustomers, shipTos, taxSchedules } from './schema';
+
+type TotalsKey = Pick<Draft, 'customerId' | 'shipToCode' | 'quoteNumber'>;
+
+/** What a draft's totals depend on, apart from the draft itself. */
+export interface TotalsBasis {
+  taxRates: Record<string, string>;
+  /** The ERP keeps a quote's amounts when it becomes an order. */
+  quoteTotals: Totals | null;
+}
+
+async function findTaxSchedule(database: Database, { customerId, shipToCode }: TotalsKey) {
+  const shipTo = await database
+    .select()
+    .from(shipTos)
+    .where(and(eq(shipTos.customerId, customerId), eq(shipTos.code, shipToCode)))
+    .get();
+  if (shipTo?.taxSchedule) return shipTo.taxSchedule;
+  const customer =
+    (await database.select().from(customers).where(eq(customers.id, customerId)).get()) ??
+    (await database
+      .select()
+      .from(pendingCustomers)
+      .where(eq(pendingCustomers.localId, customerId))
+      .get());
+  return customer?.taxSchedule ?? '';
+}
+
+export async function loadTotalsBasis(database: Database, key: TotalsKey): Promise<TotalsBasis> {
+  const schedule = await database
+    .select()
+    .from(taxSchedules)
+    .where(eq(taxSchedules.id, await findTaxSchedule(database, key)))
+    .get();
+  const { subtotal, discount, tax, freight, total } = documents;
+  const quoteTotals = await database
+    .select({ subtotal, discount, tax, freight, total })
+    .from(documents)
+    .where(eq(documents.id, `${key.customerId}:quote:${key.quoteNumber}`))
+    .get();
+  return { taxRates: schedule?.rates ?? {}, quoteTotals: quoteTotals ?? null };
+}
+
+export function calculateDraftTotals(draft: Draft, basis: TotalsBasis): Totals {
+  return basis.quoteTotals ?? estimateTotals(draft, basis.taxRates);
+}
