@@ -127,5 +127,9 @@ export function findNextBreak(tiers: PriceTiers, qty: string) {
   );
   if (!nextTier) return null;
   const breakQty = getDisplayedBreakQty(nextTier);
-  return { breakQty, missingQty: Big(breakQty).minus(qty).toFixed(), unitPrice: nextTier.unitPrice };
+  return {
+    breakQty,
+    missingQty: Big(breakQty).minus(qty).toFixed(),
+    unitPrice: nextTier.unitPrice,
+  };
 }

@@ -8,6 +8,7 @@ import { createDatabase } from '@/lib/db/database';
 import { prepareDatabase } from '@/lib/db/prepareDatabase';
 import type { DeviceServices } from '@/lib/device/services';
 import { createQueryClient } from '@/lib/queryClient';
+import { restoreDraft } from '@/stores/draft';
 import { expireSession, useSession } from '@/stores/session';
 
 import { LOCAL_QUERY_KEY } from './useLocalQuery';
@@ -32,6 +33,7 @@ async function openAccount(
   const connection = await services.openSqlite(`orderlane-${key}.db`);
   const database = createDatabase(connection, () => void reloadLocalQueries(queryClient));
   await prepareDatabase(database);
+  await restoreDraft(key);
 
   // A request that outlives this account's session must not use or expire the next user's.
   const isSignedIn = () => {
