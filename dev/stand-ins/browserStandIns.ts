@@ -1,6 +1,8 @@
 import type { DeviceServices } from '@/lib/device/services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserPrinter } from './browserPrinter';
+import { BrowserSignaturePad } from './BrowserSignaturePad';
 
 function subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void {
   const notifyListener = () => listener(navigator.onLine);
@@ -35,4 +37,6 @@ export const browserStandIns = {
 
   // Transaction entry
   DatePicker: BrowserDatePicker,
+  SignaturePad: BrowserSignaturePad,
+  printer: browserPrinter,
 } satisfies Partial<DeviceServices>;

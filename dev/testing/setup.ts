@@ -24,6 +24,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
   };
 });
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = jest.requireActual('node:crypto');
   return {

@@ -2,7 +2,9 @@ import * as SecureStore from 'expo-secure-store';
 
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { printer } from './printer';
 import type { DeviceServices } from './services';
+import { SignaturePad } from './SignaturePad';
 import { openSqlite } from './sqlite';
 
 export const deviceServices: DeviceServices = {
@@ -24,4 +26,6 @@ export const deviceServices: DeviceServices = {
 
   // Transaction entry
   DatePicker,
+  SignaturePad,
+  printer,
 };

@@ -19,6 +19,24 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+export interface SignaturePadProps {
+  inkColor: string;
+  /** Receives the whole drawing after each stroke. */
+  onChange: (pngBase64: string) => void;
+}
+
+export interface PrintableDocument {
+  title: string;
+  html: string;
+}
+
+export interface Printer {
+  printDocument(document: PrintableDocument): Promise<void>;
+  shareDocument(document: PrintableDocument): Promise<void>;
+  /** Resolves with false when the device has no mail account. */
+  emailDocument(document: PrintableDocument, recipient: string): Promise<boolean>;
+}
+
 /** What the entry point hands to the app. Each member is missing from a browser or from Node. */
 export interface DeviceServices {
   // Storage
@@ -40,4 +58,6 @@ export interface DeviceServices {
 
   // Transaction entry
   DatePicker: ComponentType<DatePickerProps>;
+  SignaturePad: ComponentType<SignaturePadProps>;
+  printer: Printer;
 }
