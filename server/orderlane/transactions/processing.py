@@ -20,7 +20,7 @@ from orderlane.transactions.customer_booking import book_customer
 from orderlane.transactions.errors import CreditError, DependencyPendingError, OutcomeUnknownError
 from orderlane.transactions.models import Submission
 from orderlane.transactions.quote_conversion import book_quote_conversion
-from orderlane.transactions.schemas import SubmissionState
+from orderlane.transactions.schemas import SubmissionRow, SubmissionState
 from orderlane.transactions.transaction_booking import book_transaction
 from orderlane.transactions.transitions import set_submission_state
 from orderlane.users.models import User
@@ -105,7 +105,12 @@ async def record_error(session: AsyncSession, submission: Submission, error: Api
     await session.rollback()
     await session.refresh(submission)
     state = select_error_state(submission, error)
+    previous_result = SubmissionRow.model_validate(submission).model_dump(exclude={"revision"})
+    previous_revision = submission.revision
     await set_submission_state(session, submission, state, error)
+    if SubmissionRow.model_validate(submission).model_dump(exclude={"revision"}) == previous_result:
+        # A retry with the same outcome gives the device nothing to pull.
+        submission.revision = previous_revision
     if state == "queued":
         backoff = timedelta(seconds=min(2**submission.retry_count, MAX_BACKOFF_SECONDS))
         submission.retry_at = func.now() + backoff

@@ -17,6 +17,7 @@ from orderlane.transactions.attempts import (
     end_attempt,
     find_earlier_booking,
 )
+from orderlane.transactions.customer_checks import resolve_customer_id
 from orderlane.transactions.errors import DependencyPendingError, OutcomeUnknownError
 from orderlane.transactions.models import Submission
 from orderlane.transactions.reservations import reserve_order_number
@@ -31,6 +32,9 @@ async def book_transaction(
 ) -> ErpRecord:
     # No check is repeated for an attempted submission: the ERP may already count it.
     if submission.attempted_at is None:
+        # This raises while a new customer has no number, before the slow search of the ERP.
+        await resolve_customer_id(session, user, submission.customer_id)
+        await session.commit()
         if record := await find_earlier_booking(erp, submission):
             return record
         await approve_submission(session, erp, user, submission)

@@ -254,3 +254,13 @@ async def test_a_submission_is_retried_only_after_its_backoff(
     await process_submission(engine, settings, result["id"])
 
     assert (await session.get(Submission, result["id"])).state == state
+
+
+async def test_a_retry_with_the_same_outcome_keeps_the_revision(worker, rep, sage):
+    sage.faults.is_down = True
+    order = build_transaction()
+    first_result = await rep.push_transaction(order)
+
+    result = await rep.push_transaction(order)
+
+    assert result["revision"] == first_result["revision"]
