@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/lib/device/services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { scanSearchIndex } from './scanSearchIndex';
 import { browserPrinter } from './browserPrinter';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 
@@ -30,6 +31,7 @@ export const browserStandIns = {
   // Sync
 
   // Search and scanning
+  searchIndex: scanSearchIndex,
 
   // Contact actions
 

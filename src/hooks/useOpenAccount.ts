@@ -33,6 +33,8 @@ async function openAccount(
   const connection = await services.openSqlite(`orderlane-${key}.db`);
   const database = createDatabase(connection, () => void reloadLocalQueries(queryClient));
   await prepareDatabase(database);
+  const { searchIndex } = services;
+  await searchIndex.prepare(database);
   await restoreDraft(key);
 
   // A request that outlives this account's session must not use or expire the next user's.
@@ -46,7 +48,7 @@ async function openAccount(
     getToken: () => (isSignedIn() ? (useSession.getState().token ?? undefined) : undefined),
     onSessionExpired: () => isSignedIn() && expireSession(),
   });
-  return { account: { key, serverUrl, database, client }, connection };
+  return { account: { key, serverUrl, database, searchIndex, client }, connection };
 }
 
 /** Returns a null `account` until its database is migrated, and closes it on unmount. */

@@ -1,5 +1,6 @@
 import type { ApiClient } from './api/client';
 import type { Database } from './db/database';
+import type { SearchIndex } from './db/search/searchIndex';
 
 /** What belongs to one user on one server. */
 export interface Account {
@@ -7,5 +8,6 @@ export interface Account {
   key: string;
   serverUrl: string;
   database: Database;
+  searchIndex: SearchIndex;
   client: ApiClient;
 }

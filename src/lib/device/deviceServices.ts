@@ -1,5 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
+import { fts5SearchIndex } from '@/lib/db/search/fts5';
+
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { printer } from './printer';
@@ -19,6 +21,7 @@ export const deviceServices: DeviceServices = {
   // Sync
 
   // Search and scanning
+  searchIndex: fts5SearchIndex,
 
   // Contact actions
 

@@ -2,6 +2,7 @@ import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { SqliteConnection } from '@/lib/db/database';
+import type { SearchIndex } from '@/lib/db/search/searchIndex';
 
 export interface SecureStorage {
   getItemAsync(key: string): Promise<string | null>;
@@ -51,6 +52,7 @@ export interface DeviceServices {
   // Sync
 
   // Search and scanning
+  searchIndex: SearchIndex;
 
   // Contact actions
 
