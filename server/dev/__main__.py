@@ -94,7 +94,7 @@ async def serve(environment: Environment, settings: Settings, sage: SageStandIn)
     config = uvicorn.Config(
         app, environment.host, environment.port, log_level="warning", timeout_graceful_shutdown=2
     )
-    mail_sink = await start_mail_sink(sage.received_mail, environment.port + 2)
+    mail_sink = await start_mail_sink(sage.received_mail, settings.smtp_port)
     async with mail_sink, asyncio.TaskGroup() as group:
         tasks = [
             group.create_task(run_worker(settings)),
@@ -118,6 +118,11 @@ def main() -> None:
         database_url=environment.database_url,
         secret_key=SecretStr("development-secret-key-for-test-logins"),
         signature_directory=state_directory / "signatures",
+        smtp_host=LOOPBACK_HOST,
+        smtp_port=environment.port + 2,
+        smtp_security="none",
+        smtp_user_name="",
+        smtp_sender_address="orders@harborsupply.example",
     )
     company = load_company(environment.erp_dataset_directory)
     with (

@@ -5,6 +5,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from orderlane.config import Settings
 from orderlane.database import create_database_engine
 from orderlane.erp.mirror.job import refresh_mirror_when_due
+from orderlane.mail.outbox import send_due_confirmations
 from orderlane.transactions.worker import run_submission_worker
 
 
@@ -16,6 +17,9 @@ async def run_worker(settings: Settings) -> None:
     # skipped each second of a long scan.
     scheduler.add_job(
         refresh_mirror_when_due, "interval", [engine, settings], seconds=1, max_instances=2
+    )
+    scheduler.add_job(
+        send_due_confirmations, "interval", [engine, settings], seconds=2, max_instances=2
     )
     scheduler.start()
     try:

@@ -56,13 +56,17 @@ def require_compatible_transaction(
         raise build_lock_error(payments)
 
 
-async def load_card_charges(session: AsyncSession, local_id: str) -> tuple[CardCharge, ...]:
+async def load_settled_payments(session: AsyncSession, local_id: str) -> Sequence[CardPayment]:
     """Return the approved payments, or raise `DependencyPendingError` while one is pending."""
     payments = await load_active_payments(session, local_id)
     if any(payment.status == "pending" for payment in payments):
         raise DependencyPendingError(
             ErrorCode.PAYMENT_PENDING, f"A card payment of transaction {local_id} is pending."
         )
+    return payments
+
+
+async def load_card_charges(session: AsyncSession, local_id: str) -> tuple[CardCharge, ...]:
     return tuple(
         CardCharge(
             payment_type=payment.payment_type,
@@ -71,7 +75,7 @@ async def load_card_charges(session: AsyncSession, local_id: str) -> tuple[CardC
             transaction_id=payment.gateway_transaction_id,
             amount=payment.amount,
         )
-        for payment in payments
+        for payment in await load_settled_payments(session, local_id)
     )
 
 

@@ -3,7 +3,6 @@
 from http import HTTPStatus
 
 from sqlalchemy import and_, or_, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.config import Settings
@@ -26,7 +25,8 @@ from orderlane.sync.revisions import allocate_revision
 from orderlane.transactions.approval import PAYABLE_TYPES, Approval, approve_transaction
 from orderlane.transactions.errors import SubmissionError
 from orderlane.transactions.intake import REPLACEABLE_STATES
-from orderlane.transactions.models import NumberReservation, Submission
+from orderlane.transactions.models import Submission
+from orderlane.transactions.reservations import reserve_order_number
 from orderlane.transactions.schemas import PushedTransaction
 from orderlane.users.models import User
 
@@ -36,12 +36,15 @@ async def process_card_payment(
 ) -> CardPayment:
     if earlier_attempt := await find_earlier_attempt(session, user, request):
         return earlier_attempt
+    local_id = str(request.transaction.local_id)
     card = decode_card_token(settings, user, request.card_token)
     await require_payable_transaction(session, user, request.transaction)
     async with open_erp_client(await require_erp_config(session, settings)) as erp:
         approval = await approve_transaction(session, erp, user, request.transaction)
         await session.commit()
-        order_number = await reserve_order_number(session, erp, approval.transaction)
+        order_number = request.transaction.quote_number
+        if request.transaction.type == "order" and not order_number:
+            order_number = await reserve_order_number(session, erp, local_id)
 
         # The revision lock serializes these checks with every other charge and push.
         revision = await allocate_revision(session)
@@ -53,7 +56,7 @@ async def process_card_payment(
             **card.model_dump(),
             id=str(request.idempotency_key),
             revision=revision,
-            transaction_local_id=str(approval.transaction.local_id),
+            transaction_local_id=local_id,
             transaction_type=approval.transaction.type,
             customer_id=approval.transaction.customer_id,
             amount=request.amount,
@@ -114,20 +117,6 @@ async def require_amount_due(
             f"amount {request.amount} exceeds the amount due, {amount_due}.",
             {"amountDue": str(amount_due)},
         )
-
-
-async def reserve_order_number(
-    session: AsyncSession, erp: ErpClient, transaction: PushedTransaction
-) -> str | None:
-    if transaction.type != "order" or transaction.quote_number:
-        return transaction.quote_number
-    local_id = str(transaction.local_id)
-    query = select(NumberReservation.number).filter_by(local_id=local_id)
-    if await session.scalar(query) is None:
-        values = {"local_id": local_id, "number": await erp.allocate_order_number()}
-        await session.execute(insert(NumberReservation).values(values).on_conflict_do_nothing())
-        await session.commit()
-    return await session.scalar(query)
 
 
 async def authorize_payment(

@@ -9,6 +9,7 @@ from orderlane.erp.client_types import ErpRecord
 from orderlane.erp.connection import ErpConfig
 from orderlane.erp.errors import ErpUnavailableError
 from orderlane.erp.reader import open_erp_reader
+from orderlane.mail.outbox import queue_confirmation
 from orderlane.sync.revisions import delete_rows, upsert_rows
 from orderlane.transactions.models import Submission
 from orderlane.transactions.transitions import set_submission_state
@@ -32,6 +33,7 @@ async def complete_submission(
             submission.booked_total = abs(document.total) if document else submission.approved_total
             if document:
                 await mirror_document(session, document, submission.revision)
+                await queue_confirmation(session, submission, document.id)
 
 
 async def mark_synced(session: AsyncSession, submission: Submission, record: ErpRecord) -> None:

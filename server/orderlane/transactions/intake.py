@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.database import JsonObject
 from orderlane.error_codes import ErrorCode
+from orderlane.payments.attachment import build_lock_error, load_active_payments
 from orderlane.transactions.errors import SubmissionError
 from orderlane.transactions.models import Submission
 from orderlane.transactions.parsing import ParsedRecord
@@ -40,7 +41,7 @@ async def replace_submission(
     session: AsyncSession, submission: Submission, record: ParsedRecord
 ) -> None:
     if record.envelope.is_cancelled:
-        await set_submission_state(session, submission, "cancelled")
+        await cancel_submission(session, submission)
     elif record.error:
         await set_submission_state(session, submission, "failed", record.error)
     else:
@@ -52,6 +53,13 @@ async def replace_submission(
     submission.is_credit_overridden = False
     session.add(submission)
     await session.flush()
+
+
+async def cancel_submission(session: AsyncSession, submission: Submission) -> None:
+    if payments := await load_active_payments(session, submission.id):
+        await set_submission_state(session, submission, "failed", build_lock_error(payments))
+    else:
+        await set_submission_state(session, submission, "cancelled")
 
 
 async def repeat_submission(

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from orderlane.erp.client import ErpClient
 from orderlane.erp.client_types import ErpRecord
 from orderlane.erp.errors import ErpRejectedError
+from orderlane.payments.attachment import load_active_payments
 from orderlane.transactions.attempts import begin_attempt, end_attempt
 from orderlane.transactions.models import Submission
 from orderlane.transactions.quote_checks import authorize_quote_conversion
@@ -22,8 +23,9 @@ async def book_quote_conversion(
     order = record if record and record.kind == "order" else None
     if submission.attempted_at is None:
         customer = await authorize_quote_conversion(session, user, transaction)
+        has_payment = transaction.payment or await load_active_payments(session, submission.id)
         # Someone else converted it. That is the requested result, unless a payment would be lost.
-        if order and order.customer_id == customer.id and transaction.payment is None:
+        if order and order.customer_id == customer.id and not has_payment:
             return order
         await approve_submission(session, erp, user, submission)
         await begin_attempt(session, submission)

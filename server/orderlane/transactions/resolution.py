@@ -11,6 +11,7 @@ from orderlane.audit.service import record_audit_event
 from orderlane.config import Settings
 from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
+from orderlane.payments.attachment import build_lock_error, load_active_payments
 from orderlane.sync.revisions import allocate_revision
 from orderlane.transactions.admin_queries import list_allowed_actions
 from orderlane.transactions.admin_schemas import SubmissionResolution
@@ -36,6 +37,8 @@ async def apply_resolution(
             await link_submission(session, settings, submission, resolution.erp_number or "")
             details["erpNumber"] = submission.erp_number or ""
         case "cancel":
+            if payments := await load_active_payments(session, submission.id):
+                raise build_lock_error(payments)
             await set_submission_state(session, submission, "cancelled")
         case "retry":
             await set_submission_state(session, submission, "queued")

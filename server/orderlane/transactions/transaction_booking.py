@@ -10,6 +10,11 @@ from orderlane.erp.client import ErpClient
 from orderlane.erp.client_types import ErpRecord, NewDocument
 from orderlane.erp.errors import ErpRejectedError
 from orderlane.error_codes import ErrorCode
+from orderlane.payments.attachment import (
+    load_card_charges,
+    load_settled_payments,
+    require_compatible_transaction,
+)
 from orderlane.transactions.approval import INVOICE_TYPES, approve_transaction
 from orderlane.transactions.attempts import (
     begin_attempt,
@@ -54,9 +59,11 @@ async def approve_submission(
 ) -> None:
     """The commit adds the total to the exposure and releases the credit lock in one step."""
     transaction = PushedTransaction.model_validate(submission.payload)
+    payments = await load_settled_payments(session, submission.id)
     approval = await approve_transaction(
         session, erp, user, transaction, is_credit_overridden=submission.is_credit_overridden
     )
+    require_compatible_transaction(payments, approval.transaction, approval.total)
     submission.approved_payload = approval.transaction.model_dump(mode="json", by_alias=True)
     submission.approved_total = approval.total
     await session.commit()
@@ -65,11 +72,11 @@ async def approve_submission(
 async def load_approved_document(session: AsyncSession, submission: Submission) -> NewDocument:
     transaction = PushedTransaction.model_validate(submission.approved_payload)
     company = await load_company_settings(session)
+    card_charges = await load_card_charges(session, submission.id)
     await session.commit()
     is_check = transaction.payment is not None and transaction.payment.method == "check"
-    return NewDocument(
-        transaction, company.check_payment_type if is_check else company.cash_payment_type
-    )
+    payment_type = company.check_payment_type if is_check else company.cash_payment_type
+    return NewDocument(transaction, payment_type, card_charges)
 
 
 async def create_invoice_once(

@@ -635,6 +635,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_submissions_state"), "submissions", ["state"], unique=False)
     op.create_index(op.f("ix_submissions_user_id"), "submissions", ["user_id"], unique=False)
+    op.create_table(
+        "confirmation_mails",
+        sa.Column("submission_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("document_id", sa.Text(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "retry_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("error_text", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_confirmation_mails_submission_id")
+        ),
+        sa.PrimaryKeyConstraint("submission_id", name=op.f("pk_confirmation_mails")),
+    )
+    op.create_index(
+        op.f("ix_confirmation_mails_state"), "confirmation_mails", ["state"], unique=False
+    )
     op.execute(
         "INSERT INTO sync_state (id, database_id, revision) VALUES (1, gen_random_uuid(), 0)"
     )
