@@ -26,12 +26,14 @@ class ReadRequest:
     """`updated_since` is None in a full scan.
 
     `invoice_balances` holds the mirror's unpaid invoices by number, with None for an unposted
-    one. It lets a refresh read the lines of only the invoices that changed.
+    one, and `customer_balances` its non-zero balances by customer id. With them a refresh reads
+    only the invoices and customers that changed.
     """
 
     today: date
     updated_since: date | None
     invoice_balances: Mapping[str, Decimal | None]
+    customer_balances: Mapping[str, Decimal]
 
 
 class MirrorWarning(ApiModel):

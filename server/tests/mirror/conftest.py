@@ -36,7 +36,7 @@ def read_rows(config):
 
     async def read(dataset, row_type, *fields):
         async with open_erp_reader(config) as reader:
-            batches = reader.read_dataset(dataset, ReadRequest(TODAY, None, {}))
+            batches = reader.read_dataset(dataset, ReadRequest(TODAY, None, {}, {}))
             results = [result async for batch in batches for result in batch]
         rows = [row.model_dump(mode="json") for row in results if isinstance(row, row_type)]
         return [tuple(row[field] for field in fields) for row in rows] if fields else rows

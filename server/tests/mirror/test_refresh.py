@@ -5,7 +5,7 @@ import pytest
 
 from dev.sage100.demo.build import build_small_company
 from dev.sage100.posting import complete_order
-from orderlane.customers.models import Contact, CustomerBalance
+from orderlane.customers.models import Contact, Customer, CustomerBalance
 from orderlane.documents.models import Document
 from orderlane.erp.mirror import datasets
 from orderlane.items.models import Item, PriceRule, WarehouseQuantity
@@ -16,6 +16,7 @@ from tests.mirror.sage_rows import (
     add_customer,
     add_history,
     add_item,
+    add_member,
     add_order,
     add_receivable,
     add_rule,
@@ -88,6 +89,36 @@ async def test_a_refresh_reads_updated_rows_of_unchanged_parents(company, mirror
     assert await mirror.list_values(Contact.name) == ["Luis"]
     assert await mirror.list_values(WarehouseQuantity.on_hand) == [2]
     assert await mirror.list_values(PriceRule.value) == [18]
+
+
+async def test_a_refresh_gives_a_bill_to_level_to_unchanged_members(company, mirror):
+    add_member(company, "B", **OLD)
+    await mirror.scan()
+
+    add_customer(company, PriceLevel=3)
+    await mirror.refresh()
+
+    assert await mirror.list_values(Customer.price_level) == ["3", "3"]
+
+
+async def test_an_updated_member_keeps_the_level_of_its_unchanged_bill_to(company, mirror):
+    add_customer(company, PriceLevel=3, **OLD)
+    await mirror.scan()
+
+    add_member(company, "B")
+    await mirror.refresh()
+
+    assert await mirror.list_values(Customer.price_level) == ["3", "3"]
+
+
+async def test_a_refresh_clears_the_balance_of_a_purged_invoice(company, mirror):
+    add_receivable(company)
+    await mirror.scan()
+
+    company.delete_rows("AR_OpenInvoice")
+    await mirror.refresh()
+
+    assert await mirror.list_values(CustomerBalance.balance) == [0]
 
 
 async def test_a_refresh_removes_an_ended_promotion(company, mirror):

@@ -47,6 +47,13 @@ def test_a_full_scan_is_due_after_its_interval(config, age, expected):
     assert is_full_scan_due(build_status(last_full_scan_at=age), config, NOW) is expected
 
 
+def test_a_full_scan_is_due_on_a_new_day(config):
+    config.full_scan_interval_minutes = 7 * 24 * 60
+    status = build_status(last_full_scan_at=86400, last_refresh_at=86400)
+
+    assert is_full_scan_due(status, config, NOW)
+
+
 async def test_a_request_made_during_a_scan_outlasts_it(session, session_factory):
     await request_full_scan(session)
     await session.commit()

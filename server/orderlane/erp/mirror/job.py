@@ -4,12 +4,12 @@ import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, date, datetime, timedelta
-from decimal import Decimal
 
 from sqlalchemy import case, func, select, text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from orderlane.config import Settings
+from orderlane.customers.models import CustomerBalance
 from orderlane.documents.models import Document
 from orderlane.erp.connection import ErpConfig, find_erp_config
 from orderlane.erp.datasets import Dataset, MirrorWarning, ReadRequest
@@ -53,10 +53,11 @@ async def open_locked_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession
             await session.commit()
 
 
-async def load_invoice_balances(session: AsyncSession) -> dict[str, Decimal | None]:
-    balance = func.sum(case((Document.status == "open", Document.balance)))
-    rows = await session.execute(
-        select(Document.number, balance)
+async def build_read_request(
+    session: AsyncSession, today: date, updated_since: date | None
+) -> ReadRequest:
+    invoices = await session.execute(
+        select(Document.number, func.sum(case((Document.status == "open", Document.balance))))
         .where(
             Document.kind.in_(["invoice", "creditMemo"]),
             Document.status != "paid",
@@ -64,13 +65,18 @@ async def load_invoice_balances(session: AsyncSession) -> dict[str, Decimal | No
         )
         .group_by(Document.number)
     )
-    return {number: amount for number, amount in rows}
+    customers = await session.execute(
+        select(CustomerBalance.id, CustomerBalance.balance).where(
+            CustomerBalance.balance != 0, ~CustomerBalance.is_deleted
+        )
+    )
+    return ReadRequest(today, updated_since, dict(invoices.all()), dict(customers.all()))
 
 
 async def refresh_datasets(
     session: AsyncSession, config: ErpConfig, today: date, updated_since: date | None
 ) -> list[MirrorWarning]:
-    request = ReadRequest(today, updated_since, await load_invoice_balances(session))
+    request = await build_read_request(session, today, updated_since)
     warnings = []
     async with open_erp_reader(config) as reader:
         for dataset in INCREMENTAL_DATASETS if updated_since else Dataset:

@@ -57,6 +57,12 @@ def is_refresh_due(status: MirrorStatus, config: ErpConfig, now: datetime) -> bo
 def is_full_scan_due(status: MirrorStatus, config: ErpConfig, now: datetime) -> bool:
     if status.last_full_scan_at is None or status.full_scan_requested_at:
         return True
+    # Aging changes with the date, for customers that a refresh does not read.
+    if (
+        status.last_refresh_at
+        and status.last_refresh_at.astimezone().date() < now.astimezone().date()
+    ):
+        return True
     return now >= status.last_full_scan_at + timedelta(minutes=config.full_scan_interval_minutes)
 
 

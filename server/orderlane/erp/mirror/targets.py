@@ -31,7 +31,7 @@ class Target:
 
 
 STAGED_ITEM_CODES = select(get_staged_table(item_models.Item).c.id)
-IS_CUSTOMER_FIELD = ExtraField.customer_id.is_not(None)
+STAGED_CUSTOMER_IDS = select(get_staged_table(customer_models.Customer).c.id)
 IS_POSTED_INVOICE = Document.kind.in_(["invoice", "creditMemo"]) & (Document.status != "unposted")
 
 TARGETS: dict[Dataset, list[Target]] = {
@@ -44,10 +44,19 @@ TARGETS: dict[Dataset, list[Target]] = {
         Target(reference_models.TaxSchedule, reference_rows.TaxScheduleRow),
     ],
     Dataset.ACCOUNTS: [
-        Target(customer_models.Customer, customer_rows.CustomerRow, true(), true()),
-        Target(customer_models.CustomerBalance, customer_rows.CustomerBalanceRow, true(), true()),
-        Target(item_models.PriceLevelOverride, item_rows.PriceLevelOverrideRow, true(), true()),
-        Target(ExtraField, ExtraFieldRow, IS_CUSTOMER_FIELD, IS_CUSTOMER_FIELD),
+        Target(customer_models.Customer, customer_rows.CustomerRow),
+        Target(customer_models.CustomerBalance, customer_rows.CustomerBalanceRow),
+        Target(
+            item_models.PriceLevelOverride,
+            item_rows.PriceLevelOverrideRow,
+            incremental_scope=item_models.PriceLevelOverride.customer_id.in_(STAGED_CUSTOMER_IDS),
+        ),
+        Target(
+            ExtraField,
+            ExtraFieldRow,
+            ExtraField.customer_id.is_not(None),
+            ExtraField.customer_id.in_(STAGED_CUSTOMER_IDS),
+        ),
         Target(Document, DocumentRow, Document.status != "paid", ~IS_POSTED_INVOICE),
     ],
     Dataset.CUSTOMER_DETAILS: [

@@ -1,15 +1,16 @@
 """Which tables each dataset loads, and in which order."""
 
-from collections.abc import Awaitable, Callable, Iterable, Iterator
+from collections.abc import Awaitable, Callable, Iterator
 from datetime import date
 from itertools import chain
 
 from orderlane.documents.schemas import DocumentRow
 from orderlane.erp.datasets import Dataset, ReadRequest, ReadResult
 from orderlane.erp.sage100.assumptions import SALES_UNIT_FACTOR_COLUMN
+from orderlane.erp.sage100.changes import find_changed_customers, find_changed_invoices, limit_keys
 from orderlane.erp.sage100.mapping.balances import map_balances
 from orderlane.erp.sage100.mapping.customers import map_customer_details, map_customers
-from orderlane.erp.sage100.mapping.invoices import find_changed_invoices, map_posted_invoices
+from orderlane.erp.sage100.mapping.invoices import map_posted_invoices
 from orderlane.erp.sage100.mapping.items import map_items, map_stock
 from orderlane.erp.sage100.mapping.orders import map_orders, map_unposted_invoices
 from orderlane.erp.sage100.mapping.price_codes import map_price_code_rules
@@ -20,9 +21,6 @@ from orderlane.erp.sage100.mapping.reference import CONTROL_TABLES, map_referenc
 from orderlane.erp.sage100.mapping.sales import map_sales
 from orderlane.erp.sage100.snapshot import Snapshot
 from orderlane.erp.sage100.table_reader import Comparison
-
-# Above this count of changed rows, reading whole tables takes fewer requests than reading by key.
-MAX_CHANGED_KEYS = 2500
 
 REFERENCE_TABLES = (
     *("CI_Options", "SO_Options", "AR_Salesperson", "AR_TermsCode", "IM_Warehouse"),
@@ -35,16 +33,6 @@ POSTED_INVOICE_TABLES = ("AR_InvoiceHistoryHeader", "AR_InvoiceHistoryDetail", "
 UNPOSTED_INVOICE_TABLES = ("SO_InvoiceHeader", "SO_InvoiceDetail")
 ORDER_TABLES = ("SO_SalesOrderHeader", "SO_SalesOrderDetail")
 ITEM_TABLES = ("CI_Item", "IM_AliasItem", "IM_ItemMemo", "IM_PriceCode")
-
-
-def limit_keys(values: Iterable[str]) -> list[str] | None:
-    """Return the distinct `values`, or None when there are too many to read by key."""
-    keys = set()
-    for value in values:
-        keys.add(value)
-        if len(keys) > MAX_CHANGED_KEYS:
-            return None
-    return list(keys)
 
 
 async def load_updated(snapshot: Snapshot, table: str, request: ReadRequest) -> None:
@@ -67,10 +55,14 @@ async def read_accounts(snapshot: Snapshot, request: ReadRequest) -> Iterator[Re
     numbers = find_changed_invoices(snapshot, request)
     for table in POSTED_INVOICE_TABLES:
         await snapshot.load_matching(table, "InvoiceNo", numbers)
-    for table in (*UNPOSTED_INVOICE_TABLES, *ORDER_TABLES):
+    for table in (*UNPOSTED_INVOICE_TABLES, *ORDER_TABLES, "AR_Options", "AR_BillToSoldTo"):
         await snapshot.load(table)
-    for table in ("AR_Options", "AR_BillToSoldTo", "AR_PriceLevelByCustPriceCode", "AR_Customer"):
-        await snapshot.load(table)
+    customer_numbers = None
+    if request.updated_since:
+        await load_updated(snapshot, "AR_Customer", request)
+        customer_numbers = find_changed_customers(snapshot, request.customer_balances, numbers)
+    for table in ("AR_Customer", "AR_PriceLevelByCustPriceCode"):
+        await snapshot.load_matching(table, "CustomerNo", customer_numbers)
     return chain(
         map_customers(snapshot),
         map_price_level_overrides(snapshot),

@@ -5,7 +5,7 @@ from decimal import Decimal
 from functools import partial
 
 from orderlane.documents.schemas import DocumentRow
-from orderlane.erp.datasets import ReadRequest, ReadResult
+from orderlane.erp.datasets import ReadResult
 from orderlane.erp.sage100.mapping.common import get_amount, get_customer_key, map_record
 from orderlane.erp.sage100.mapping.documents import (
     SUBTOTAL_COLUMNS,
@@ -98,24 +98,3 @@ def split_records(
 def map_posted_invoices(snapshot: Snapshot, numbers: Iterable[str]) -> Iterator[ReadResult]:
     for number in numbers:
         yield from map_invoice_number(snapshot, number)
-
-
-def has_balance(snapshot: Snapshot, number: str, expected: Decimal | None) -> bool:
-    try:
-        receivables = snapshot.iterate("AR_OpenInvoice", number)
-        return sum(get_amount(receivable, "Balance") for receivable in receivables) == expected
-    except ValueError:
-        # The row is reported when it is mapped.
-        return False
-
-
-def find_changed_invoices(snapshot: Snapshot, request: ReadRequest) -> list[str]:
-    """Return the numbers to read in full, given the unpaid and the recent invoices."""
-    numbers = sorted({*snapshot.iterate_invoice_numbers(), *request.invoice_balances})
-    if request.updated_since is None:
-        return numbers
-    return [
-        number
-        for number in numbers
-        if not has_balance(snapshot, number, request.invoice_balances.get(number))
-    ]
