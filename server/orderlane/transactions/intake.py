@@ -30,7 +30,7 @@ async def store_record(
         return build_unstored_result(record.kind, local_id, version, error)
     elif version > stored.version and stored.state in REPLACEABLE_STATES:
         await replace_submission(session, stored, record)
-    elif not has_same_content(stored, record):
+    elif not await has_same_content(session, stored, record):
         return build_conflict_result(stored, version)
     else:
         await repeat_submission(session, stored, version, revision)
@@ -73,10 +73,18 @@ async def repeat_submission(
     await session.flush()
 
 
-def has_same_content(stored: Submission, record: ParsedRecord) -> bool:
+async def has_same_content(session: AsyncSession, stored: Submission, record: ParsedRecord) -> bool:
     if record.envelope.is_cancelled:
         return stored.state == "cancelled"
-    return extract_content(stored.payload) == extract_content(record.payload)
+    stored_content, pushed_content = (
+        extract_content(stored.payload),
+        extract_content(record.payload),
+    )
+    # A device rewrites a new customer's `local_id` to its ERP id without raising the version.
+    new_customer = await session.get(Submission, stored_content.get("customerId", ""))
+    if new_customer and new_customer.customer_id == pushed_content.get("customerId"):
+        stored_content["customerId"] = new_customer.customer_id
+    return stored_content == pushed_content
 
 
 def extract_content(payload: JsonObject) -> JsonObject:

@@ -2,7 +2,7 @@ import pytest
 
 from orderlane.customers.models import CustomerBalance
 from orderlane.documents.models import Document
-from orderlane.erp.mirror.job import open_locked_session
+from orderlane.erp.mirror.job import open_refresh_session
 from orderlane.erp.reader import open_erp_reader
 from orderlane.erp.sage100.sdata_reader import SDataTableReader
 from orderlane.items.models import Item, PriceRule
@@ -188,7 +188,7 @@ async def test_a_missing_optional_table_does_not_stop_the_scan(sage, company, mi
 
 
 async def test_a_second_refresh_does_not_start_while_one_runs(sage, engine, mirror):
-    async with open_locked_session(engine):
+    async with open_refresh_session(engine):
         await mirror.scan()
 
     assert sage.operation_counts == {}

@@ -5,6 +5,8 @@ from pathlib import Path
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
 
 from orderlane.customers.models import Customer, CustomerBalance
 from orderlane.documents.models import Document
@@ -62,3 +64,14 @@ async def test_credit_case(session, case):
     check = await check_credit(session, customer, case["type"], Decimal(case["total"]), "new")
 
     assert {"exposure": str(check.exposure), "isApproved": check.is_approved} == case["expected"]
+
+
+async def test_a_check_blocks_one_for_another_member_of_the_account(session, session_factory):
+    first_member = build_row(Customer, national_account_id=CUSTOMER_ID)
+    second_member = build_row(Customer, national_account_id=CUSTOMER_ID)
+    await check_credit(session, first_member, "order", Decimal(1), "first")
+
+    async with session_factory() as other_session:
+        await other_session.execute(text("SET LOCAL lock_timeout = '1ms'"))
+        with pytest.raises(OperationalError, match="lock timeout"):
+            await check_credit(other_session, second_member, "order", Decimal(1), "second")

@@ -67,6 +67,16 @@ async def test_an_order_fails_when_its_customer_is_cancelled(rep):
     assert get_outcome(result) == ("failed", "customer_cancelled")
 
 
+async def test_a_repeat_under_the_customers_erp_id_is_no_conflict(rep):
+    customer = build_customer()
+    order = build_transaction(customerId=customer["localId"])
+    customer_result, _ = await rep.push(order, customers=[customer])
+
+    result = await rep.push_transaction(order, customerId=customer_result["customerId"])
+
+    assert get_outcome(result) == ("synced", None)
+
+
 async def test_a_portal_user_cannot_create_a_customer(portal):
     result = await portal.push_customer(build_customer())
 

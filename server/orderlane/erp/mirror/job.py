@@ -8,6 +8,7 @@ from datetime import UTC, date, datetime, timedelta
 from sqlalchemy import case, func, select, text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+from orderlane.advisory_locks import open_locked_session
 from orderlane.config import Settings
 from orderlane.customers.models import CustomerBalance
 from orderlane.documents.models import Document
@@ -28,28 +29,18 @@ from orderlane.error_codes import ErrorCode
 
 logger = logging.getLogger(__name__)
 
-# The two-key form of an advisory lock cannot collide with the one-key locks of submissions.
-REFRESH_LOCK_KEYS = (0x4F52444C, 1)
 # `DateUpdated` is a date in the ERP's time zone.
 UPDATE_OVERLAP = timedelta(days=1)
 
 
 @asynccontextmanager
-async def open_locked_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession | None]:
+async def open_refresh_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession | None]:
     """Yield a session that keeps one connection, or None while another refresh holds the lock."""
-    async with (
-        engine.connect() as connection,
-        AsyncSession(connection, expire_on_commit=False) as session,
-    ):
-        if not await session.scalar(select(func.pg_try_advisory_lock(*REFRESH_LOCK_KEYS))):
-            yield None
-            return
-        try:
-            yield session
-        finally:
+    async with open_locked_session(engine, "mirror refresh") as session:
+        yield session
+        if session:
             await session.rollback()
             await session.execute(text("DISCARD TEMP"))
-            await session.execute(select(func.pg_advisory_unlock(*REFRESH_LOCK_KEYS)))
             await session.commit()
 
 
@@ -106,13 +97,13 @@ async def run_refresh(session: AsyncSession, config: ErpConfig, now: datetime) -
 
 async def refresh_mirror(engine: AsyncEngine, config: ErpConfig) -> None:
     """Refresh now, unless a refresh is running. The outcome is recorded in MirrorStatus."""
-    async with open_locked_session(engine) as session:
+    async with open_refresh_session(engine) as session:
         if session:
             await run_refresh(session, config, datetime.now(UTC))
 
 
 async def refresh_mirror_when_due(engine: AsyncEngine, settings: Settings) -> None:
-    async with open_locked_session(engine) as session:
+    async with open_refresh_session(engine) as session:
         if session and (config := await find_erp_config(session, settings)):
             now = datetime.now(UTC)
             if is_refresh_due(await load_mirror_status(session), config, now):
