@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** A single row. `lastFullSyncAt` is null until the first Sync All finishes. */
 export const syncState = sqliteTable('sync_state', {
@@ -8,3 +8,10 @@ export const syncState = sqliteTable('sync_state', {
   lastFullSyncAt: text(),
   erpRefreshedAt: text(),
 });
+
+/** Rows of a table that is being sent again. Those still listed at its end are deleted. */
+export const staleRows = sqliteTable(
+  'stale_rows',
+  { tableName: text().notNull(), id: text().notNull() },
+  (table) => [primaryKey({ columns: [table.tableName, table.id] })],
+);

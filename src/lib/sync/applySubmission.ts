@@ -1,0 +1,90 @@
+import { eq } from 'drizzle-orm';
+
+import type { SubmissionRow } from '@/lib/api/generated';
+import type { Database } from '@/lib/db/database';
+import {
+  type PendingCustomer,
+  pendingCustomers,
+  type TransactionRecord,
+  transactions,
+} from '@/lib/db/schema';
+
+import { replaceCustomerId } from './replaceCustomerId';
+import type { RecordResult } from './report';
+
+type PushedRecord = PendingCustomer | TransactionRecord;
+
+function isApplicable(record: PushedRecord, submission: SubmissionRow): boolean {
+  if (record.state === 'synced') return false;
+  if (submission.version < record.version) {
+    // The office can release a held version while the device keeps an edit that it will not send.
+    return submission.state === 'synced' && ['draft', 'hold', 'failed'].includes(record.state);
+  }
+  // The answer to a running push is the latest one, even when a restore lowered the revision.
+  return record.state === 'syncing' || submission.revision > record.resultRevision;
+}
+
+function buildResultColumns(record: PushedRecord, submission: SubmissionRow) {
+  const { state, erpNumber, errorText, errorParams } = submission;
+  const localState = state === 'review' || state === 'cancelled' ? 'queued' : state;
+  return {
+    state: localState,
+    isInReview: state === 'review',
+    // Any final answer other than `cancelled` refuses the deletion.
+    isCancelled: record.isCancelled && localState === 'queued',
+    resultRevision: submission.revision,
+    syncedAt: state === 'synced' ? new Date().toISOString() : null,
+    erpNumber,
+    errorCode: submission.version < record.version ? 'version_conflict' : submission.errorCode,
+    errorText,
+    errorParams,
+  } as const;
+}
+
+/**
+ * Applies a result, from a push or a pull, to the record that it answers. Returns null when the
+ * result is obsolete, belongs to another device or confirms a deletion.
+ */
+async function applySubmission(
+  database: Database,
+  submission: SubmissionRow,
+): Promise<RecordResult | null> {
+  const table = submission.kind === 'customer' ? pendingCustomers : transactions;
+  const isRecord = eq(table.localId, submission.id);
+  const record: PushedRecord | undefined =
+    submission.kind === 'customer'
+      ? await database.select().from(pendingCustomers).where(isRecord).get()
+      : await database.select().from(transactions).where(isRecord).get();
+  if (!record || !isApplicable(record, submission)) return null;
+  if (submission.state === 'cancelled') {
+    await database.delete(table).where(isRecord);
+    return null;
+  }
+
+  const columns = buildResultColumns(record, submission);
+  const { state, erpNumber, errorCode, errorParams } = columns;
+  const { id: localId, customerId, bookedTotal, priceChanges } = submission;
+  const result = { localId, customerId, state, erpNumber, errorCode, errorParams };
+  if ('lines' in record) {
+    await database
+      .update(transactions)
+      .set({ ...columns, bookedTotal, priceChanges })
+      .where(isRecord);
+    return { ...result, type: record.type, customerName: record.customerName };
+  }
+  await database.update(pendingCustomers).set(columns).where(isRecord);
+  if (state === 'synced') await replaceCustomerId(database, record, customerId);
+  return { ...result, type: 'customer', customerName: record.name };
+}
+
+export async function applySubmissions(
+  database: Database,
+  submissions: SubmissionRow[],
+): Promise<RecordResult[]> {
+  const results: RecordResult[] = [];
+  for (const submission of submissions) {
+    const result = await applySubmission(database, submission);
+    if (result) results.push(result);
+  }
+  return results;
+}

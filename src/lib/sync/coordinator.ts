@@ -1,0 +1,88 @@
+import type { Account } from '@/lib/account';
+import { toAppError } from '@/lib/api/errors';
+import type { PullResponse, UserRow } from '@/lib/api/generated';
+
+import { applyPage } from './applyPage';
+import { pullPages } from './pull';
+import { deleteHotlistChanges, pushHotlistChanges } from './pushHotlists';
+import { pushCustomers, pushTransactions, requeueUnansweredRecords } from './pushRecords';
+import { pushSignatures } from './pushSignatures';
+import { addPage, addResults, createReport, type RecordResult, type SyncReport, type SyncScope } from './report';
+
+export interface SyncRequest {
+  scope: SyncScope;
+  /** Fetches results without sending anything. */
+  isPullOnly?: boolean;
+  onProgress?: (report: SyncReport) => void;
+}
+
+/** Updates what the app keeps outside SQLite. */
+export interface SyncListener {
+  onUserPulled(user: UserRow): void;
+  onCustomerSynced(localId: string, customerId: string): void;
+}
+
+/** Runs a sync after the earlier ones have ended. A failure is returned in the report. */
+export type RunSync = (request: SyncRequest) => Promise<SyncReport>;
+
+async function performSync(
+  account: Account,
+  listener: SyncListener,
+  { scope, isPullOnly, onProgress }: SyncRequest,
+): Promise<SyncReport> {
+  let report = createReport(scope);
+
+  function updateReport(nextReport: SyncReport) {
+    report = nextReport;
+    onProgress?.(report);
+  }
+
+  function handleResults(results: RecordResult[]) {
+    for (const { type, state, localId, customerId } of results) {
+      if (type === 'customer' && state === 'synced') listener.onCustomerSynced(localId, customerId);
+    }
+    updateReport(addResults(report, results));
+  }
+
+  async function handlePage(page: PullResponse) {
+    // Before the commit, so that a crash cannot leave the session older than the cursor.
+    page.changes.users?.forEach((user) => listener.onUserPulled(user));
+    handleResults(await applyPage(account.database, page, scope));
+    updateReport(addPage(report, page));
+  }
+
+  async function pushQueue() {
+    try {
+      await pushCustomers(account, handleResults);
+      await pushSignatures(account, handleResults);
+      await pushTransactions(account, handleResults);
+      return await pushHotlistChanges(account);
+    } finally {
+      await requeueUnansweredRecords(account.database);
+    }
+  }
+
+  try {
+    const lastHotlistSequence = isPullOnly ? null : await pushQueue();
+    updateReport({ ...report, phase: 'pull' });
+    await pullPages(account, scope, handlePage);
+    if (lastHotlistSequence) await deleteHotlistChanges(account.database, lastHotlistSequence);
+    return { ...report, phase: 'finished' };
+  } catch (error) {
+    return { ...report, error: toAppError(error) };
+  }
+}
+
+/** Create one for each launch of the app: it first requeues what the last launch was sending. */
+export async function createSyncCoordinator(
+  account: Account,
+  listener: SyncListener,
+): Promise<RunSync> {
+  await requeueUnansweredRecords(account.database);
+  let previousSync: Promise<unknown> = Promise.resolve();
+  return (request) => {
+    const sync = previousSync.then(() => performSync(account, listener, request));
+    previousSync = sync;
+    return sync;
+  };
+}
