@@ -4,6 +4,7 @@ import { deviceServices } from '@/lib/device/deviceServices';
 import type { DeviceServices } from '@/lib/device/services';
 
 import { openNodeSqlite } from '../stand-ins/nodeSqlite';
+import { openNodeWebSocket } from './nodeWebSocket';
 
 // Under jest-expo, the default build of axios resolves every request with no data.
 export const nodeHttpAdapter = jest
@@ -22,6 +23,8 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}): Dev
       deleteItemAsync: async (key) => void secrets.delete(key),
     },
     httpAdapter: nodeHttpAdapter,
+    openWebSocket: openNodeWebSocket,
+    playChime: jest.fn(),
     subscribeToConnectivity(listener) {
       listener(false);
       return () => undefined;

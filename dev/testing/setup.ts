@@ -25,6 +25,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = jest.requireActual('node:crypto');
   return {

@@ -6,6 +6,7 @@ import { useOpenAccount } from '@/hooks/useOpenAccount';
 import type { UserRow } from '@/lib/api/generated';
 
 import { CompanyProvider } from './CompanyProvider';
+import { SyncProvider } from './SyncProvider';
 
 interface AccountProviderProps {
   serverUrl: string;
@@ -21,7 +22,7 @@ export function AccountProvider({ serverUrl, user, children }: AccountProviderPr
     <QueryClientProvider client={queryClient}>
       <AccountContext value={account}>
         <UserContext value={user}>
-          <CompanyProvider>{children}</CompanyProvider>
+          <CompanyProvider><SyncProvider>{children}</SyncProvider></CompanyProvider>
         </UserContext>
       </AccountContext>
     </QueryClientProvider>

@@ -8,6 +8,7 @@ import { createDatabase } from '@/lib/db/database';
 import { prepareDatabase } from '@/lib/db/prepareDatabase';
 import type { DeviceServices } from '@/lib/device/services';
 import { createQueryClient } from '@/lib/queryClient';
+import { requeueUnansweredRecords } from '@/lib/sync/pushRecords';
 import { restoreDraft } from '@/stores/draft';
 import { expireSession, useSession } from '@/stores/session';
 
@@ -35,6 +36,7 @@ async function openAccount(
   await prepareDatabase(database);
   const { searchIndex } = services;
   await searchIndex.prepare(database);
+  await requeueUnansweredRecords(database);
   await restoreDraft(key);
 
   // A request that outlives this account's session must not use or expire the next user's.

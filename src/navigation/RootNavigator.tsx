@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useColors, useThemeName } from '@/hooks/useTheme';
+import { SyncSheet } from '@/screens/sync/SyncSheet';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -27,6 +28,7 @@ export function RootNavigator() {
 
         {/* Settings and administration */}
       </Stack.Navigator>
+      <SyncSheet />
     </NavigationContainer>
   );
 }

@@ -51,22 +51,21 @@ async def receive_subscription(websocket: WebSocket) -> Subscription:
     return Subscription.model_validate_json(message.get("text") or "")
 
 
-async def serve_subscriptions(websocket: WebSocket) -> None:
-    """Send counts for the latest subscription. A device sends a new one after each pull."""
+async def serve_subscription(websocket: WebSocket) -> None:
+    """Send counts until the device disconnects, which it does when its cursor changes."""
     async with asyncio.timeout(SUBSCRIPTION_TIMEOUT_SECONDS):
         subscription = await receive_subscription(websocket)
-    while True:
-        async with asyncio.TaskGroup() as tasks:
-            sender = tasks.create_task(send_pending_counts(websocket, subscription))
-            subscription = await receive_subscription(websocket)
-            sender.cancel()
+    async with asyncio.TaskGroup() as tasks:
+        sender = tasks.create_task(send_pending_counts(websocket, subscription))
+        await websocket.receive()
+        sender.cancel()
 
 
 @router.websocket("/ws")
 async def stream_pending_counts(websocket: WebSocket) -> None:
     await websocket.accept()
     try:
-        await serve_subscriptions(websocket)
+        await serve_subscription(websocket)
     except* WebSocketDisconnect:
         pass  # A disconnection is the normal end of a socket.
     except* SessionExpiredError:

@@ -99,8 +99,10 @@ DOCUMENTS = SyncedTable(
     Document, DocumentRow, [filter_by_document_kind(), filter_by_customer(Document.customer_id)]
 )
 
-# The tables of Quick transaction sync. Results follow the documents that they refer to.
+# The tables of Quick transaction sync: those that a push changes. Submissions follow the balances
+# and documents that they refer to.
 TRANSACTION_TABLES = [
+    SyncedTable(Hotlist, HotlistRow, [filter_by_owner(Hotlist.owner_id)]),
     SyncedTable(
         CustomerBalance,
         CustomerBalanceRow,
@@ -174,6 +176,5 @@ SYNCED_TABLES = [
         PurchaseHistoryRow,
         [filter_by_permission("view_orders"), filter_by_customer(PurchaseHistory.customer_id)],
     ),
-    SyncedTable(Hotlist, HotlistRow, [filter_by_owner(Hotlist.owner_id)]),
     *TRANSACTION_TABLES,
 ]

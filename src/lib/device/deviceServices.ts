@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { fts5SearchIndex } from '@/lib/db/search/fts5';
 
+import { playChime } from './chime';
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { printer } from './printer';
@@ -19,6 +20,8 @@ export const deviceServices: DeviceServices = {
   subscribeToConnectivity,
 
   // Sync
+  openWebSocket: (url) => new WebSocket(url),
+  playChime,
 
   // Search and scanning
   searchIndex: fts5SearchIndex,

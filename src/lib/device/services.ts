@@ -50,6 +50,8 @@ export interface DeviceServices {
   subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void;
 
   // Sync
+  openWebSocket(url: string): WebSocket;
+  playChime(): Promise<void>;
 
   // Search and scanning
   searchIndex: SearchIndex;

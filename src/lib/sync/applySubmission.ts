@@ -73,7 +73,7 @@ async function applySubmission(
     return { ...result, type: record.type, customerName: record.customerName };
   }
   await database.update(pendingCustomers).set(columns).where(isRecord);
-  if (state === 'synced') await replaceCustomerId(database, record, customerId);
+  if (state === 'synced') await replaceCustomerId(database, localId, customerId);
   return { ...result, type: 'customer', customerName: record.name };
 }
 

@@ -65,7 +65,7 @@ async function performSync(
   try {
     const lastHotlistSequence = isPullOnly ? null : await pushQueue();
     updateReport({ ...report, phase: 'pull' });
-    await pullPages(account, scope, handlePage);
+    await pullPages(account, scope, handlePage).finally(() => account.searchIndex.update(account.database));
     if (lastHotlistSequence) await deleteHotlistChanges(account.database, lastHotlistSequence);
     return { ...report, phase: 'finished' };
   } catch (error) {
@@ -73,12 +73,7 @@ async function performSync(
   }
 }
 
-/** Create one for each launch of the app: it first requeues what the last launch was sending. */
-export async function createSyncCoordinator(
-  account: Account,
-  listener: SyncListener,
-): Promise<RunSync> {
-  await requeueUnansweredRecords(account.database);
+export function createSyncCoordinator(account: Account, listener: SyncListener): RunSync {
   let previousSync: Promise<unknown> = Promise.resolve();
   return (request) => {
     const sync = previousSync.then(() => performSync(account, listener, request));

@@ -1,31 +1,12 @@
 import { eq } from 'drizzle-orm';
 
-import type { CustomerRow } from '@/lib/api/generated';
 import type { Database } from '@/lib/db/database';
 import {
-  customers,
   hotlistChanges,
   hotlists,
-  type PendingCustomer,
   signatures,
   transactions,
 } from '@/lib/db/schema';
-
-/** Stands for the ERP's row until the next Sync All replaces it. */
-function buildCustomerRow(customer: PendingCustomer, id: string): CustomerRow {
-  const [division = '', ...numberParts] = id.split('-');
-  return {
-    ...customer,
-    id,
-    division,
-    number: numberParts.join('-'),
-    state: customer.addressState,
-    primaryShipToCode: '',
-    discountPct: '0',
-    status: 'active',
-    nationalAccountId: null,
-  };
-}
 
 /** Queues operations, because the server's copy of a list can hold `localId` already. */
 async function replaceHotlistMember(
@@ -57,14 +38,9 @@ async function replaceHotlistMember(
 /** Points every reference to a pending customer at the id that the ERP gave it. */
 export async function replaceCustomerId(
   database: Database,
-  customer: PendingCustomer,
+  localId: string,
   customerId: string,
 ): Promise<void> {
-  const { localId } = customer;
-  await database
-    .insert(customers)
-    .values(buildCustomerRow(customer, customerId))
-    .onConflictDoNothing();
   for (const table of [transactions, signatures]) {
     await database.update(table).set({ customerId }).where(eq(table.customerId, localId));
   }

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { CardPaymentRow, SubmissionRow, UserRow } from '@/lib/api/generated';
+import type { CardPaymentRow, UserRow } from '@/lib/api/generated';
 
 export const users = sqliteTable('users', {
   id: text().primaryKey(),
@@ -28,21 +28,6 @@ export const companySettings = sqliteTable('company_settings', {
   cashPaymentType: text().notNull(),
   checkPaymentType: text().notNull(),
   cardPaymentType: text().notNull(),
-});
-
-export const submissions = sqliteTable('submissions', {
-  id: text().primaryKey(),
-  kind: text().$type<SubmissionRow['kind']>().notNull(),
-  version: integer().notNull(),
-  revision: integer().notNull(),
-  state: text().$type<SubmissionRow['state']>().notNull(),
-  customerId: text().notNull(),
-  erpNumber: text(),
-  bookedTotal: text(),
-  errorCode: text().$type<SubmissionRow['errorCode']>(),
-  errorText: text(),
-  errorParams: text({ mode: 'json' }).$type<SubmissionRow['errorParams']>().notNull(),
-  priceChanges: text({ mode: 'json' }).$type<SubmissionRow['priceChanges']>().notNull(),
 });
 
 export const cardPayments = sqliteTable(

@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAccount } from '@/hooks/useAccount';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useServices } from '@/hooks/useServices';
+import { subscribeToPendingCount } from '@/lib/sync/pendingSocket';
+import { loadCursor } from '@/lib/sync/pull';
+import { useSession } from '@/stores/session';
+import { useSyncStatus } from '@/stores/sync';
+
+import { showResultToasts } from './syncToasts';
+import { useCanReachServer } from './useCanReachServer';
+import type { RequestSync } from './useCoordinator';
+import { useOutbox } from './useOutbox';
+
+/** Keeps the badge's count current between syncs, and fetches results as they arrive. */
+export function usePendingCount(requestSync: RequestSync): void {
+  const { serverUrl } = useAccount();
+  const { openWebSocket } = useServices();
+  const token = useSession((session) => session.token);
+  const isIdle = useSyncStatus((status) => status.activeSyncCount === 0);
+  const canReachServer = useCanReachServer();
+  const { isAwaitingResults } = useOutbox();
+  const { data: cursor } = useLocalQuery(['cursor'], loadCursor);
+
+  const handleCount = useEffectEvent(async (pendingCount: number) => {
+    const hasRisen = pendingCount > useSyncStatus.getState().pendingCount;
+    useSyncStatus.setState({ pendingCount });
+    if (!hasRisen || !isAwaitingResults) return;
+    const report = await requestSync({ scope: 'transactions', isPullOnly: true });
+    if (report) showResultToasts(report);
+  });
+
+  useEffect(() => {
+    if (!canReachServer || !isIdle || !token || !cursor) return;
+    const onCount = (count: number) => void handleCount(count);
+    return subscribeToPendingCount({ serverUrl, token, cursor, openWebSocket, onCount });
+  }, [canReachServer, isIdle, serverUrl, token, cursor, openWebSocket]);
+}
