@@ -22,7 +22,9 @@ export function AccountProvider({ serverUrl, user, children }: AccountProviderPr
     <QueryClientProvider client={queryClient}>
       <AccountContext value={account}>
         <UserContext value={user}>
-          <CompanyProvider><SyncProvider>{children}</SyncProvider></CompanyProvider>
+          <CompanyProvider>
+            <SyncProvider>{children}</SyncProvider>
+          </CompanyProvider>
         </UserContext>
       </AccountContext>
     </QueryClientProvider>

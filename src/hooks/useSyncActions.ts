@@ -21,7 +21,10 @@ export function useSyncActions() {
     if (useSyncStatus.getState().isSyncing) return;
     useSyncStatus.setState({ isSyncing: true, report: createReport(scope) });
     const report = useConnectivity.getState().isConnected
-      ? await requestSync({ scope, onProgress: (progress) => useSyncStatus.setState({ report: progress }) })
+      ? await requestSync({
+          scope,
+          onProgress: (progress) => useSyncStatus.setState({ report: progress }),
+        })
       : { ...createReport(scope), error: new AppError('offline', 'isConnected is false.') };
     if (!report) return;
     useSyncStatus.setState({ isSyncing: false, report });

@@ -14,7 +14,10 @@ export function listUnsentResults({ results }: SyncReport): RecordResult[] {
 
 /** For example "Order 0001184", or "Order" before the ERP has numbered it. */
 export function describeRecord({ type, erpNumber }: RecordResult): string {
-  const name = type === 'customer' || type === 'signature' ? i18n.t(`sync.types.${type}`) : i18n.t(`common.types.${type}`);
+  const name =
+    type === 'customer' || type === 'signature'
+      ? i18n.t(`sync.types.${type}`)
+      : i18n.t(`common.types.${type}`);
   return erpNumber ? `${name} ${erpNumber}` : name;
 }
 

@@ -1,7 +1,12 @@
 import { toast } from 'sonner-native';
 
 import { describeError } from '@/lib/describeError';
-import { describeCounts, describeReason, describeRecord, listUnsentResults } from '@/lib/describeSync';
+import {
+  describeCounts,
+  describeReason,
+  describeRecord,
+  listUnsentResults,
+} from '@/lib/describeSync';
 import { joinDetails } from '@/lib/formatters';
 import type { SyncReport } from '@/lib/sync/report';
 import { i18n } from '@/locales';

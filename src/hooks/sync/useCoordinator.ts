@@ -13,7 +13,9 @@ export type RequestSync = (request: SyncRequest) => Promise<SyncReport | null>;
 export const RequestSyncContext = createContext<RequestSync | null>(null);
 
 function changeActiveSyncCount(difference: number): void {
-  useSyncStatus.setState(({ activeSyncCount }) => ({ activeSyncCount: activeSyncCount + difference }));
+  useSyncStatus.setState(({ activeSyncCount }) => ({
+    activeSyncCount: activeSyncCount + difference,
+  }));
 }
 
 /** Connects the account's coordinator to the stores for as long as the account is open. */

@@ -7,7 +7,14 @@ import { pullPages } from './pull';
 import { deleteHotlistChanges, pushHotlistChanges } from './pushHotlists';
 import { pushCustomers, pushTransactions, requeueUnansweredRecords } from './pushRecords';
 import { pushSignatures } from './pushSignatures';
-import { addPage, addResults, createReport, type RecordResult, type SyncReport, type SyncScope } from './report';
+import {
+  addPage,
+  addResults,
+  createReport,
+  type RecordResult,
+  type SyncReport,
+  type SyncScope,
+} from './report';
 
 export interface SyncRequest {
   scope: SyncScope;
@@ -65,7 +72,9 @@ async function performSync(
   try {
     const lastHotlistSequence = isPullOnly ? null : await pushQueue();
     updateReport({ ...report, phase: 'pull' });
-    await pullPages(account, scope, handlePage).finally(() => account.searchIndex.update(account.database));
+    await pullPages(account, scope, handlePage).finally(() =>
+      account.searchIndex.update(account.database),
+    );
     if (lastHotlistSequence) await deleteHotlistChanges(account.database, lastHotlistSequence);
     return { ...report, phase: 'finished' };
   } catch (error) {

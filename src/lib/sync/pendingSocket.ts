@@ -55,7 +55,8 @@ export function subscribeToPendingCount(options: PendingSocketOptions): () => vo
     socket = openWebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`);
     restartTimer(reconnect, IDLE_TIMEOUT_MS);
     socket.onopen = () => socket.send(JSON.stringify({ token, cursor }));
-    socket.onclose = ({ code }) => (code === CLOSE_CODE_SESSION_EXPIRED ? disconnect() : reconnect());
+    socket.onclose = ({ code }) =>
+      code === CLOSE_CODE_SESSION_EXPIRED ? disconnect() : reconnect();
     socket.onmessage = ({ data }) => {
       const count = parseCount(data);
       if (count === null) return;

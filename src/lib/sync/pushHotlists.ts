@@ -16,6 +16,9 @@ export async function pushHotlistChanges({ database, client }: Account): Promise
 }
 
 /** Call this after the pull that brings the changed lists: until then, reads need the operations. */
-export async function deleteHotlistChanges(database: Database, lastSequence: number): Promise<void> {
+export async function deleteHotlistChanges(
+  database: Database,
+  lastSequence: number,
+): Promise<void> {
   await database.delete(hotlistChanges).where(lte(hotlistChanges.sequence, lastSequence));
 }

@@ -17,7 +17,11 @@ type ResultListener = (results: RecordResult[]) => void;
 async function loadBatch(database: Database, table: PushedTable, ids: string[]): Promise<Batch> {
   const isQueued = and(inArray(table.localId, ids), eq(table.state, 'queued'));
   if (table === pendingCustomers) {
-    const rows = await database.select().from(pendingCustomers).where(isQueued).orderBy(table.savedAt);
+    const rows = await database
+      .select()
+      .from(pendingCustomers)
+      .where(isQueued)
+      .orderBy(table.savedAt);
     return { customers: rows.map(buildPushedCustomer), transactions: [] };
   }
   const rows = await database.select().from(transactions).where(isQueued).orderBy(table.savedAt);
@@ -53,7 +57,9 @@ async function pushRecords(
     remainingIds = remainingIds.filter((id) => !finishedIds.includes(id));
     if (claimedIds.length === 0) continue;
     const submissions = await sendPush(client, batch);
-    onResults(await database.transaction((transaction) => applySubmissions(transaction, submissions)));
+    onResults(
+      await database.transaction((transaction) => applySubmissions(transaction, submissions)),
+    );
   }
 }
 
@@ -92,10 +98,12 @@ export async function pushCustomers(account: Account, onResults: ResultListener)
 }
 
 export async function pushTransactions(account: Account, onResults: ResultListener): Promise<void> {
-  const { deferredResults, queuedIds } = await account.database.transaction(async (transaction) => ({
-    deferredResults: await deferDependentTransactions(transaction),
-    queuedIds: await listQueuedIds(transaction, transactions),
-  }));
+  const { deferredResults, queuedIds } = await account.database.transaction(
+    async (transaction) => ({
+      deferredResults: await deferDependentTransactions(transaction),
+      queuedIds: await listQueuedIds(transaction, transactions),
+    }),
+  );
   onResults(deferredResults);
   const deferredIds = new Set(deferredResults.map((result) => result.localId));
   const ids = queuedIds.filter((id) => !deferredIds.has(id));

@@ -16,19 +16,22 @@ export function takeBatch<Pushed>(records: Pushed[]): Pushed[] {
   });
 }
 
+function createMissingResultError(): AppError {
+  return new AppError('server_unreachable', 'The response to /sync/push lacks a result.');
+}
+
 /** Returns one result for each customer and then each transaction of `changes`. */
 export async function sendPush(
   client: ApiClient,
   changes: Partial<PushRequest>,
 ): Promise<SubmissionRow[]> {
   const body = { customers: [], transactions: [], hotlistChanges: [], ...changes };
-  const records = [...body.customers, ...body.transactions];
   const { results } = (await pushChanges({ client, body })).data;
-  if (!Array.isArray(results) || results.length !== records.length) {
-    throw new AppError('server_unreachable', `The push response lacks ${records.length} results.`);
-  }
-  // The result of a record that the server could not parse names no record.
-  return results.map((result, index) =>
-    result.id ? result : { ...result, id: records[index].localId, version: records[index].version },
-  );
+  if (!Array.isArray(results)) throw createMissingResultError();
+  return [...body.customers, ...body.transactions].map(({ localId, version }, index) => {
+    const result = results[index];
+    if (!result) throw createMissingResultError();
+    // The result of a record that the server could not parse names no record.
+    return result.id ? result : { ...result, id: localId, version };
+  });
 }

@@ -3,7 +3,11 @@ import { eq, sql } from 'drizzle-orm';
 import type { Account } from '@/lib/account';
 import type { ApiClient } from '@/lib/api/client';
 import { AppError, isRejection } from '@/lib/api/errors';
-import { type SignatureUpload, type UploadSignatureData, type UploadSignatureResponses } from '@/lib/api/generated';
+import {
+  type SignatureUpload,
+  type UploadSignatureData,
+  type UploadSignatureResponses,
+} from '@/lib/api/generated';
 import { customers, type SignatureRecord, signatures } from '@/lib/db/schema';
 
 import type { RecordResult } from './report';
@@ -46,7 +50,10 @@ async function uploadSignature(client: ApiClient, signature: SignatureRecord) {
       bodySerializer: null,
     });
     if (data.id === signature.id) return null;
-    throw new AppError('server_unreachable', `The response does not name signature ${signature.id}.`);
+    throw new AppError(
+      'server_unreachable',
+      `The response does not name signature ${signature.id}.`,
+    );
   } catch (error) {
     if (isRejection(error)) return error;
     throw error;
@@ -64,12 +71,17 @@ export async function pushSignatures(
     .where(eq(signatures.state, 'queued'));
   for (const { signature, customerName } of rows) {
     const rejection = await uploadSignature(client, signature);
-    const outcome = { state: rejection ? 'failed' : 'synced', errorCode: rejection?.code ?? null } as const;
+    const outcome = {
+      state: rejection ? 'failed' : 'synced',
+      errorCode: rejection?.code ?? null,
+    } as const;
     await database.update(signatures).set(outcome).where(eq(signatures.id, signature.id));
     const { id: localId, customerId, orderNumber: erpNumber } = signature;
     // A transaction's own result covers the signature that travels with it.
     if (!rejection && erpNumber === null) continue;
     const errorParams = rejection?.params ?? {};
-    onResults([{ ...outcome, type: 'signature', localId, customerId, customerName, erpNumber, errorParams }]);
+    onResults([
+      { ...outcome, type: 'signature', localId, customerId, customerName, erpNumber, errorParams },
+    ]);
   }
 }

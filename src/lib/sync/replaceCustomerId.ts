@@ -1,12 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/database';
-import {
-  hotlistChanges,
-  hotlists,
-  signatures,
-  transactions,
-} from '@/lib/db/schema';
+import { hotlistChanges, hotlists, signatures, transactions } from '@/lib/db/schema';
 
 /** Queues operations, because the server's copy of a list can hold `localId` already. */
 async function replaceHotlistMember(

@@ -45,7 +45,9 @@ export function createReport(scope: SyncScope): SyncReport {
 
 /** A later result replaces an earlier one for the same record. */
 export function addResults(report: SyncReport, results: RecordResult[]): SyncReport {
-  const entries = [...report.results, ...results].map((result) => [result.localId, result] as const);
+  const entries = [...report.results, ...results].map(
+    (result) => [result.localId, result] as const,
+  );
   return { ...report, results: [...new Map(entries).values()] };
 }
 
@@ -59,6 +61,9 @@ export function addPage(report: SyncReport, page: PullResponse): SyncReport {
   return { ...report, rowCounts, remainingCount, pendingCount };
 }
 
-export function countPulledRows({ rowCounts }: SyncReport, tableNames = STORED_TABLE_NAMES): number {
+export function countPulledRows(
+  { rowCounts }: SyncReport,
+  tableNames = STORED_TABLE_NAMES,
+): number {
   return tableNames.reduce((sum, name) => sum + (rowCounts[name] ?? 0), 0);
 }

@@ -29,16 +29,34 @@ export function SyncChoices() {
   return (
     <>
       <Column gap="xs">
-        <Text role="heading" variant="heading">{t('sync.title')}</Text>
+        <Text role="heading" variant="heading">
+          {t('sync.title')}
+        </Text>
         <Text variant="caption" color="textSecondary">
-          {lastSyncAt ? t('sync.lastSync', { time: formatDateTime(lastSyncAt) }) : t('home.neverSynced')}
+          {lastSyncAt
+            ? t('sync.lastSync', { time: formatDateTime(lastSyncAt) })
+            : t('home.neverSynced')}
         </Text>
       </Column>
-      {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t('sync.offline')} />}
+      {!isOnline && (
+        <Banner tone="warning" icon="cloud-offline-outline" message={t('sync.offline')} />
+      )}
       {backlog !== '' && <Banner icon="swap-vertical-outline" message={backlog} />}
       <RowCard>
-        <ListRow title={t('sync.all.title')} subtitle={t('sync.all.description')} leading={<IconTile icon="sync-outline" />} hasChevron onPress={syncAll} />
-        <ListRow title={t('sync.quick.title')} subtitle={t('sync.quick.description')} leading={<IconTile icon="flash-outline" tone="success" />} hasChevron onPress={syncTransactions} />
+        <ListRow
+          title={t('sync.all.title')}
+          subtitle={t('sync.all.description')}
+          leading={<IconTile icon="sync-outline" />}
+          hasChevron
+          onPress={syncAll}
+        />
+        <ListRow
+          title={t('sync.quick.title')}
+          subtitle={t('sync.quick.description')}
+          leading={<IconTile icon="flash-outline" tone="success" />}
+          hasChevron
+          onPress={syncTransactions}
+        />
       </RowCard>
     </>
   );

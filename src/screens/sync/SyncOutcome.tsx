@@ -24,17 +24,28 @@ export function SyncOutcome({ report }: { report: SyncReport }) {
   return (
     <>
       <Column gap="xs" aria-live="polite">
-        <Text role="heading" variant="heading">{error ? t('sync.failed') : t('sync.finished')}</Text>
+        <Text role="heading" variant="heading">
+          {error ? t('sync.failed') : t('sync.finished')}
+        </Text>
         <Text color="textSecondary">{error ? t('sync.nothingLost') : describeCounts(report)}</Text>
       </Column>
-      {error && <Banner tone={error.code === 'offline' ? 'warning' : 'danger'} message={describeError(error)} />}
+      {error && (
+        <Banner
+          tone={error.code === 'offline' ? 'warning' : 'danger'}
+          message={describeError(error)}
+        />
+      )}
       {isMirrorEmpty && <Banner tone="warning" message={t('sync.mirrorEmpty')} />}
       {unsentResults.length > 0 && <UnsentRecords results={unsentResults} />}
       <SyncSteps report={report} />
       {error ? (
         <Row gap="md">
           <Button grows variant="secondary" label={t('common.close')} onPress={closeSyncSheet} />
-          <Button grows label={t('common.retry')} onPress={scope === 'all' ? syncAll : syncTransactions} />
+          <Button
+            grows
+            label={t('common.retry')}
+            onPress={scope === 'all' ? syncAll : syncTransactions}
+          />
         </Row>
       ) : (
         <Button label={t('common.done')} onPress={closeSyncSheet} />

@@ -16,7 +16,9 @@ export function SyncProgress({ report }: { report: SyncReport }) {
   return (
     <>
       <Row justify="space-between">
-        <Text role="heading" variant="heading">{t('sync.running')}</Text>
+        <Text role="heading" variant="heading">
+          {t('sync.running')}
+        </Text>
         <Text variant="caption" color="textSecondary" isNumeric>
           {t('sync.percent', { percent: Math.round(fraction * 100) })}
         </Text>

@@ -50,4 +50,6 @@ export function SyncSteps({ report }: { report: SyncReport }) {
 }
 
 // The margins cancel the rows' own padding, which aligns them with the sheet's heading.
-const styles = StyleSheet.create({ rows: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+});

@@ -14,7 +14,19 @@ export interface Step {
 /** In the order in which the server sends them. */
 const TABLE_GROUPS: { name: StepName; tableNames: StoredTableName[] }[] = [
   { name: 'customers', tableNames: ['customers', 'shipTos', 'contacts', 'customerSales'] },
-  { name: 'items', tableNames: ['items', 'itemAliases', 'warehouseQuantities', 'priceRules', 'priceLevelOverrides', 'purchaseControls', 'memos', 'extraFields'] },
+  {
+    name: 'items',
+    tableNames: [
+      'items',
+      'itemAliases',
+      'warehouseQuantities',
+      'priceRules',
+      'priceLevelOverrides',
+      'purchaseControls',
+      'memos',
+      'extraFields',
+    ],
+  },
   { name: 'documents', tableNames: ['purchaseHistory', 'customerBalances', 'documents'] },
 ];
 
@@ -29,7 +41,10 @@ export function listSteps(report: SyncReport): Step[] {
   ];
   const currentIndex = {
     push: 0,
-    pull: Math.max(1, steps.findLastIndex((step) => step.count > 0)),
+    pull: Math.max(
+      1,
+      steps.findLastIndex((step) => step.count > 0),
+    ),
     finished: steps.length,
   }[report.phase];
   const currentState = report.error ? 'stopped' : 'running';

@@ -26,21 +26,6 @@ CREATE TABLE `company_settings` (
 	`cardPaymentType` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `submissions` (
-	`id` text PRIMARY KEY NOT NULL,
-	`kind` text NOT NULL,
-	`version` integer NOT NULL,
-	`revision` integer NOT NULL,
-	`state` text NOT NULL,
-	`customerId` text NOT NULL,
-	`erpNumber` text,
-	`bookedTotal` text,
-	`errorCode` text,
-	`errorText` text,
-	`errorParams` text NOT NULL,
-	`priceChanges` text NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
 	`userName` text NOT NULL,
@@ -341,6 +326,12 @@ CREATE TABLE `tax_schedules` (
 CREATE TABLE `warehouses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stale_rows` (
+	`tableName` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`tableName`, `id`)
 );
 --> statement-breakpoint
 CREATE TABLE `sync_state` (
