@@ -1,5 +1,8 @@
 """The background jobs."""
 
+import logging
+from asyncio import CancelledError
+
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from orderlane.config import Settings
@@ -9,9 +12,15 @@ from orderlane.mail.outbox import send_due_confirmations
 from orderlane.transactions.worker import run_submission_worker
 
 
+def is_not_cancellation(record: logging.LogRecord) -> bool:
+    """APScheduler logs a job that its own shutdown cancels as an error."""
+    return not (record.exc_info and isinstance(record.exc_info[1], CancelledError))
+
+
 async def run_worker(settings: Settings) -> None:
     """Run the jobs until the task is cancelled."""
     engine = create_database_engine(settings.database_url)
+    logging.getLogger("apscheduler.executors.default").addFilter(is_not_cancellation)
     scheduler = AsyncIOScheduler(job_defaults={"coalesce": True, "misfire_grace_time": None})
     # The second instance finds the refresh lock taken and returns, instead of being logged as
     # skipped each second of a long scan.

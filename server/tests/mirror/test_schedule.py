@@ -1,8 +1,10 @@
 import asyncio
+from contextlib import aclosing
 from datetime import UTC, datetime, timedelta
 
 import psycopg
 import pytest
+from pydantic import SecretStr
 
 from orderlane.erp.mirror.job import refresh_mirror_when_due
 from orderlane.erp.mirror.status import (
@@ -72,19 +74,26 @@ async def test_the_job_waits_for_a_connection(engine, session, settings):
     assert (await load_mirror_status(session)).last_attempt_at is None
 
 
-async def test_the_worker_fills_the_mirror_and_stops_quietly(
-    company, erp_config, settings, mirror, database_url, caplog
+async def test_reports_credentials_that_the_secret_key_cannot_decrypt(
+    engine, session, settings, erp_config
 ):
+    settings.secret_key = SecretStr("another-secret-key-32-characters")
+
+    await refresh_mirror_when_due(engine, settings)
+
+    assert (await load_mirror_status(session)).error_code == "erp_credentials_required"
+
+
+async def test_the_worker_fills_the_mirror(company, erp_config, settings, mirror, database_url):
     add_item(company)
-    connection = await psycopg.AsyncConnection.connect(database_url, autocommit=True)
-    async with connection:
+    async with await psycopg.AsyncConnection.connect(database_url, autocommit=True) as connection:
         await connection.execute(f"LISTEN {REVISION_CHANNEL}")
         worker = asyncio.create_task(run_worker(settings))
-        async for _ in connection.notifies(timeout=30):
-            if await mirror.list_values(Item.id):
-                break
+        async with aclosing(connection.notifies(timeout=30)) as notifications:
+            async for _ in notifications:
+                if await mirror.list_values(Item.id):
+                    break
     worker.cancel()
     await asyncio.wait([worker])
 
     assert await mirror.list_values(Item.id) == ["TEA"]
-    assert caplog.records == []

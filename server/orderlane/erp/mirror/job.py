@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from datetime import UTC, date, datetime, timedelta
 
 from sqlalchemy import case, func, select, text
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from orderlane.advisory_locks import open_locked_session
@@ -14,7 +15,7 @@ from orderlane.customers.models import CustomerBalance
 from orderlane.documents.models import Document
 from orderlane.erp.connection import ErpConfig, find_erp_config
 from orderlane.erp.datasets import Dataset, MirrorWarning, ReadRequest
-from orderlane.erp.errors import ErpUnavailableError
+from orderlane.erp.errors import ErpCredentialsRequiredError, ErpUnavailableError
 from orderlane.erp.mirror.datasets import refresh_dataset
 from orderlane.erp.mirror.status import (
     is_full_scan_due,
@@ -102,9 +103,22 @@ async def refresh_mirror(engine: AsyncEngine, config: ErpConfig) -> None:
             await run_refresh(session, config, datetime.now(UTC))
 
 
+async def run_refresh_when_due(session: AsyncSession, settings: Settings) -> None:
+    try:
+        config = await find_erp_config(session, settings)
+    except ErpCredentialsRequiredError as error:
+        await record_failure(session, error.body.code, str(error))
+        await session.commit()
+        return
+    now = datetime.now(UTC)
+    if config and is_refresh_due(await load_mirror_status(session), config, now):
+        await run_refresh(session, config, now)
+
+
 async def refresh_mirror_when_due(engine: AsyncEngine, settings: Settings) -> None:
-    async with open_refresh_session(engine) as session:
-        if session and (config := await find_erp_config(session, settings)):
-            now = datetime.now(UTC)
-            if is_refresh_due(await load_mirror_status(session), config, now):
-                await run_refresh(session, config, now)
+    try:
+        async with open_refresh_session(engine) as session:
+            if session:
+                await run_refresh_when_due(session, settings)
+    except OperationalError as error:
+        logger.warning("The mirror refresh cannot reach PostgreSQL: %s", error.orig)
