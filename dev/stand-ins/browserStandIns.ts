@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/lib/device/services';
 
+import { BrowserCameraPreview, requestBrowserCameraPermission } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { scanSearchIndex } from './scanSearchIndex';
 import { browserPrinter } from './browserPrinter';
@@ -32,6 +33,8 @@ export const browserStandIns = {
 
   // Search and scanning
   searchIndex: scanSearchIndex,
+  requestCameraPermission: requestBrowserCameraPermission,
+  CameraPreview: BrowserCameraPreview,
 
   // Contact actions
 

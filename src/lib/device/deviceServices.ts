@@ -3,6 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import { fts5SearchIndex } from '@/lib/db/search/fts5';
 
 import { playChime } from './chime';
+import { CameraPreview, requestCameraPermission } from './camera';
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { printer } from './printer';
@@ -25,6 +26,8 @@ export const deviceServices: DeviceServices = {
 
   // Search and scanning
   searchIndex: fts5SearchIndex,
+  requestCameraPermission,
+  CameraPreview,
 
   // Contact actions
 

@@ -10,6 +10,13 @@ export interface SecureStorage {
   deleteItemAsync(key: string): Promise<void>;
 }
 
+export interface CameraPreviewProps {
+  isTorchOn: boolean;
+  /** Repeats for as long as a barcode is in view. */
+  onCodeDetected: (code: string) => void;
+  onError: () => void;
+}
+
 export interface DatePickerProps {
   label: string;
   value: string;
@@ -55,6 +62,8 @@ export interface DeviceServices {
 
   // Search and scanning
   searchIndex: SearchIndex;
+  requestCameraPermission(): Promise<boolean>;
+  CameraPreview: ComponentType<CameraPreviewProps>;
 
   // Contact actions
 
