@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useTransactionStarter } from '@/hooks/useTransactionStarter';
+import { joinDetails } from '@/lib/formatters';
+import { useDraft } from '@/stores/draft';
+import { hasContent, isSubmitted } from '@/stores/editor/draftClosing';
+
+import { RowCard } from './ui/Card';
+import { IconTile } from './ui/IconTile';
+import { ListRow } from './ui/ListRow';
+
+/** Offers the autosaved draft, and renders nothing without one. */
+export function ResumeDraftBanner() {
+  const { t } = useTranslation();
+  const draft = useDraft();
+  const { resumeTransaction } = useTransactionStarter();
+  const localId = draft?.localId ?? '';
+  const submission = useLocalQuery(['isSubmitted', localId], (database) =>
+    isSubmitted(database, localId),
+  );
+  if (!draft || !hasContent(draft) || submission.data !== false) return null;
+  return (
+    <RowCard>
+      <ListRow
+        title={t('editor.start.resume')}
+        subtitle={joinDetails(
+          draft.customerName,
+          t(`common.types.${draft.type}`),
+          t('common.lineCount', { count: draft.lines.length }),
+        )}
+        leading={<IconTile icon="create-outline" />}
+        hasChevron
+        onPress={resumeTransaction}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,21 @@
+import { toast } from 'sonner-native';
+
+import { describeError } from '@/lib/describeError';
+import { describeRestriction } from '@/lib/describeRestriction';
+import type { EditorContext } from '@/stores/editor/editQueue';
+import type { AddResult } from '@/stores/editor/lineEdits';
+
+import { useAccount, useUser } from './useAccount';
+
+export function useEditorContext(): EditorContext {
+  return { database: useAccount().database, user: useUser() };
+}
+
+export function reportEditError(error: unknown): void {
+  toast.error(describeError(error));
+}
+
+export function reportRefusals(result: AddResult | null): void {
+  for (const { restriction, description } of result?.refusals ?? [])
+    toast.warning(describeRestriction(restriction, description));
+}

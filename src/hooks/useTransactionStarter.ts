@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import type { TransactionType } from '@/domain/draft';
+import type { ItemQuantity } from '@/domain/draftLines';
+import type { DocumentRow } from '@/lib/api/generated';
+import { findQuoteConversion } from '@/lib/db/quoteConversions';
+import type { ItemSource } from '@/navigation/types';
+import { requestCustomer } from '@/stores/customerRequest';
+import { getDraft } from '@/stores/draft';
+import {
+  findResumableDraft,
+  type Opening,
+  openNewDraft,
+  openQuoteConversion,
+  openReorder,
+  openSavedTransaction,
+  type ReorderSource,
+} from '@/stores/editor/draftOpening';
+import { renewDraft } from '@/stores/editor/draftRenewal';
+import { addItems } from '@/stores/editor/lineEdits';
+import { useSettings } from '@/stores/settings';
+
+import { reportEditError, reportRefusals, useEditorContext } from './useEditorContext';
+import { useIsTablet } from './useIsTablet';
+
+interface StartOptions {
+  /** Without it, the user chooses a customer. */
+  customerId?: string;
+  type?: TransactionType;
+  /** These join the open draft unless it has another customer or type. */
+  items?: ItemQuantity[];
+  /** The item list to open on, instead of the user's default. */
+  source?: ItemSource;
+}
+
+const DEFAULT_SOURCES = { select: 'all', lastPurchase: 'lastPurchases', none: undefined } as const;
+
+/** Every way into the editor. Each function keeps the open draft and reports its own failure. */
+export function useTransactionStarter() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = useEditorContext();
+  const isTablet = useIsTablet();
+  const { database, user } = context;
+
+  async function showEditor(opening: Opening | null, source?: ItemSource) {
+    const name = opening?.storedDraft?.customerName;
+    if (name) toast.info(t('editor.start.previousDraftSaved', { name }));
+    await renewDraft(context);
+    navigation.navigate('Editor', { source }, { pop: true });
+    if (source && !isTablet) navigation.navigate('EditorItems', { source });
+  }
+
+  async function chooseCustomer(): Promise<string | null> {
+    const [firstId, ...otherIds] = user.role === 'portal' ? (user.allowedCustomerIds ?? []) : [];
+    return firstId && otherIds.length === 0 ? firstId : requestCustomer();
+  }
+
+  async function canJoinOpenDraft({ customerId, type }: StartOptions): Promise<boolean> {
+    const draft = await findResumableDraft(database);
+    if (!draft || draft.quoteNumber) return false;
+    return (customerId ?? draft.customerId) === draft.customerId && (type ?? draft.type) === draft.type;
+  }
+
+  async function startTransaction(options: StartOptions) {
+    const { type, items, source } = options;
+    let opening: Opening | null = null;
+    if (!items || !(await canJoinOpenDraft(options))) {
+      const customerId = options.customerId ?? (await chooseCustomer());
+      if (!customerId) return;
+      opening = await openNewDraft(context, { customerId, type });
+    }
+    if (items) reportRefusals(await addItems(database, items, 'addQuantity'));
+    const defaultSource = items ? undefined : DEFAULT_SOURCES[useSettings.getState().itemListDefault];
+    await showEditor(opening, source ?? defaultSource);
+  }
+
+  async function editTransaction(localId: string) {
+    const opening = await openSavedTransaction(context, localId);
+    if (opening) await showEditor(opening);
+    else toast.error(t('editor.start.alreadySent'));
+  }
+
+  async function convertQuote(quote: DocumentRow) {
+    const conversion = await findQuoteConversion(database, quote.customerId, quote.number);
+    if (conversion?.state === 'draft') return editTransaction(conversion.localId);
+    if (conversion) return navigation.navigate('TransactionDetail', { localId: conversion.localId });
+    const isOpen = getDraft()?.quoteNumber === quote.number;
+    await showEditor(isOpen ? null : await openQuoteConversion(context, quote));
+  }
+
+  return {
+    startTransaction: (options: StartOptions = {}) =>
+      startTransaction(options).catch(reportEditError),
+    resumeTransaction: () => showEditor(null).catch(reportEditError),
+    editTransaction: ({ localId }: { localId: string }) =>
+      editTransaction(localId).catch(reportEditError),
+    /** Takes a document or a transaction record as it is. */
+    reorderLines: (source: ReorderSource) =>
+      openReorder(context, source).then(showEditor).catch(reportEditError),
+    convertQuote: (quote: DocumentRow) => convertQuote(quote).catch(reportEditError),
+  };
+}

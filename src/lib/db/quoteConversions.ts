@@ -1,0 +1,19 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from './database';
+import { transactions } from './schema';
+
+/** Finds the order on this device that was made from a quote, in any state. */
+export function findQuoteConversion(database: Database, customerId: string, quoteNumber: string) {
+  return database
+    .select({ localId: transactions.localId, state: transactions.state })
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.customerId, customerId),
+        eq(transactions.quoteNumber, quoteNumber),
+        eq(transactions.isCancelled, false),
+      ),
+    )
+    .get();
+}
