@@ -9,8 +9,8 @@ import { findQuoteConversion } from '@/lib/db/quoteConversions';
 import type { ItemSource } from '@/navigation/types';
 import { requestCustomer } from '@/stores/customerRequest';
 import { getDraft } from '@/stores/draft';
+import { findResumableDraft } from '@/stores/editor/draftClosing';
 import {
-  findResumableDraft,
   type Opening,
   openNewDraft,
   openQuoteConversion,
@@ -61,7 +61,9 @@ export function useTransactionStarter() {
   async function canJoinOpenDraft({ customerId, type }: StartOptions): Promise<boolean> {
     const draft = await findResumableDraft(database);
     if (!draft || draft.quoteNumber) return false;
-    return (customerId ?? draft.customerId) === draft.customerId && (type ?? draft.type) === draft.type;
+    return (
+      (customerId ?? draft.customerId) === draft.customerId && (type ?? draft.type) === draft.type
+    );
   }
 
   async function startTransaction(options: StartOptions) {
@@ -73,7 +75,9 @@ export function useTransactionStarter() {
       opening = await openNewDraft(context, { customerId, type });
     }
     if (items) reportRefusals(await addItems(database, items, 'addQuantity'));
-    const defaultSource = items ? undefined : DEFAULT_SOURCES[useSettings.getState().itemListDefault];
+    const defaultSource = items
+      ? undefined
+      : DEFAULT_SOURCES[useSettings.getState().itemListDefault];
     await showEditor(opening, source ?? defaultSource);
   }
 
@@ -86,7 +90,8 @@ export function useTransactionStarter() {
   async function convertQuote(quote: DocumentRow) {
     const conversion = await findQuoteConversion(database, quote.customerId, quote.number);
     if (conversion?.state === 'draft') return editTransaction(conversion.localId);
-    if (conversion) return navigation.navigate('TransactionDetail', { localId: conversion.localId });
+    if (conversion)
+      return navigation.navigate('TransactionDetail', { localId: conversion.localId });
     const isOpen = getDraft()?.quoteNumber === quote.number;
     await showEditor(isOpen ? null : await openQuoteConversion(context, quote));
   }

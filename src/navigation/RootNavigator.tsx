@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CustomerRequestHost } from '@/components/CustomerRequestHost';
 import { useColors, useThemeName } from '@/hooks/useTheme';
 import { SyncSheet } from '@/screens/sync/SyncSheet';
 
@@ -28,6 +29,7 @@ export function RootNavigator() {
 
         {/* Settings and administration */}
       </Stack.Navigator>
+      <CustomerRequestHost />
       <SyncSheet />
     </NavigationContainer>
   );

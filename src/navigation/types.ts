@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type ItemSource = 'lastPurchases' | 'all' | 'hotlists';
+
 export type TabParamList = {
   Home: undefined;
   Customers: undefined;
@@ -23,7 +25,12 @@ export type RootStackParamList = {
   Hotlists: undefined;
 
   // Editor
-  Editor: undefined;
+  Editor: { source?: ItemSource } | undefined;
+  EditorItems: { source: ItemSource };
+  EditorHeader: undefined;
+  EditorLine: { lineId: string };
+  QuickEntry: undefined;
+  PasteOrder: undefined;
 
   // Checkout and transactions
   Review: undefined;

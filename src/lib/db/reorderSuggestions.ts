@@ -33,7 +33,13 @@ async function loadOrderDates(database: Database, customerId: string) {
   const erpOrders = await database
     .select({ date: documents.date, lines: documents.lines })
     .from(documents)
-    .where(and(eq(documents.customerId, customerId), ne(documents.kind, 'quote'), ne(documents.kind, 'creditMemo')));
+    .where(
+      and(
+        eq(documents.customerId, customerId),
+        ne(documents.kind, 'quote'),
+        ne(documents.kind, 'creditMemo'),
+      ),
+    );
   const localOrders = await database
     .select({ date: transactions.orderDate, lines: transactions.lines })
     .from(transactions)
@@ -77,7 +83,11 @@ async function findDueCustomer(
   customerId: string,
   today: string,
 ): Promise<DueCustomer | null> {
-  const customer = await database.select().from(customers).where(eq(customers.id, customerId)).get();
+  const customer = await database
+    .select()
+    .from(customers)
+    .where(eq(customers.id, customerId))
+    .get();
   if (customer?.status !== 'active') return null;
   const purchases = await listLastPurchases(database, customerId, today);
   const duePurchases = purchases.filter((purchase) => purchase.dueState.kind === 'due');
@@ -88,7 +98,10 @@ async function findDueCustomer(
     name: customer.name,
     dueItemCount: duePurchases.length,
     intervalDays: Math.min(...duePurchases.flatMap((due) => due.intervalDays ?? [])),
-    lastDate: purchases.reduce((latest, { lastDate }) => (lastDate > latest ? lastDate : latest), ''),
+    lastDate: purchases.reduce(
+      (latest, { lastDate }) => (lastDate > latest ? lastDate : latest),
+      '',
+    ),
     estimatedAmount: roundDecimal(sumDecimals(amounts)),
   };
 }

@@ -17,11 +17,15 @@ export async function isSubmitted(database: Database, localId: string): Promise<
   return record !== null && record.state !== 'draft';
 }
 
+export async function findResumableDraft(database: Database): Promise<Draft | null> {
+  const draft = getDraft();
+  return draft && hasContent(draft) && !(await isSubmitted(database, draft.localId)) ? draft : null;
+}
+
 /** Moves the open draft to the saved drafts, and returns it unless there was nothing to keep. */
 export async function storeOpenDraft(database: Database): Promise<Draft | null> {
-  const draft = getDraft();
-  const isKept = draft && hasContent(draft) && !(await isSubmitted(database, draft.localId));
-  if (!isKept) return null;
+  const draft = await findResumableDraft(database);
+  if (!draft) return null;
   const totals = calculateDraftTotals(draft, await loadTotalsBasis(database, draft));
   const language = i18n.language === 'es' ? 'es' : 'en';
   await saveTransaction(database, { draft, totals, isEstimate: true, language, state: 'draft' });

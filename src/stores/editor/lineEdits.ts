@@ -80,7 +80,9 @@ export function changeLine(lineId: string, changes: Partial<DraftLine>): void {
   applyEdit((draft) => {
     const { saleItems } = useDraftStore.getState();
     const lines = mapLines(draft.lines, (line) =>
-      line.id === lineId ? repriceLine({ ...line, ...changes }, saleItems.get(line.itemCode)) : line,
+      line.id === lineId
+        ? repriceLine({ ...line, ...changes }, saleItems.get(line.itemCode))
+        : line,
     );
     updateDraft({ lines });
   });
