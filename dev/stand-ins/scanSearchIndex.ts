@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm';
 
-import { parseQuery, removeAccents, type QueryWord } from '@/domain/search';
+import { removeAccents, splitTokens, type QueryWord } from '@/domain/search';
 import { createSearchIndex } from '@/lib/db/search/searchIndex';
 
 const containsPrefix = (token: string) => sql`instr(text, ${` ${removeAccents(token)}`})`;
 
-function buildWordCondition(tokens: QueryWord) {
-  const containsTokens = sql.join(tokens.map(containsPrefix), sql` AND `);
-  return sql`(${containsTokens} OR ${containsPrefix(tokens.join(''))})`;
+function buildWordCondition({ wholeTokens, prefix }: QueryWord) {
+  const prefixes = [...wholeTokens.map((token) => `${token} `), prefix];
+  const containsTokens = sql.join(prefixes.map(containsPrefix), sql` AND `);
+  return sql`(${containsTokens} OR ${containsPrefix(wholeTokens.join('') + prefix)})`;
 }
 
 /** Scans plain tables of tokens, because expo-sqlite's web build has no FTS5. */
@@ -18,7 +19,7 @@ export const scanSearchIndex = createSearchIndex({
     const rows = await database.values<[number, string]>(sql.raw(selectRows));
     const entries = rows.map(([rowid, text]) => [
       rowid,
-      ` ${parseQuery(removeAccents(text)).flat().join(' ')}`,
+      ` ${splitTokens(removeAccents(text)).join(' ')} `,
     ]);
     await database.run(
       sql`INSERT INTO ${sql.identifier(table)} (rowid, text)

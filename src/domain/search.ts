@@ -1,11 +1,15 @@
-/** One whitespace-separated word of a query, split at its punctuation: `esp-5` is esp and 5. */
-export type QueryWord = string[];
+/** A word of a query, split at its punctuation: `cof-es` is the token cof and the prefix es. */
+export interface QueryWord {
+  wholeTokens: string[];
+  prefix: string;
+}
 
 const TOKEN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+const WORD_SEPARATOR = /[\s,;]+/;
 const LATIN_ACCENT = /[\u0300-\u036f]/g;
 
 /** Splits `text` into lower-case runs of letters and digits. */
-function splitTokens(text: string): string[] {
+export function splitTokens(text: string): string[] {
   return text.normalize('NFC').toLowerCase().match(TOKEN) ?? [];
 }
 
@@ -15,17 +19,21 @@ export function removeAccents(text: string): string {
 
 /** Returns no words for a `query` that has no letter or digit. */
 export function parseQuery(query: string): QueryWord[] {
-  return query
-    .split(/\s+/)
-    .map(splitTokens)
-    .filter((tokens) => tokens.length > 0);
+  return query.split(WORD_SEPARATOR).flatMap((word) => {
+    const wholeTokens = splitTokens(word);
+    const prefix = wholeTokens.pop();
+    return prefix ? [{ wholeTokens, prefix }] : [];
+  });
 }
 
 /** Applies the search index's rule to a `text` that is in memory. */
 export function matchesSearch(query: string, text: string): boolean {
-  const textTokens = parseQuery(removeAccents(text)).flatMap((word) => [...word, word.join('')]);
+  const textWords = removeAccents(text).split(WORD_SEPARATOR).map(splitTokens);
+  const textTokens = textWords.flatMap((tokens) => [...tokens, tokens.join('')]);
   const hasPrefix = (prefix: string) => textTokens.some((token) => token.startsWith(prefix));
   return parseQuery(removeAccents(query)).every(
-    (word) => word.every(hasPrefix) || hasPrefix(word.join('')),
+    ({ wholeTokens, prefix }) =>
+      (wholeTokens.every((token) => textTokens.includes(token)) && hasPrefix(prefix)) ||
+      hasPrefix(wholeTokens.join('') + prefix),
   );
 }

@@ -1,7 +1,7 @@
 import { eq, inArray, or, sql } from 'drizzle-orm';
 
 import { cleanScannedCode, listEquivalentCodes } from '@/domain/barcodes';
-import { parseQuery } from '@/domain/search';
+import { splitTokens } from '@/domain/search';
 import type { ItemRow } from '@/lib/api/generated';
 
 import type { Database } from './database';
@@ -70,7 +70,7 @@ export async function searchItems(
     .from(items)
     .where(sql`items.rowid IN (${windowRowids})`)
     .orderBy(
-      sql`${unpunctuatedCode} <> ${parseQuery(query).flat().join('')} collate nocase`,
+      sql`${unpunctuatedCode} <> ${splitTokens(query).join('')} collate nocase`,
       BY_DESCRIPTION,
     )
     .limit(limit)

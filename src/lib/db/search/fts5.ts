@@ -9,19 +9,23 @@ import { createSearchIndex } from './searchIndex';
 const TABLE_OPTIONS = `content = '', contentless_delete = 1, detail = none, prefix = '1 2',
   tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M*'"`;
 
-const quotePrefix = (token: string) => `"${token}"*`;
+/** Merging segments less often than the default of 4 takes a sixth off the first build. */
+const SEGMENTS_PER_MERGE = 16;
 
-function buildWordExpression(tokens: QueryWord): string {
-  const unpunctuated = quotePrefix(tokens.join(''));
-  if (tokens.length === 1) return unpunctuated;
-  return `(${tokens.map(quotePrefix).join(' AND ')} OR ${unpunctuated})`;
+function buildWordExpression({ wholeTokens, prefix }: QueryWord): string {
+  if (wholeTokens.length === 0) return `"${prefix}"*`;
+  return `("${wholeTokens.join('" AND "')}" AND "${prefix}"* OR "${wholeTokens.join('')}${prefix}"*)`;
 }
 
 export const fts5SearchIndex = createSearchIndex({
-  createTable: (database, table) =>
-    database.run(
+  async createTable(database, table) {
+    await database.run(
       sql.raw(`CREATE VIRTUAL TABLE IF NOT EXISTS ${table} USING fts5(text, ${TABLE_OPTIONS})`),
-    ),
+    );
+    await database.run(
+      sql.raw(`INSERT INTO ${table} (${table}, rank) VALUES ('automerge', ${SEGMENTS_PER_MERGE})`),
+    );
+  },
   insertRows: (database, table, selectRows) =>
     database.run(sql.raw(`INSERT INTO ${table} (rowid, text) ${selectRows}`)),
   buildCondition: (table, words) =>

@@ -51,6 +51,8 @@ describe.each([
     { query: 'røgede', text: 'Røgede sild', expectedMatch: true },
     { query: 'joes', text: "Joe's Blend", expectedMatch: true },
     { query: 'mun\u0303oz', text: 'Ferretería Muñoz', expectedMatch: true },
+    { query: 'van,syr', text: 'Vanilla Syrup', expectedMatch: true },
+    { query: '1,000', text: 'Paper Cup, 1,000', expectedMatch: true },
     { query: 'ilk', text: 'Oat Milk', expectedMatch: false },
   ])('$query in $text: $expectedMatch', async ({ query, text, expectedMatch }) => {
     const isCode = text === text.toUpperCase();

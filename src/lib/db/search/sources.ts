@@ -36,19 +36,22 @@ function replaceAll(column: string, replacements: string[][]): string {
   return replacements.reduce((text, [from, to]) => `replace(${text}, '${from}', '${to}')`, column);
 }
 
-/** Returns `column`, followed by its respelling if one of `replacements` applies. */
-function appendSpelling(column: string, replacements: string[][]): string {
-  const characters = replacements.map(([from]) => from).join('');
-  const respelling = replaceAll(column, replacements);
-  return `iif(${column} GLOB '*[${characters}]*', ${column} || ' ' || ${respelling}, ${column})`;
-}
-
 export function removeCodePunctuation(column: string): string {
   return replaceAll(column, CODE_PUNCTUATION);
 }
 
-const spellCode = (column: string) => appendSpelling(column, CODE_PUNCTUATION);
-const spellName = (column: string) => appendSpelling(column, PLAIN_SPELLINGS);
+/** Returns the code with and without its punctuation. */
+function spellCode(column: string): string {
+  const hasPunctuation = `${column} GLOB '*[${CODE_PUNCTUATION.map(([mark]) => mark).join('')}]*'`;
+  return `iif(${hasPunctuation}, ${column} || ' ' || ${removeCodePunctuation(column)}, ${column})`;
+}
+
+/** Returns the name with its plain spelling. The condition spares most rows the replacements. */
+function spellName(column: string): string {
+  const mayDiffer = `length(${column}) < octet_length(${column}) OR instr(${column}, '''')`;
+  return `iif(${mayDiffer}, ${column} || ' ' || ${replaceAll(column, PLAIN_SPELLINGS)}, ${column})`;
+}
+
 const selectOwnRowid = (row: string) => `SELECT ${row}.rowid`;
 
 export const SOURCES: Source[] = [
