@@ -1,5 +1,11 @@
 import type { Draft, DraftLine } from '@/domain/draft';
-import type { CustomerBalanceRow, CustomerRow, ItemRow, UserRow } from '@/lib/api/generated';
+import type {
+  CustomerBalanceRow,
+  CustomerRow,
+  ItemRow,
+  SubmissionRow,
+  UserRow,
+} from '@/lib/api/generated';
 import type { transactions } from '@/lib/db/schema';
 
 type NewTransaction = typeof transactions.$inferInsert;
@@ -146,6 +152,24 @@ export function buildTransaction(overrides: Partial<NewTransaction> = {}): NewTr
     language: 'en',
     isEstimate: true,
     totals: { subtotal: '48.00', discount: '0.00', tax: '0.00', freight: '0.00', total: '48.00' },
+    ...overrides,
+  };
+}
+
+export function buildSubmission(overrides: Partial<SubmissionRow> = {}): SubmissionRow {
+  return {
+    id: buildDraft().localId,
+    kind: 'transaction',
+    version: 1,
+    revision: 1,
+    state: 'synced',
+    customerId: '01-BAYVIEW',
+    erpNumber: '0001184',
+    bookedTotal: null,
+    errorCode: null,
+    errorText: null,
+    errorParams: {},
+    priceChanges: [],
     ...overrides,
   };
 }

@@ -31,11 +31,9 @@ export function toAppError(error: unknown): AppError {
   return new AppError(error.code === 'ETIMEDOUT' ? 'timeout' : 'server_unreachable', error.message);
 }
 
-const UNAUTHORIZED = 401;
-const TOO_MANY_REQUESTS = 429;
-
-/** True when the API refused the request's content, so that sending it again cannot help. */
-export function isRejection(error: unknown): error is AppError & { code: ErrorCode } {
-  if (!(error instanceof AppError) || error.status === null) return false;
-  return error.status < 500 && ![UNAUTHORIZED, TOO_MANY_REQUESTS].includes(error.status);
+/** True when the API itself answered, so that the code is one of the server's. */
+export function isApiError(
+  error: unknown,
+): error is AppError & { code: ErrorCode; status: number } {
+  return error instanceof AppError && error.status !== null;
 }

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Account } from '@/lib/account';
 import type { ApiClient } from '@/lib/api/client';
-import { AppError, isRejection } from '@/lib/api/errors';
+import { AppError, isApiError } from '@/lib/api/errors';
 import {
   type SignatureUpload,
   type UploadSignatureData,
@@ -37,7 +37,7 @@ function encodeMultipartBody(signature: SignatureRecord, boundary: string): Arra
   ]).buffer;
 }
 
-/** Returns the server's rejection, or null. Any other failure is thrown. */
+/** Returns the API's error for this signature, or null. A failure of the whole sync is thrown. */
 async function uploadSignature(client: ApiClient, signature: SignatureRecord) {
   const boundary = `signature-${signature.id}`;
   try {
@@ -55,9 +55,15 @@ async function uploadSignature(client: ApiClient, signature: SignatureRecord) {
       `The response does not name signature ${signature.id}.`,
     );
   } catch (error) {
-    if (isRejection(error)) return error;
+    if (isApiError(error) && error.code !== 'session_expired') return error;
     throw error;
   }
+}
+
+/** A server error is retried by the next sync, and does not hold up the transactions. */
+function getSignatureState(error: { status: number } | null): SignatureRecord['state'] {
+  if (!error) return 'synced';
+  return error.status < 500 ? 'failed' : 'queued';
 }
 
 export async function pushSignatures(
@@ -70,16 +76,13 @@ export async function pushSignatures(
     .leftJoin(customers, eq(customers.id, signatures.customerId))
     .where(eq(signatures.state, 'queued'));
   for (const { signature, customerName } of rows) {
-    const rejection = await uploadSignature(client, signature);
-    const outcome = {
-      state: rejection ? 'failed' : 'synced',
-      errorCode: rejection?.code ?? null,
-    } as const;
+    const error = await uploadSignature(client, signature);
+    const outcome = { state: getSignatureState(error), errorCode: error?.code ?? null };
     await database.update(signatures).set(outcome).where(eq(signatures.id, signature.id));
     const { id: localId, customerId, orderNumber: erpNumber } = signature;
     // A transaction's own result covers the signature that travels with it.
-    if (!rejection && erpNumber === null) continue;
-    const errorParams = rejection?.params ?? {};
+    if (!error && erpNumber === null) continue;
+    const errorParams = error?.params ?? {};
     onResults([
       { ...outcome, type: 'signature', localId, customerId, customerName, erpNumber, errorParams },
     ]);
