@@ -57,4 +57,11 @@ export class AppDriver {
     await this.submitSignIn(this.serverUrl, login.userName, login.password);
     await expect(this.page.getByRole('tab', { name: this.t('common.tabs.Home') })).toBeVisible();
   }
+
+  /** Runs the first Sync All from Home's empty state, and closes the sheet. */
+  async runFirstSync(): Promise<void> {
+    await this.tapButton(this.t('sync.all.title'));
+    await expect(this.getText(this.t('sync.finished'))).toBeVisible();
+    await this.tapButton(this.t('common.done'));
+  }
 }

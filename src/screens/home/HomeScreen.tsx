@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NeverSyncedState } from '@/components/NeverSyncedState';
 import { PageHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/hooks/useAccount';
@@ -10,11 +10,7 @@ export function HomeScreen() {
   const { name } = useUser();
   return (
     <Screen header={<PageHeader title={t('common.appName')} />}>
-      <EmptyState
-        icon="cloud-download-outline"
-        title={t('home.welcome', { name })}
-        message={t('home.empty')}
-      />
+      <NeverSyncedState title={t('home.welcome', { name })} />
     </Screen>
   );
 }
