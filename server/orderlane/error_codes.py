@@ -50,6 +50,7 @@ class ErrorCode(StrEnum):
     PAYMENT_NOT_ALLOWED = "payment_not_allowed"
     INVOICES_UNAVAILABLE = "invoices_unavailable"
     QUOTE_NOT_FOUND = "quote_not_found"
+    QUOTE_CHANGED = "quote_changed"
     OUTCOME_UNKNOWN = "outcome_unknown"
     SUBMISSION_CHANGED = "submission_changed"
     ERP_RECORD_NOT_FOUND = "erp_record_not_found"

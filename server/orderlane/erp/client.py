@@ -1,7 +1,6 @@
 """The interface through which records are priced and created in the ERP."""
 
 from contextlib import AbstractAsyncContextManager
-from decimal import Decimal
 from typing import Protocol
 
 from pydantic import SecretStr
@@ -11,6 +10,7 @@ from orderlane.erp.client_types import (
     CardAuthorizationRequest,
     ErpRecord,
     NewDocument,
+    OrderSummary,
     RecordKind,
 )
 from orderlane.erp.connection import ErpConfig
@@ -30,8 +30,8 @@ class ErpClient(Protocol):
     async def preview_transaction(self, content: TransactionContent) -> Recalculation:
         """Price `content` without storing it. Only an overridden line keeps its own price."""
 
-    async def read_order_total(self, number: str) -> Decimal:
-        """Return the total of an open order or quote."""
+    async def read_order(self, number: str) -> OrderSummary:
+        """Read an open order or quote."""
 
     async def allocate_order_number(self) -> str:
         """Consume the next number for an order or a quote."""

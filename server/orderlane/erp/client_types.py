@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from pydantic import SecretStr
 
@@ -19,6 +19,20 @@ class ErpRecord:
     number: str
     customer_id: str
     local_id: str | None
+
+
+class PricedLine(NamedTuple):
+    item_code: str
+    qty: Decimal
+    unit_price: Decimal
+
+
+@dataclass(frozen=True)
+class OrderSummary:
+    """`lines` omits comments and other lines without a positive quantity."""
+
+    lines: list[PricedLine]
+    total: Decimal
 
 
 @dataclass(frozen=True)

@@ -13,7 +13,7 @@ from orderlane.reference.models import ErpOptions
 from orderlane.transactions.content_checks import authorize_content
 from orderlane.transactions.credit_approval import require_credit
 from orderlane.transactions.errors import PriceChangedError, SubmissionError
-from orderlane.transactions.quote_checks import authorize_quote_conversion, read_quote_total
+from orderlane.transactions.quote_checks import authorize_quote_conversion, verify_quote
 from orderlane.transactions.schemas import PriceChange, PushedTransaction
 from orderlane.users.access import has_permission, require_permission
 from orderlane.users.models import User
@@ -48,7 +48,7 @@ async def approve_transaction(
         customer = await authorize_quote_conversion(session, user, transaction)
         transaction = transaction.model_copy(update={"customer_id": customer.id})
         await session.commit()
-        total = await read_quote_total(erp, quote_number, customer.id)
+        total = await verify_quote(erp, quote_number, transaction)
     else:
         transaction, customer = await authorize_content(session, user, transaction)
         await require_company_rules(session, user, transaction)

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.customers.models import Customer
 from orderlane.erp.client import ErpClient
+from orderlane.erp.client_types import PricedLine
 from orderlane.error_codes import ErrorCode
 from orderlane.transactions.customer_checks import require_active_customer
 from orderlane.transactions.errors import SubmissionError
@@ -27,7 +28,11 @@ async def authorize_quote_conversion(
     return await require_active_customer(session, user, transaction.customer_id)
 
 
-async def read_quote_total(erp: ErpClient, quote_number: str, customer_id: str) -> Decimal:
+async def verify_quote(
+    erp: ErpClient, quote_number: str, transaction: PushedTransaction
+) -> Decimal:
+    """Return the quote's total, provided that it still has the lines that the user saw."""
+    customer_id = transaction.customer_id
     record = await erp.find_record("quote", quote_number)
     if record is None or (record.kind, record.customer_id) != ("quote", customer_id):
         raise SubmissionError(
@@ -35,4 +40,14 @@ async def read_quote_total(erp: ErpClient, quote_number: str, customer_id: str) 
             f"Customer {customer_id!r} has no open quote {quote_number!r}.",
             {"quoteNumber": quote_number},
         )
-    return await erp.read_order_total(quote_number)
+    quote = await erp.read_order(quote_number)
+    seen_lines = [
+        PricedLine(line.item_code, line.qty, line.unit_price) for line in transaction.lines
+    ]
+    if sorted(quote.lines) != sorted(seen_lines):
+        raise SubmissionError(
+            ErrorCode.QUOTE_CHANGED,
+            f"The lines of quote {quote_number!r} differ from the pushed lines.",
+            {"quoteNumber": quote_number},
+        )
+    return quote.total

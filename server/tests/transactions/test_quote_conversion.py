@@ -9,11 +9,11 @@ pytestmark = pytest.mark.usefixtures("worker")
 
 async def build_conversion(device, **quote_fields):
     result = await device.push_transaction(build_transaction(type="quote", **quote_fields))
-    return build_transaction(quoteNumber=result["erpNumber"], customerId=result["customerId"])
+    return build_transaction(quoteNumber=result["erpNumber"], **quote_fields)
 
 
 async def test_the_order_replaces_the_quote_in_the_mirror(rep, session):
-    conversion = await build_conversion(rep, lines=[build_line(unit_price="45.00")])
+    conversion = await build_conversion(rep, lines=[build_line(unit_price="45.00")], comment="Rush")
 
     result = await rep.push_transaction(conversion)
 
@@ -40,6 +40,16 @@ async def test_a_conversion_whose_reply_is_lost_is_not_repeated(rep, sage):
     result = await rep.push_transaction(conversion)
 
     assert (result["state"], sage.operation_counts["UpdateSalesOrder"]) == ("synced", 1)
+
+
+async def test_a_quote_whose_price_the_office_changed_is_not_converted(rep, sage):
+    conversion = await build_conversion(rep)
+    line_key = {"SalesOrderNo": conversion["quoteNumber"], "LineKey": "000001"}
+    sage.company.upsert_row("SO_SalesOrderDetail", **line_key, UnitPrice="55.00")
+
+    result = await rep.push_transaction(conversion)
+
+    assert get_outcome(result) == ("failed", "quote_changed")
 
 
 async def test_a_second_conversion_gets_the_same_order(rep):

@@ -4,7 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from orderlane.decimals import round_decimal
-from orderlane.erp.client_types import NewDocument
+from orderlane.erp.client_types import NewDocument, OrderSummary, PricedLine
 from orderlane.erp.errors import ErpUnavailableError
 from orderlane.erp.sage100 import assumptions
 from orderlane.erp.sage100.idempotency_key import encode_idempotency_key
@@ -68,8 +68,21 @@ def build_quote_conversion(number: str, document: NewDocument) -> Members:
     }
 
 
+def parse_lines(order: Element) -> list[Record]:
+    return [parse_record(line) for line in order.iterfind("{*}Lines/{*}SalesOrderLine")]
+
+
+def parse_order_summary(order: Element) -> OrderSummary:
+    lines = [
+        PricedLine(line.get_text("ItemCode"), qty, line.get_decimal("UnitPrice"))
+        for line in parse_lines(order)
+        if (qty := line.get_decimal("QuantityOrdered")) > 0
+    ]
+    return OrderSummary(lines, parse_totals(parse_record(order)).total)
+
+
 def parse_preview(order: Element, content: TransactionContent) -> Recalculation:
-    lines = [parse_record(line) for line in order.iterfind("{*}Lines/{*}SalesOrderLine")]
+    lines = parse_lines(order)
     try:
         return Recalculation(
             unit_prices=match_unit_prices(lines, content), totals=parse_totals(parse_record(order))

@@ -3,7 +3,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
-from decimal import Decimal
 
 from pydantic import SecretStr
 
@@ -12,6 +11,7 @@ from orderlane.erp.client_types import (
     CardAuthorizationRequest,
     ErpRecord,
     NewDocument,
+    OrderSummary,
     RecordKind,
 )
 from orderlane.erp.connection import ErpConfig
@@ -56,9 +56,9 @@ class SageWriter:
         response = await self.soap.call_operation("PreviewSalesOrder", salesOrder=order)
         return soap_orders.parse_preview(require_result(response), content)
 
-    async def read_order_total(self, number: str) -> Decimal:
+    async def read_order(self, number: str) -> OrderSummary:
         response = await self.soap.call_operation("GetSalesOrder", salesOrderNo=number)
-        return soap_orders.parse_totals(parse_record(require_result(response))).total
+        return soap_orders.parse_order_summary(require_result(response))
 
     async def allocate_order_number(self) -> str:
         return require_result_text(await self.soap.call_operation("GetNextSalesOrderNo"))
