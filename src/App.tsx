@@ -17,6 +17,8 @@ import { useStartup } from '@/hooks/useStartup';
 import { useColors, useThemeName } from '@/hooks/useTheme';
 import type { DeviceServices } from '@/lib/device/services';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { AppLockGuard } from '@/screens/app-lock/AppLockGuard';
+import { PasswordPrompt } from '@/screens/sign-in/PasswordPrompt';
 import { SignInScreen } from '@/screens/sign-in/SignInScreen';
 import { useSession } from '@/stores/session';
 
@@ -29,6 +31,9 @@ function SessionGuard({ children }: { children: ReactNode }) {
   return (
     <AccountProvider key={`${serverUrl} ${user.id}`} serverUrl={serverUrl} user={user}>
       {children}
+      <AppLockGuard>
+        <PasswordPrompt />
+      </AppLockGuard>
     </AccountProvider>
   );
 }

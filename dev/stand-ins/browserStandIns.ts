@@ -39,6 +39,7 @@ export const browserStandIns = {
   // Contact actions
 
   // App lock
+  authenticateOwner: async (promptMessage) => (confirm(promptMessage) ? 'confirmed' : 'refused'),
 
   // Transaction entry
   DatePicker: BrowserDatePicker,

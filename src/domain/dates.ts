@@ -25,3 +25,5 @@ export function isDateInRange(
 ): boolean {
   return (!startDate || startDate <= date) && (!endDate || date <= endDate);
 }
+
+export const MAX_SHIP_DAYS = 365;

@@ -3,7 +3,20 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { CustomerRequestHost } from '@/components/CustomerRequestHost';
 import { useColors, useThemeName } from '@/hooks/useTheme';
+import { AuditLogScreen } from '@/screens/admin/audit/AuditLogScreen';
+import { CompanySettingsScreen } from '@/screens/admin/company/CompanySettingsScreen';
+import { ErpConnectionFormScreen } from '@/screens/admin/erp/ErpConnectionFormScreen';
+import { ErpConnectionScreen } from '@/screens/admin/erp/ErpConnectionScreen';
+import { FirstRunRedirect } from '@/screens/admin/FirstRunRedirect';
+import { AdministrationScreen } from '@/screens/admin/overview/AdministrationScreen';
+import { CardPaymentsScreen } from '@/screens/admin/payments/CardPaymentsScreen';
+import { SubmissionsScreen } from '@/screens/admin/submissions/SubmissionsScreen';
+import { DevicesScreen } from '@/screens/admin/users/DevicesScreen';
+import { EditUserScreen, NewUserScreen } from '@/screens/admin/users/UserFormScreens';
+import { UsersScreen } from '@/screens/admin/users/UsersScreen';
 import { SyncSheet } from '@/screens/sync/SyncSheet';
+import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -28,7 +41,21 @@ export function RootNavigator() {
         {/* Checkout and transactions */}
 
         {/* Settings and administration */}
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Administration" component={AdministrationScreen} />
+        <Stack.Screen name="ErpConnection" component={ErpConnectionScreen} />
+        <Stack.Screen name="ErpConnectionForm" component={ErpConnectionFormScreen} />
+        <Stack.Screen name="Users" component={UsersScreen} />
+        <Stack.Screen name="NewUser" component={NewUserScreen} />
+        <Stack.Screen name="EditUser" component={EditUserScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+        <Stack.Screen name="Submissions" component={SubmissionsScreen} />
+        <Stack.Screen name="CardPayments" component={CardPaymentsScreen} />
+        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       </Stack.Navigator>
+      <FirstRunRedirect />
       <CustomerRequestHost />
       <SyncSheet />
     </NavigationContainer>

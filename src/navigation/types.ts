@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SubmissionCounts } from '@/lib/api/generated';
+
 export type ItemSource = 'lastPurchases' | 'all' | 'hotlists';
 
 export type TabParamList = {
@@ -38,6 +40,18 @@ export type RootStackParamList = {
 
   // Settings and administration
   Settings: undefined;
+  ChangePassword: undefined;
+  Administration: undefined;
+  ErpConnection: undefined;
+  ErpConnectionForm: undefined;
+  Users: undefined;
+  NewUser: undefined;
+  EditUser: { userId: string };
+  Devices: { userId: string } | undefined;
+  CompanySettings: undefined;
+  Submissions: { state: keyof SubmissionCounts } | undefined;
+  CardPayments: undefined;
+  AuditLog: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -25,3 +25,22 @@ export const useSettings = create<Settings>()(
     skipHydration: true,
   }),
 );
+
+/** Language and theme also apply to the sign-in screen, so they stay with the device. */
+const userSettingsSchema = settingsSchema.omit({ language: true, theme: true });
+
+function buildUserSettingsKey(serverUrl: string, userId: string): string {
+  return `settings ${serverUrl} ${userId}`;
+}
+
+/** Stores the user's own settings for their next sign-in, and resets them to the defaults. */
+export async function archiveUserSettings(serverUrl: string, userId: string): Promise<void> {
+  const json = JSON.stringify(userSettingsSchema.parse(useSettings.getState()));
+  await AsyncStorage.setItem(buildUserSettingsKey(serverUrl, userId), json);
+  useSettings.setState(userSettingsSchema.parse({}));
+}
+
+export async function restoreUserSettings(serverUrl: string, userId: string): Promise<void> {
+  const json = await AsyncStorage.getItem(buildUserSettingsKey(serverUrl, userId));
+  if (json) useSettings.setState(userSettingsSchema.parse(JSON.parse(json)));
+}

@@ -1,31 +1,28 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { radii, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
+import { ModalLayer } from './ModalLayer';
 import { Column } from './Stack';
 import { Text } from './Text';
 
 interface DialogProps {
   title: string;
   message?: string;
+  /** For a dialog that can open while another dialog or a sheet is showing. */
+  isTopmost?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A centred dialog that stays above the keyboard. It is open while it is rendered. */
-export function Dialog({ title, message, onClose, children }: DialogProps) {
+export function Dialog({ title, message, isTopmost, onClose, children }: DialogProps) {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalLayer isTopmost={isTopmost} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
           <Column gap="lg" style={styles.dialog}>
@@ -39,7 +36,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
           </Column>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -6,12 +6,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
+
+import { ModalLayer } from './ModalLayer';
 
 interface SheetProps {
   isOpen: boolean;
@@ -41,13 +43,7 @@ export function Sheet({ isOpen, onClose, children }: SheetProps) {
   const sideMargin = Math.max(0, (useWindowDimensions().width - sizes.sheetWidth) / 2);
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalLayer onRequestClose={onClose}>
       <GestureHandlerRootView>
         <BottomSheet
           accessible={false}
@@ -69,7 +65,7 @@ export function Sheet({ isOpen, onClose, children }: SheetProps) {
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

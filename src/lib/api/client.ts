@@ -1,4 +1,4 @@
-import axios, { type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import axios, { type AxiosResponse, type CreateAxiosDefaults, isAxiosError } from 'axios';
 
 import { AppError, toAppError } from './errors';
 import { type Client, createClient } from './generated/client';
@@ -23,6 +23,12 @@ function requireApiResponse(response: AxiosResponse): AxiosResponse {
   throw new AppError('server_unreachable', `The response to ${response.config.url} is not JSON.`);
 }
 
+/** A request that was sent before the user entered their password again says nothing new. */
+function hasReplacedToken(error: unknown, currentToken: string | undefined): boolean {
+  if (!currentToken || !isAxiosError(error)) return false;
+  return error.config?.headers.Authorization !== `Bearer ${currentToken}`;
+}
+
 /** Creates the `client` for the generated functions, which then reject with an `AppError`. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const instance = axios.create({
@@ -32,7 +38,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   });
   instance.interceptors.response.use(requireApiResponse, (cause: unknown) => {
     const error = toAppError(cause);
-    if (error.code === 'session_expired') options.onSessionExpired?.();
+    if (error.code === 'session_expired' && !hasReplacedToken(cause, options.getToken?.()))
+      options.onSessionExpired?.();
     throw error;
   });
   return createClient({

@@ -4,6 +4,7 @@ import { fts5SearchIndex } from '@/lib/db/search/fts5';
 
 import { playChime } from './chime';
 import { CameraPreview, requestCameraPermission } from './camera';
+import { authenticateOwner } from './authentication';
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { printer } from './printer';
@@ -32,6 +33,7 @@ export const deviceServices: DeviceServices = {
   // Contact actions
 
   // App lock
+  authenticateOwner,
 
   // Transaction entry
   DatePicker,

@@ -68,6 +68,8 @@ export interface DeviceServices {
   // Contact actions
 
   // App lock
+  /** Asks for the face, fingerprint or passcode. `unavailable` means that none is set up. */
+  authenticateOwner(promptMessage: string): Promise<'confirmed' | 'refused' | 'unavailable'>;
 
   // Transaction entry
   DatePicker: ComponentType<DatePickerProps>;

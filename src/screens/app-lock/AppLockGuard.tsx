@@ -1,0 +1,34 @@
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useSession } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+
+import { LockScreen } from './LockScreen';
+
+/** A call, the map or the camera's permission dialog takes the app away for less than this. */
+const LOCK_DELAY_MS = 60_000;
+
+/** Covers the app at launch and after time in the background. `children` show when unlocked. */
+export function AppLockGuard({ children }: { children: ReactNode }) {
+  const isEnabled = useSettings((settings) => settings.isAppLockEnabled);
+  const [isLocked, setIsLocked] = useState(
+    () => isEnabled && !useSession.getState().hasEnteredPassword,
+  );
+  const unlockApp = useCallback(() => setIsLocked(false), []);
+
+  useEffect(() => {
+    if (!isEnabled || isLocked) return;
+    let backgroundedAt: number | null = null;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') backgroundedAt ??= Date.now();
+      if (state !== 'active' || backgroundedAt === null) return;
+      // The absolute value also locks after the clock was set back.
+      if (Math.abs(Date.now() - backgroundedAt) >= LOCK_DELAY_MS) setIsLocked(true);
+      backgroundedAt = null;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, isLocked]);
+
+  return isLocked ? <LockScreen onUnlock={unlockApp} /> : children;
+}
