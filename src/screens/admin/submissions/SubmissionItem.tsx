@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Stack';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { AdminSubmission } from '@/lib/api/generated';
+import { describeErrorCode } from '@/lib/describeError';
+import { joinDetails } from '@/lib/formatters';
+
+import { ExplainedRow } from '../ExplainedRow';
+import { OPEN_STATES, STATE_APPEARANCES } from './submissionStates';
+import type { SubmissionAction } from './useResolveSubmission';
+
+/** For these, the translated text is too general for the office to act on. */
+const CODES_WITH_DIAGNOSTIC = ['erp_unavailable', 'internal_error', 'invalid_request'];
+
+function useReason(submission: AdminSubmission): string {
+  const { t } = useTranslation();
+  const { formatMoney, formatPrice } = useFormatters();
+  const { state, errorCode, errorParams, reservedNumber, priceChanges } = submission;
+  const { exposure, creditLimit } = errorParams;
+  if (state === 'review') {
+    return reservedNumber
+      ? t('admin.submissions.reasons.reviewNumber', { number: reservedNumber })
+      : t('admin.submissions.reasons.review');
+  }
+  if (errorCode === null) return t('admin.submissions.reasons.waiting');
+  if (errorCode === 'outcome_unknown') return t('admin.submissions.reasons.searching');
+  if (errorCode === 'credit_limit_exceeded' && exposure && creditLimit) {
+    const amounts = { exposure: formatMoney(exposure), limit: formatMoney(creditLimit) };
+    return t('admin.submissions.reasons.overLimit', amounts);
+  }
+  const priceLines = priceChanges.map(({ itemCode, oldPrice, newPrice }) =>
+    t('admin.submissions.reasons.priceChange', {
+      itemCode,
+      oldPrice: formatPrice(oldPrice),
+      newPrice: formatPrice(newPrice),
+    }),
+  );
+  return [describeErrorCode(errorCode, errorParams), ...priceLines].join('\n');
+}
+
+interface SubmissionItemProps {
+  submission: AdminSubmission;
+  onAction: (action: SubmissionAction) => void;
+}
+
+export function SubmissionItem({ submission, onAction }: SubmissionItemProps) {
+  const { t } = useTranslation();
+  const { formatMoney, formatDateTime } = useFormatters();
+  const { type, total, errorCode, actions } = submission;
+  const state = OPEN_STATES.find((openState) => openState === submission.state) ?? 'queued';
+  const appearance = STATE_APPEARANCES[state];
+  const typeName =
+    type === 'customer' ? t('admin.submissions.newCustomer') : type && t(`common.types.${type}`);
+  const hasDiagnostic = errorCode !== null && CODES_WITH_DIAGNOSTIC.includes(errorCode);
+  return (
+    <ExplainedRow
+      title={submission.customerName || submission.customerId || t('admin.submissions.unreadable')}
+      subtitle={joinDetails(typeName, submission.userName, formatDateTime(submission.createdAt))}
+      leading={<IconTile {...appearance} />}
+      value={total ? formatMoney(total) : undefined}
+      badge={<Badge label={t(`admin.submissions.states.${state}`)} tone={appearance.tone} />}
+      explanation={useReason(submission)}
+      diagnostic={hasDiagnostic ? submission.errorText : null}
+    >
+      <Row gap="sm" wraps>
+        {actions.map((action) => (
+          <Button
+            key={action}
+            isCompact
+            variant={action === 'link' || action === 'release' ? 'primary' : 'secondary'}
+            label={t(`admin.submissions.actions.${action}`)}
+            onPress={() => onAction(action)}
+          />
+        ))}
+      </Row>
+    </ExplainedRow>
+  );
+}
