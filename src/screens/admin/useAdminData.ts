@@ -22,7 +22,11 @@ function useQueryOptions(key: unknown[]) {
   const isOnline = useIsOnline();
   const hasToken = useSession((session) => session.token !== null);
   // Nothing outlives its screen, so a form never opens on the values of an earlier visit.
-  return { queryKey: [ADMIN_QUERY_KEY, ...key], enabled: isAdmin && isOnline && hasToken, gcTime: 0 };
+  return {
+    queryKey: [ADMIN_QUERY_KEY, ...key],
+    enabled: isAdmin && isOnline && hasToken,
+    gcTime: 0,
+  };
 }
 
 export function useAdminQuery<Data>(

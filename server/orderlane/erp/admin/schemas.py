@@ -36,7 +36,7 @@ Identifier = Annotated[TrimmedText, StringConstraints(min_length=1)]
 
 
 class ErpConnectionUpdate(ErpConnectionFields):
-    """A null `password` or `sql_url` keeps the stored one."""
+    """An empty `password` or `sql_url` keeps the stored one."""
 
     company_code: Annotated[Identifier, StringConstraints(to_upper=True, max_length=3)]
     web_services_url: Annotated[Identifier, AfterValidator(normalize_service_url)]
@@ -48,8 +48,8 @@ class ErpConnectionUpdate(ErpConnectionFields):
     refresh_interval_seconds: int = Field(ge=1, le=3600)
     full_scan_interval_minutes: int = Field(ge=1, le=1440)
     history_months: int = Field(ge=1, le=120)
-    password: SecretStr | None
-    sql_url: SecretStr | None
+    password: SecretStr
+    sql_url: SecretStr
 
     @model_validator(mode="after")
     def require_sdata_url(self) -> Self:

@@ -76,7 +76,11 @@ function CompanyForm({ company, lookups }: { company: CompanySettingsRow; lookup
       <Section title={t('settings.sections.transactions')}>
         <RowCard>
           {RULES.map((name) => (
-            <FormSwitchRow key={name} {...bindField(name)} hint={t(`admin.company.hints.${name}`)} />
+            <FormSwitchRow
+              key={name}
+              {...bindField(name)}
+              hint={t(`admin.company.hints.${name}`)}
+            />
           ))}
         </RowCard>
       </Section>

@@ -9,19 +9,18 @@ import { buildIntegerSchema, setServerError } from '@/lib/forms';
 type Schema = ReturnType<typeof buildConnectionSchema>;
 export type ConnectionForm = UseFormReturn<z.input<Schema>, unknown, z.output<Schema>>;
 
-/** A blank secret becomes null, which keeps the stored one. */
+/** An empty secret keeps the stored one. */
 export function buildConnectionSchema(t: TFunction) {
   const requiredText = z.string().trim().min(1, t('admin.required'));
-  const secret = z.string().transform((text) => text || null);
   return z
     .object({
       companyCode: requiredText,
       userName: requiredText,
-      password: secret,
+      password: z.string(),
       webServicesUrl: requiredText,
       sdataUrl: z.string().trim(),
       tableReader: z.enum(['sdata', 'sql']),
-      sqlUrl: secret,
+      sqlUrl: z.string(),
       idempotencyKeyField: requiredText.transform((name) =>
         /^comment$/i.test(name) ? 'Comment' : name.toUpperCase(),
       ),

@@ -62,7 +62,9 @@ function PaymentItem({ payment, onApprove }: PaymentItemProps) {
       subtitle={joinDetails(payment.userName, formatDateTime(payment.createdAt))}
       leading={<IconTile icon="card-outline" tone={tone} />}
       value={amount}
-      badge={<Badge label={t(`admin.payments.${isPending ? 'pending' : 'unbooked'}`)} tone={tone} />}
+      badge={
+        <Badge label={t(`admin.payments.${isPending ? 'pending' : 'unbooked'}`)} tone={tone} />
+      }
       explanation={t(`admin.payments.reasons.${getReason(payment)}`, { name: payment.userName })}
       diagnostic={joinDetails(
         t('admin.payments.card', { lastFourDigits }),

@@ -38,8 +38,8 @@ function ResetPasswordDialog({ user, onClose }: { user: ManagedUser; onClose: ()
       title={t('admin.users.resetPassword')}
       message={t('admin.users.resetPasswordMessage', { name: user.name })}
       submitLabel={t('admin.users.setPassword')}
- isSubmitting={isPending}
- onSubmit={submitPassword}
+      isSubmitting={isPending}
+      onSubmit={submitPassword}
       onClose={onClose}
     >
       <TextField

@@ -18,7 +18,10 @@ interface CustomerAccessSectionProps {
 export function CustomerAccessSection({ control, salespeople }: CustomerAccessSectionProps) {
   const { t } = useTranslation();
   const isPortal = useWatch({ control, name: 'role' }) === 'portal';
-  const { value: scope, onChange: setScope } = useController({ control, name: 'customerScope' }).field;
+  const { value: scope, onChange: setScope } = useController({
+    control,
+    name: 'customerScope',
+  }).field;
   const { value: customers, onChange: setCustomers } = useController({
     control,
     name: 'allowedCustomers',

@@ -28,7 +28,9 @@ export function PermissionSections({ control, defaultPermissions }: PermissionSe
   );
 
   function setPermission(changed: Permission, isGranted: boolean) {
-    onChange(allPermissions.filter((name) => (name === changed ? isGranted : granted.includes(name))));
+    onChange(
+      allPermissions.filter((name) => (name === changed ? isGranted : granted.includes(name))),
+    );
   }
 
   return (

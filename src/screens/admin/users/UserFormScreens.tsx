@@ -29,7 +29,9 @@ function UserEditor({ user, lookups }: { user?: ManagedUserDetail; lookups: Admi
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(buildUserSchema(t)),
-    defaultValues: user ? { ...user, password: '' } : buildNewUserValues(lookups.defaultPermissions),
+    defaultValues: user
+      ? { ...user, password: '' }
+      : buildNewUserValues(lookups.defaultPermissions),
   });
   const { control, handleSubmit, setError, formState } = form;
   const saveUser = useSaveAndLeave({
