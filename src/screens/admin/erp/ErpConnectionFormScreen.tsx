@@ -10,7 +10,7 @@ import { Header } from '@/components/ui/Header';
 import {
   checkErpServices,
   type ErpConnectionFields,
-  type ErpConnectionUpdate,
+  type ErpConnectionUpdateWritable,
   updateErpConnection,
 } from '@/lib/api/generated';
 
@@ -35,11 +35,11 @@ function ErpConnectionForm({ stored }: { stored: ErpConnectionFields | null }) {
   const onError = (error: unknown) => setConnectionError(form, t, error);
   const saveConnection = useSaveAndLeave({
     isDirty: formState.isDirty,
-    send: (client, body: ErpConnectionUpdate) => updateErpConnection({ client, body }),
+    send: (client, body: ErpConnectionUpdateWritable) => updateErpConnection({ client, body }),
     successMessage: t('admin.erp.saved'),
     onError,
   });
-  const check = useAdminMutation((client, body: ErpConnectionUpdate) =>
+  const check = useAdminMutation((client, body: ErpConnectionUpdateWritable) =>
     checkErpServices({ client, body, timeout: CHECK_TIMEOUT_MS }),
   );
   const checkConnection = handleSubmit((body) => {
