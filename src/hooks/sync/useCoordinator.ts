@@ -47,6 +47,7 @@ export function useCoordinator(): RequestSync {
         onProgress: (progress) => isAccountOpen.current && request.onProgress?.(progress),
       });
       if (!isAccountOpen.current) return null;
+      if (report.error?.code === 'unexpected') console.error('The sync failed.', report.error);
       if (!report.error) useSyncStatus.setState({ pendingCount: report.pendingCount });
       changeActiveSyncCount(-1);
       return report;
