@@ -44,6 +44,7 @@ async def approve_transaction(
     so the caller records the approval and commits.
     """
     require_allowed_payment(user, transaction)
+    await require_signature(session, transaction)
     if quote_number := transaction.quote_number:
         customer = await authorize_quote_conversion(session, user, transaction)
         transaction = transaction.model_copy(update={"customer_id": customer.id})
@@ -74,14 +75,18 @@ def require_allowed_payment(user: User, transaction: PushedTransaction) -> None:
         )
 
 
+async def require_signature(session: AsyncSession, transaction: PushedTransaction) -> None:
+    company = await load_company_settings(session)
+    if company.require_signature and transaction.signature_id is None:
+        raise SubmissionError(ErrorCode.SIGNATURE_REQUIRED, "signatureId is null.")
+
+
 async def require_company_rules(
     session: AsyncSession, user: User, transaction: PushedTransaction
 ) -> None:
     company = await load_company_settings(session)
     if user.role != "portal":
         require_salesperson(transaction.salesperson_code)
-    if company.require_signature and transaction.signature_id is None:
-        raise SubmissionError(ErrorCode.SIGNATURE_REQUIRED, "signatureId is null.")
     for line in transaction.lines:
         if company.require_warehouse and not line.warehouse:
             raise SubmissionError(

@@ -67,3 +67,12 @@ async def test_the_quote_of_another_customer_is_not_found(rep, portal):
     result = await portal.push_transaction(conversion, customerId="01-BAYVIEW")
 
     assert get_outcome(result) == ("failed", "quote_not_found")
+
+
+async def test_a_conversion_needs_the_required_signature(rep, configure_company):
+    conversion = await build_conversion(rep)
+    await configure_company(require_signature=True)
+
+    result = await rep.push_transaction(conversion)
+
+    assert get_outcome(result) == ("failed", "signature_required")
