@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/lib/device/services';
 
 import { BrowserCameraPreview, requestBrowserCameraPermission } from './browserCamera';
+import { openCalendarEventForm } from './browserCalendar';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { scanSearchIndex } from './scanSearchIndex';
 import { browserPrinter } from './browserPrinter';
@@ -37,6 +38,7 @@ export const browserStandIns = {
   CameraPreview: BrowserCameraPreview,
 
   // Contact actions
+  openCalendarEventForm,
 
   // App lock
   authenticateOwner: async (promptMessage) => (confirm(promptMessage) ? 'confirmed' : 'refused'),

@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -32,12 +33,14 @@ export interface ListQuery<Row> {
 export function useLocalQuery<Data>(
   key: unknown[],
   load: (database: Database) => Promise<Data>,
+  options?: Pick<UseQueryOptions<Data>, 'placeholderData'>,
 ): UseQueryResult<Data> {
   const { database } = useAccount();
   return useQuery({
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: () => load(database),
     staleTime: Infinity,
+    ...options,
   });
 }
 

@@ -14,6 +14,12 @@ import { SubmissionsScreen } from '@/screens/admin/submissions/SubmissionsScreen
 import { DevicesScreen } from '@/screens/admin/users/DevicesScreen';
 import { EditUserScreen, NewUserScreen } from '@/screens/admin/users/UserFormScreens';
 import { UsersScreen } from '@/screens/admin/users/UsersScreen';
+import { ContactDetailScreen } from '@/screens/contacts/ContactDetail';
+import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
+import { CustomerDetailScreen } from '@/screens/customers/CustomerDetail';
+import { CustomerFormScreen } from '@/screens/customers/CustomerFormScreen';
+import { DocumentDetailScreen } from '@/screens/documents/DocumentDetail';
+import { OpenInvoicesScreen, OpenOrdersScreen } from '@/screens/documents/DocumentsScreen';
 import { SyncSheet } from '@/screens/sync/SyncSheet';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -33,6 +39,13 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         {/* Customers, contacts and documents */}
+        <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+        <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+        <Stack.Screen name="Contacts" component={ContactsScreen} />
+        <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
+        <Stack.Screen name="OpenOrders" component={OpenOrdersScreen} />
+        <Stack.Screen name="OpenInvoices" component={OpenInvoicesScreen} />
+        <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
 
         {/* Items and hotlists */}
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { CustomersScreen } from '@/screens/customers/CustomersScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 
 import { TabBar } from './TabBar';
@@ -16,6 +17,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Customers" component={CustomersScreen} />
     </Tab.Navigator>
   );
 }

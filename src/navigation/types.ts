@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SubmissionCounts } from '@/lib/api/generated';
+import type { PendingCustomer } from '@/lib/db/schema';
 
 export type ItemSource = 'lastPurchases' | 'all' | 'hotlists';
 
@@ -17,7 +18,9 @@ export type RootStackParamList = {
 
   // Customers, contacts and documents
   CustomerDetail: { customerId: string };
+  CustomerForm: { pending: PendingCustomer } | undefined;
   Contacts: undefined;
+  ContactDetail: { contactId: string };
   OpenOrders: undefined;
   OpenInvoices: undefined;
   DocumentDetail: { documentId: string };

@@ -3,7 +3,7 @@ import { and, eq, notExists, or, type SQL, sql } from 'drizzle-orm';
 import { matchesSearch } from '@/domain/search';
 import type { CustomerBalanceRow } from '@/lib/api/generated';
 
-import { convertPendingCustomer, type Customer } from './customers';
+import { convertPendingCustomer, type Customer, IS_AWAITING_PULL } from './customers';
 import type { Database } from './database';
 import { customerBalances, customers, pendingCustomers } from './schema';
 import type { SearchIndex } from './search/searchIndex';
@@ -47,7 +47,7 @@ export async function listPendingCustomers(database: Database): Promise<Customer
   const rows = await database
     .select()
     .from(pendingCustomers)
-    .where(and(eq(pendingCustomers.isCancelled, false), notExists(pulled)))
+    .where(and(eq(pendingCustomers.isCancelled, false), IS_AWAITING_PULL, notExists(pulled)))
     .orderBy(pendingCustomers.name);
   return rows.map(convertPendingCustomer);
 }

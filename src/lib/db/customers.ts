@@ -1,4 +1,4 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 
 import type { CustomerRow } from '@/lib/api/generated';
 
@@ -9,6 +9,10 @@ export interface Customer extends CustomerRow {
   /** The record that this device created, until a pull brings the ERP's own. */
   pending: PendingCustomer | null;
 }
+
+/** False once a full sync has followed the ERP's answer: from then on, only pulled rows count. */
+export const IS_AWAITING_PULL = sql`(${pendingCustomers.state} <> 'synced'
+  or ${pendingCustomers.syncedAt} > coalesce((select lastFullSyncAt from sync_state), ''))`;
 
 export function convertPendingCustomer(pending: PendingCustomer): Customer {
   return {
@@ -45,8 +49,11 @@ export async function findCustomer(
   database: Database,
   customerId: string,
 ): Promise<Customer | null> {
-  const pending = await database
-    .select()
+  const local = await database
+    .select({
+      pending: pendingCustomers,
+      isAwaitingPull: sql`${IS_AWAITING_PULL}`.mapWith(Boolean),
+    })
     .from(pendingCustomers)
     .where(
       and(
@@ -58,14 +65,15 @@ export async function findCustomer(
       ),
     )
     .get();
-  const pendingCustomer = pending ? convertPendingCustomer(pending) : null;
+  const pendingCustomer = local ? convertPendingCustomer(local.pending) : null;
   const id = pendingCustomer?.id ?? customerId;
   const pulled = await database
     .select()
     .from(customers)
     .where(or(eq(customers.id, id), eq(customers.localId, id)))
     .get();
-  return pulled ? { ...pulled, pending: null } : pendingCustomer;
+  if (pulled) return { ...pulled, pending: null };
+  return local?.isAwaitingPull ? pendingCustomer : null;
 }
 
 export function listShipTos(database: Database, customerId: string) {

@@ -5,6 +5,7 @@ import { fts5SearchIndex } from '@/lib/db/search/fts5';
 import { playChime } from './chime';
 import { CameraPreview, requestCameraPermission } from './camera';
 import { authenticateOwner } from './authentication';
+import { openCalendarEventForm } from './calendar';
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { printer } from './printer';
@@ -31,6 +32,7 @@ export const deviceServices: DeviceServices = {
   CameraPreview,
 
   // Contact actions
+  openCalendarEventForm,
 
   // App lock
   authenticateOwner,

@@ -17,6 +17,14 @@ export interface CameraPreviewProps {
   onError: () => void;
 }
 
+export interface CalendarEvent {
+  title: string;
+  location: string;
+  notes: string;
+  startDate: Date;
+  endDate: Date;
+}
+
 export interface DatePickerProps {
   label: string;
   value: string;
@@ -66,6 +74,7 @@ export interface DeviceServices {
   CameraPreview: ComponentType<CameraPreviewProps>;
 
   // Contact actions
+  openCalendarEventForm(event: CalendarEvent): Promise<'opened' | 'denied'>;
 
   // App lock
   /** Asks for the face, fingerprint or passcode. `unavailable` means that none is set up. */

@@ -1,6 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { DocumentRow } from '@/lib/api/generated';
+
+// A query uses a partial index only when it repeats the index's condition literally.
+export const IS_OPEN_ORDER = sql`kind in ('order', 'quote')`;
+export const IS_OPEN_INVOICE = sql`kind in ('invoice', 'creditMemo') and status <> 'paid'`;
+export const IS_PAID_INVOICE = sql`status = 'paid'`;
 
 export const documents = sqliteTable(
   'documents',
@@ -30,6 +36,8 @@ export const documents = sqliteTable(
   (table) => [
     index('documents_by_customer_id').on(table.customerId),
     index('documents_by_bill_to_customer_id').on(table.billToCustomerId),
-    index('documents_by_kind').on(table.kind, table.date),
+    index('open_orders_by_date').on(table.date, table.number).where(IS_OPEN_ORDER),
+    index('open_invoices_by_date').on(table.date, table.number).where(IS_OPEN_INVOICE),
+    index('paid_invoices_by_date').on(table.date, table.number).where(IS_PAID_INVOICE),
   ],
 );

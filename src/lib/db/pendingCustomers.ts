@@ -1,0 +1,92 @@
+import { and, eq, ne } from 'drizzle-orm';
+
+import { isEditable } from '@/domain/transactionStates';
+
+import type { Database } from './database';
+import {
+  customers,
+  type PendingCustomer,
+  pendingCustomers,
+  priceRules,
+  type pushedRecordColumns,
+  transactions,
+} from './schema';
+
+export type CustomerFields = Omit<PendingCustomer, keyof typeof pushedRecordColumns>;
+
+function findStoredRecord(database: Database, localId: string) {
+  return database
+    .select()
+    .from(pendingCustomers)
+    .where(eq(pendingCustomers.localId, localId))
+    .get();
+}
+
+/** Queues a new version. Returns false, and changes nothing, when the record has been sent. */
+export function savePendingCustomer(
+  database: Database,
+  localId: string,
+  fields: CustomerFields,
+): Promise<boolean> {
+  return database.transaction(async (transaction) => {
+    const stored = await findStoredRecord(transaction, localId);
+    const pulled = await transaction
+      .select({ id: customers.id })
+      .from(customers)
+      .where(eq(customers.localId, localId))
+      .get();
+    if (pulled || (stored && !isEditable(stored))) return false;
+    const row = {
+      ...fields,
+      localId,
+      state: 'queued',
+      version: (stored?.version ?? 0) + 1,
+      savedAt: new Date().toISOString(),
+      errorCode: null,
+      errorText: null,
+      errorParams: {},
+    } as const;
+    await transaction
+      .insert(pendingCustomers)
+      .values(row)
+      .onConflictDoUpdate({ target: pendingCustomers.localId, set: row });
+    return true;
+  });
+}
+
+/** Deletes the record, or queues its cancellation when the server may know it. */
+export function deletePendingCustomer(
+  database: Database,
+  localId: string,
+): Promise<'deleted' | 'alreadySent' | 'hasTransactions'> {
+  return database.transaction(async (transaction) => {
+    const stored = await findStoredRecord(transaction, localId);
+    if (!stored || !isEditable(stored)) return 'alreadySent';
+    const transactionCount = await transaction.$count(
+      transactions,
+      and(eq(transactions.customerId, localId), eq(transactions.isCancelled, false)),
+    );
+    if (transactionCount > 0) return 'hasTransactions';
+
+    const isRecord = eq(pendingCustomers.localId, localId);
+    if (stored.sentVersion === 0) {
+      await transaction.delete(pendingCustomers).where(isRecord);
+    } else {
+      await transaction
+        .update(pendingCustomers)
+        .set({ state: 'queued', isCancelled: true, version: stored.version + 1 })
+        .where(isRecord);
+    }
+    return 'deleted';
+  });
+}
+
+/** The ERP has no table of price levels, so these are the ones that customers and rules use. */
+export async function listPriceLevels(database: Database): Promise<string[]> {
+  const rows = await database
+    .select({ level: priceRules.priceLevel })
+    .from(priceRules)
+    .where(ne(priceRules.priceLevel, ''))
+    .union(database.select({ level: customers.priceLevel }).from(customers));
+  return rows.flatMap(({ level }) => level || []).sort();
+}

@@ -1,0 +1,84 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { SegmentBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Stack';
+import { Statistic } from '@/components/ui/Statistic';
+import { Text } from '@/components/ui/Text';
+import type { CreditCheck } from '@/domain/credit';
+import { useAgingSlices } from '@/hooks/useAgingSlices';
+import { useCompany } from '@/hooks/useCompany';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { CustomerBalanceRow } from '@/lib/api/generated';
+import { joinDetails } from '@/lib/formatters';
+
+interface BalanceCardProps {
+  balances: CustomerBalanceRow;
+  /** Null when the limit belongs to a bill-to customer that this device lacks. */
+  credit: CreditCheck | null;
+}
+
+export function BalanceCard({ balances, credit }: BalanceCardProps) {
+  const { t } = useTranslation();
+  const { formatMoney, formatWholeMoney, formatDateTime } = useFormatters();
+  const { erpRefreshedAt } = useCompany();
+  const { slices, summary } = useAgingSlices(balances);
+  const totalValue = slices.reduce((sum, { value }) => sum + value, 0);
+  return (
+    <Card>
+      <Row wraps gap="sm" align="flex-end" justify="space-between">
+        <Statistic
+          variant="pageTitle"
+          label={t('customers.balance.title')}
+          value={formatMoney(balances.balance)}
+        />
+        {credit && <AvailableCredit credit={credit} />}
+      </Row>
+      {totalValue > 0 && (
+        <>
+          <SegmentBar
+            label={summary}
+            segments={slices.map(({ value, color }) => ({ share: value / totalValue, color }))}
+          />
+          <Row wraps gap="sm" justify="space-between">
+            {slices.map(({ bucket, amount, color }) => (
+              <Statistic
+                key={bucket}
+                label={t(`customers.aging.short.${bucket}`)}
+                markerColor={color}
+                value={formatWholeMoney(amount)}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+      <Text variant="caption" color="textSecondary">
+        {joinDetails(
+          credit?.available &&
+            t('customers.balance.limit', { amount: formatWholeMoney(credit.creditLimit) }),
+          credit?.available &&
+            Big(credit.unposted).gt(0) &&
+            t('customers.balance.unposted', { amount: formatWholeMoney(credit.unposted) }),
+          erpRefreshedAt && t('customers.balance.asOf', { time: formatDateTime(erpRefreshedAt) }),
+        )}
+      </Text>
+    </Card>
+  );
+}
+
+function AvailableCredit({ credit: { available, isApproved } }: { credit: CreditCheck }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isOverLimit = available !== null && Big(available).lt(0);
+  return (
+    <Statistic
+      align="flex-end"
+      label={t(isOverLimit ? 'customers.balance.overLimit' : 'customers.balance.available')}
+      value={
+        available ? formatMoney(Big(available).abs().toFixed()) : t('customers.balance.noLimit')
+      }
+      valueColor={isApproved ? 'success' : 'danger'}
+    />
+  );
+}
