@@ -19,11 +19,13 @@ interface ItemListRowProps {
   item: ItemRow;
   /** The formatted unit price. */
   price?: string;
+  /** True when purchase control denies the item to the customer. */
+  isBlocked?: boolean;
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function ItemListRow({ item, price, isSelected, onPress }: ItemListRowProps) {
+export function ItemListRow({ item, price, isBlocked, isSelected, onPress }: ItemListRowProps) {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -33,7 +35,10 @@ export function ItemListRow({ item, price, isSelected, onPress }: ItemListRowPro
         <IconTile icon={TYPE_ICONS[item.type]} tone={item.isInactive ? 'neutral' : 'accent'} />
       }
       value={price}
-      badge={item.isInactive && <Badge label={t('items.inactive')} />}
+      badge={
+        (item.isInactive && <Badge label={t('items.inactive')} />) ||
+        (isBlocked && <Badge tone="warning" label={t('items.blocked')} />)
+      }
       isSelected={isSelected}
       onPress={onPress}
     />

@@ -20,9 +20,13 @@ import { CustomerDetailScreen } from '@/screens/customers/CustomerDetail';
 import { CustomerFormScreen } from '@/screens/customers/CustomerFormScreen';
 import { DocumentDetailScreen } from '@/screens/documents/DocumentDetail';
 import { OpenInvoicesScreen, OpenOrdersScreen } from '@/screens/documents/DocumentsScreen';
-import { SyncSheet } from '@/screens/sync/SyncSheet';
+import { HotlistDetailScreen } from '@/screens/hotlists/HotlistDetail';
+import { HotlistMembersScreen } from '@/screens/hotlists/HotlistMembersScreen';
+import { HotlistsScreen } from '@/screens/hotlists/HotlistsScreen';
+import { ItemDetailScreen } from '@/screens/items/ItemDetail';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SyncSheet } from '@/screens/sync/SyncSheet';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -48,6 +52,10 @@ export function RootNavigator() {
         <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
 
         {/* Items and hotlists */}
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="Hotlists" component={HotlistsScreen} />
+        <Stack.Screen name="HotlistDetail" component={HotlistDetailScreen} />
+        <Stack.Screen name="HotlistMembers" component={HotlistMembersScreen} />
 
         {/* Editor */}
 

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { CustomersScreen } from '@/screens/customers/CustomersScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { ItemsScreen } from '@/screens/items/ItemsScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -18,6 +19,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
+      <Tab.Screen name="Items" component={ItemsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { HotlistKind } from '@/domain/hotlists';
 import type { SubmissionCounts } from '@/lib/api/generated';
 import type { PendingCustomer } from '@/lib/db/schema';
 
@@ -28,6 +29,8 @@ export type RootStackParamList = {
   // Items and hotlists
   ItemDetail: { itemCode: string; customerId?: string };
   Hotlists: undefined;
+  HotlistDetail: { hotlistId: string };
+  HotlistMembers: { hotlistId: string; kind: HotlistKind };
 
   // Editor
   Editor: { source?: ItemSource } | undefined;

@@ -15,6 +15,10 @@ export async function listHotlists(database: Database, kind?: HotlistKind): Prom
     .sort((first, second) => first.name.localeCompare(second.name));
 }
 
+export async function findHotlist(database: Database, hotlistId: string): Promise<Hotlist | null> {
+  return (await listHotlists(database)).find(({ id }) => id === hotlistId) ?? null;
+}
+
 export async function queueHotlistChanges(
   database: Database,
   changes: NewHotlistChange[],

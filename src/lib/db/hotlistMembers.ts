@@ -1,0 +1,113 @@
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+
+import { formatCity } from '@/domain/addresses';
+import type { Hotlist, HotlistKind } from '@/domain/hotlists';
+import type { ItemRow } from '@/lib/api/generated';
+import { joinDetails } from '@/lib/formatters';
+
+import { listCustomers } from './customerList';
+import { findCustomer, type Customer } from './customers';
+import type { Database } from './database';
+import { searchItems } from './items';
+import { contacts, customers, items } from './schema';
+import type { SearchIndex } from './search/searchIndex';
+
+/** A customer, item or contact, as a hotlist shows it. */
+export interface HotlistMember {
+  id: string;
+  name: string;
+  details: string;
+  /** False when the ERP has deleted the record, or it has left the user's access scope. */
+  isAvailable: boolean;
+}
+
+function convertItem({ id, description, unit }: ItemRow): HotlistMember {
+  return { id, name: description || id, details: joinDetails(id, unit), isAvailable: true };
+}
+
+function convertCustomer(customer: Customer, id = customer.id): HotlistMember {
+  const details = joinDetails(
+    customer.id !== customer.localId && customer.id,
+    formatCity(customer),
+  );
+  return { id, name: customer.name, details, isAvailable: true };
+}
+
+async function listContactMembers(
+  database: Database,
+  condition: SQL | undefined,
+  limit: number,
+  offset = 0,
+): Promise<HotlistMember[]> {
+  const rows = await database
+    .select({
+      id: contacts.id,
+      name: contacts.name,
+      title: contacts.title,
+      company: customers.name,
+    })
+    .from(contacts)
+    .leftJoin(customers, eq(customers.id, contacts.customerId))
+    .where(condition)
+    .orderBy(sql`${contacts.name} collate nocase`)
+    .limit(limit)
+    .offset(offset);
+  return rows.map(({ id, name, title, company }) => ({
+    id,
+    name,
+    details: joinDetails(title, company),
+    isAvailable: true,
+  }));
+}
+
+async function findMembers(database: Database, { kind, memberIds }: Hotlist) {
+  if (kind === 'contact')
+    return listContactMembers(database, inArray(contacts.id, memberIds), memberIds.length);
+  if (kind === 'item')
+    return (await database.select().from(items).where(inArray(items.id, memberIds))).map(
+      convertItem,
+    );
+  const members: HotlistMember[] = [];
+  for (const memberId of memberIds) {
+    const customer = await findCustomer(database, memberId);
+    if (customer) members.push(convertCustomer(customer, memberId));
+  }
+  return members;
+}
+
+/** Returns the members by name, followed by those that the device no longer has. */
+export async function listHotlistMembers(
+  database: Database,
+  hotlist: Hotlist,
+): Promise<HotlistMember[]> {
+  const members = await findMembers(database, hotlist);
+  const availableIds = new Set(members.map(({ id }) => id));
+  const unavailableMembers = hotlist.memberIds
+    .filter((id) => !availableIds.has(id))
+    .map((id) => ({ id, name: id, details: '', isAvailable: false }));
+  return [
+    ...members.sort((first, second) => first.name.localeCompare(second.name)),
+    ...unavailableMembers,
+  ];
+}
+
+/** Returns a page of the records that a list of `kind` can hold. */
+export async function searchHotlistCandidates(
+  database: Database,
+  searchIndex: SearchIndex,
+  { kind, searchText }: { kind: HotlistKind; searchText: string },
+  page: { limit: number; offset: number },
+): Promise<HotlistMember[]> {
+  if (kind === 'contact') {
+    return listContactMembers(
+      database,
+      searchIndex.buildFilter('contacts', searchText),
+      page.limit,
+      page.offset,
+    );
+  }
+  if (kind === 'item')
+    return (await searchItems(database, searchIndex, searchText, page)).map(convertItem);
+  const rows = await listCustomers(database, searchIndex, { filter: 'all', searchText }, page);
+  return rows.map((customer) => convertCustomer(customer));
+}
