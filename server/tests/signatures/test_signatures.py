@@ -1,4 +1,3 @@
-from base64 import b64decode
 from uuid import uuid4
 
 import pytest
@@ -6,20 +5,11 @@ import pytest
 from orderlane.customers.models import Customer
 from orderlane.transactions.models import Submission
 from tests.accounts import create_auth_headers, create_user, get_error
+from tests.signatures.uploads import FIELDS, PNG
 from tests.sync.rows import save_row
 from tests.transactions.records import build_customer, build_push
 
-PNG = b64decode(
-    "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg=="
-)
 URL = "/signatures/7b0e1c1e-5d0c-4a53-9c0b-3f1f6a1f0a01"
-FIELDS = {
-    "signer": "Luis Ortega",
-    "signedAt": "2027-03-12T18:30:00-08:00",
-    "signedTotal": "548.00",
-    "customerId": "01-BAYVIEW",
-    "orderNumber": "0020011",
-}
 
 
 @pytest.fixture(autouse=True)
