@@ -4,6 +4,7 @@ import json
 import re
 from dataclasses import dataclass
 from pathlib import Path
+from uuid import uuid4
 
 import pytest
 
@@ -16,7 +17,6 @@ from tests.transactions.device import Device
 from tests.transactions.records import build_push, build_transaction
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
-RECORD_ID = "7b0e1c1e-5d0c-4a53-9c0b-3f1f6a1f0a01"
 SIGNATURE_FORM = {"data": FIELDS, "files": {"image": ("signature.png", PNG, "image/png")}}
 
 OK = "ok"
@@ -76,7 +76,7 @@ EXPECTED_OUTCOMES = {
 
 def list_routes(document):
     return {
-        operation["operationId"]: (method, re.sub(r"{\w+}", RECORD_ID, path))
+        operation["operationId"]: (method, path)
         for path, operations in document["paths"].items()
         for method, operation in operations.items()
     }
@@ -85,7 +85,7 @@ def list_routes(document):
 ROUTES = list_routes(json.loads(OPENAPI_PATH.read_text()))
 
 
-async def build_request(operation_id, device, rep):
+async def build_request(operation_id, url, token_owner, rep):
     invoice = build_transaction(type="invoice", customerId="01-BAYVIEW")
     match operation_id:
         case "create_session":
@@ -99,11 +99,11 @@ async def build_request(operation_id, device, rep):
         case "create_card_token":
             return {"json": {"cardNumber": APPROVED_CARD, "expiryMonth": 12, "expiryYear": 2099}}
         case "charge_card":
-            return {"json": await build_charge(device, invoice, amount="10.00")}
+            return {"json": await build_charge(token_owner, invoice, amount="10.00")}
         case "upload_signature":
             return SIGNATURE_FORM
         case "download_signature":
-            await rep.client.put(f"/signatures/{RECORD_ID}", headers=rep.headers, **SIGNATURE_FORM)
+            await rep.client.put(url, headers=rep.headers, **SIGNATURE_FORM)
     return {}
 
 
@@ -129,12 +129,13 @@ async def callers(client, create_device):
 
 
 async def call_route(operation_id, callers):
-    method, url = ROUTES[operation_id]
+    method, path = ROUTES[operation_id]
     responses = {}
     for name, device in callers.items():
+        url = re.sub(r"{\w+}", str(uuid4()), path)
         # A card token is valid only for its user; a caller who cannot get one sends the rep's.
         token_owner = device if name == "other_portal" else callers["rep"]
-        request = await build_request(operation_id, token_owner, callers["rep"])
+        request = await build_request(operation_id, url, token_owner, callers["rep"])
         responses[name] = await device.client.request(
             method, url, headers=device.headers, **request
         )

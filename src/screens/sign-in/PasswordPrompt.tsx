@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -9,7 +10,8 @@ import { TextField } from '@/components/ui/TextField';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/lib/describeError';
-import { signIn, usePasswordPrompt } from '@/stores/session';
+import { useIsOnline } from '@/stores/connectivity';
+import { openPasswordPrompt, signIn, usePasswordPrompt, useSession } from '@/stores/session';
 
 function closePrompt() {
   usePasswordPrompt.setState({ isOpen: false });
@@ -58,5 +60,18 @@ function PasswordDialog() {
 
 /** Asks for the password after a 401. Dismissing it leaves all offline work available. */
 export function PasswordPrompt() {
+  const isExpired = useSession((session) => session.token === null);
+  const isOnline = useIsOnline();
+
+  // Nothing is sent without a session, so the prompt returns on reconnect and on foreground.
+  useEffect(() => {
+    if (!isExpired || !isOnline) return;
+    openPasswordPrompt();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') openPasswordPrompt();
+    });
+    return () => subscription.remove();
+  }, [isExpired, isOnline]);
+
   return usePasswordPrompt((prompt) => prompt.isOpen) ? <PasswordDialog /> : null;
 }
