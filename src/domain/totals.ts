@@ -33,3 +33,8 @@ export function estimateTotals(
   const total = roundDecimal(Big(subtotal).minus(discount).plus(tax).plus(freight));
   return { subtotal, discount, tax, freight: roundDecimal(freight), total };
 }
+
+/** Amounts are stored positive; a credit memo's are displayed and summed as negative. */
+export function applyTypeSign(type: string, amount: string): string {
+  return type === 'creditMemo' ? Big(0).minus(amount).toFixed(2) : amount;
+}

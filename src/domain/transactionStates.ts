@@ -13,3 +13,23 @@ export function isEditable({ state, version, sentVersion, isCancelled }: PushSta
   if (state === 'queued') return sentVersion < version;
   return state === 'draft' || state === 'hold' || state === 'failed';
 }
+
+export type TransactionAction =
+  'acceptPrices' | 'retry' | 'release' | 'askOffice' | 'edit' | 'delete';
+
+/** Lists what the user can do with a record, the most useful action first. */
+export function listActions(record: PushState & { errorCode: string | null }): TransactionAction[] {
+  if (!isEditable(record)) return [];
+  if (record.state === 'failed') {
+    return record.errorCode === 'price_changed'
+      ? ['acceptPrices', 'edit', 'delete']
+      : ['edit', 'retry', 'delete'];
+  }
+  if (record.state === 'hold') {
+    const isKnownToOffice = record.sentVersion === record.version;
+    return isKnownToOffice
+      ? ['release', 'edit', 'delete']
+      : ['release', 'askOffice', 'edit', 'delete'];
+  }
+  return ['edit', 'delete'];
+}

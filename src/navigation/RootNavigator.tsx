@@ -27,6 +27,11 @@ import { ItemDetailScreen } from '@/screens/items/ItemDetail';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SyncSheet } from '@/screens/sync/SyncSheet';
+import { PaymentScreen } from '@/screens/checkout/PaymentScreen';
+import { ReviewScreen } from '@/screens/checkout/ReviewScreen';
+import { SignatureScreen } from '@/screens/checkout/SignatureScreen';
+import { SyncSheet } from '@/screens/sync/SyncSheet';
+import { TransactionDetailScreen } from '@/screens/transactions/TransactionDetail';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -60,6 +65,15 @@ export function RootNavigator() {
         {/* Editor */}
 
         {/* Checkout and transactions */}
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Payment" component={PaymentScreen} />
+        {/* A stroke must not start the swipe back. */}
+        <Stack.Screen
+          name="Signature"
+          component={SignatureScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
 
         {/* Settings and administration */}
         <Stack.Screen name="Settings" component={SettingsScreen} />

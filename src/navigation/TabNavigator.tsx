@@ -4,6 +4,7 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 import { CustomersScreen } from '@/screens/customers/CustomersScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ItemsScreen } from '@/screens/items/ItemsScreen';
+import { TransactionsScreen } from '@/screens/transactions/TransactionsScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -20,6 +21,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
       <Tab.Screen name="Items" component={ItemsScreen} />
+      <Tab.Screen name="Transactions" component={TransactionsScreen} />
     </Tab.Navigator>
   );
 }

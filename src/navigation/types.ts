@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { HotlistKind } from '@/domain/hotlists';
 import type { SubmissionCounts } from '@/lib/api/generated';
 import type { PendingCustomer } from '@/lib/db/schema';
+import type { Totals } from '@/domain/totals';
+import type { TransactionFilter } from '@/lib/db/transactionList';
 
 export type ItemSource = 'lastPurchases' | 'all' | 'hotlists';
 
@@ -11,7 +13,7 @@ export type TabParamList = {
   Home: undefined;
   Customers: undefined;
   Items: undefined;
-  Transactions: undefined;
+  Transactions: { filter: TransactionFilter } | undefined;
 };
 
 export type RootStackParamList = {
@@ -42,6 +44,8 @@ export type RootStackParamList = {
 
   // Checkout and transactions
   Review: undefined;
+  Payment: { totals: Totals; isEstimate: boolean };
+  Signature: { total: string; order?: { customerId: string; orderNumber: string } };
   TransactionDetail: { localId: string };
 
   // Settings and administration

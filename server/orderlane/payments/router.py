@@ -9,8 +9,10 @@ from orderlane.database import DatabaseSession
 from orderlane.dependencies import AppSettings
 from orderlane.payments.card_tokens import issue_card_token
 from orderlane.payments.charging import process_card_payment
+from orderlane.payments.inquiry import find_or_void_attempt
 from orderlane.payments.resolution import apply_resolution, load_unresolved_payments
 from orderlane.payments.schemas import (
+    CardPaymentCheck,
     CardPaymentRequest,
     CardPaymentRow,
     CardToken,
@@ -41,6 +43,17 @@ async def charge_card(
     """
     require_permission(user, "create_payment")
     payment = await process_card_payment(session, settings, user, request)
+    await session.commit()
+    return CardPaymentRow.model_validate(payment)
+
+
+@router.post("/payments/card/{payment_id}/check")
+async def check_card_payment(
+    payment_id: UUID, request: CardPaymentCheck, session: DatabaseSession, user: CurrentUser
+) -> CardPaymentRow:
+    """Return the attempt without charging. One that never arrived becomes `voided`."""
+    require_permission(user, "create_payment")
+    payment = await find_or_void_attempt(session, user, payment_id, request.transaction_local_id)
     await session.commit()
     return CardPaymentRow.model_validate(payment)
 

@@ -51,6 +51,10 @@ class CardPaymentRequest(ApiModel):
     transaction: PushedTransaction
 
 
+class CardPaymentCheck(ApiModel):
+    transaction_local_id: UUID
+
+
 class UnresolvedPaymentRow(CardPaymentRow):
     """A pending payment, or an approved one whose transaction is not in the ERP.
 

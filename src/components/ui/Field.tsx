@@ -13,9 +13,15 @@ export interface FieldProps {
 }
 
 /** A control's label above it, and its error or hint below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  hint,
+  error,
+  canShrink,
+  children,
+}: FieldProps & { canShrink?: boolean; children: ReactNode }) {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={{ flexShrink: canShrink ? 1 : 0 }}>
       <Text variant="label" aria-hidden>
         {label}
       </Text>

@@ -55,15 +55,17 @@ export function Screen({ header, footer, children }: ScreenProps) {
 interface ScrollContentProps {
   children: ReactNode;
   refreshControl?: ReactElement<RefreshControlProps>;
+  /** Leaves room for two columns. */
+  isWide?: boolean;
 }
 
-export function ScrollContent({ children, refreshControl }: ScrollContentProps) {
+export function ScrollContent({ children, refreshControl, isWide }: ScrollContentProps) {
   const styles = useStyles();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={[useContentStyle(), styles.cards]}
+      contentContainerStyle={[useContentStyle(), styles.cards, isWide && styles.wide]}
     >
       {children}
     </ScrollView>
@@ -79,6 +81,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
   },
+  wide: { maxWidth: sizes.contentWidth * 1.5 },
   cards: { flexGrow: 1, gap: spacing.md },
   footer: {
     backgroundColor: colors.surface,

@@ -1,8 +1,16 @@
 import { and, eq, inArray, ne, or } from 'drizzle-orm';
 
-import { COMMITTED_STATES, type CreditAccount, OPEN_ORDER_STATUSES } from '@/domain/credit';
+import {
+  checkCredit,
+  COMMITTED_STATES,
+  type CreditAccount,
+  type CreditCheck,
+  usesCredit,
+  OPEN_ORDER_STATUSES,
+} from '@/domain/credit';
 import { sumDecimals } from '@/domain/decimals';
 
+import { loadCompany } from './company';
 import type { Database } from './database';
 import { customerBalances, customers, documents, transactions } from './schema';
 
@@ -69,4 +77,15 @@ export async function loadCreditAccount(
       total: row.bookedTotal ?? row.totals.total,
     })),
   };
+}
+
+/** Returns null when no check applies on the device. */
+export async function runCreditCheck(
+  database: Database,
+  { localId, type, customerId }: { localId: string; type: string; customerId: string },
+  total: string,
+): Promise<CreditCheck | null> {
+  if (!usesCredit(type) || !(await loadCompany(database)).checkCredit) return null;
+  const account = await loadCreditAccount(database, customerId, localId);
+  return account && checkCredit(account, type, total);
 }

@@ -83,3 +83,7 @@ export function listShipTos(database: Database, customerId: string) {
     .where(eq(shipTos.customerId, customerId))
     .orderBy(shipTos.code);
 }
+
+export function listRejectedCustomers(database: Database): Promise<PendingCustomer[]> {
+  return database.select().from(pendingCustomers).where(eq(pendingCustomers.state, 'failed'));
+}

@@ -1,4 +1,5 @@
 import type { PushedCustomer, PushedTransaction } from '@/lib/api/generated';
+import { buildTransactionContent } from '@/lib/api/transactionContent';
 import type { PendingCustomer, TransactionRecord } from '@/lib/db/schema';
 
 function buildEnvelope(record: PendingCustomer | TransactionRecord) {
@@ -28,27 +29,7 @@ export function buildPushedCustomer(record: PendingCustomer): PushedCustomer {
 export function buildPushedTransaction(record: TransactionRecord): PushedTransaction {
   return {
     ...buildEnvelope(record),
-    type: record.type,
-    customerId: record.customerId,
-    shipToCode: record.shipToCode,
-    salespersonCode: record.salespersonCode,
-    warehouse: record.warehouse,
-    orderDate: record.orderDate,
-    shipDate: record.shipDate,
-    po: record.po,
-    comment: record.comment,
-    discountPct: record.discountPct,
-    freight: record.freight,
-    lines: record.lines.map((line) => ({
-      itemCode: line.itemCode,
-      description: line.description,
-      qty: line.qty,
-      unitPrice: line.unitPrice,
-      isPriceOverridden: line.isPriceOverridden,
-      discountable: line.discountable,
-      dropShip: line.dropShip,
-      warehouse: line.warehouse,
-    })),
+    ...buildTransactionContent(record),
     total: record.totals.total,
     overrideCredit: record.overrideCredit,
     quoteNumber: record.quoteNumber,

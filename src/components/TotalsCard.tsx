@@ -1,0 +1,57 @@
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TransactionType } from '@/domain/draft';
+import { applyTypeSign, type Totals } from '@/domain/totals';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/lib/formatters';
+
+import { Badge } from './ui/Badge';
+import { Card, Divider } from './ui/Card';
+import { AmountRow } from './ui/FactRow';
+import { Column, Row } from './ui/Stack';
+import { Text } from './ui/Text';
+
+interface TotalsCardProps {
+  type: TransactionType;
+  totals: Totals;
+  lineCount: number;
+  isEstimate: boolean;
+  children?: ReactNode;
+}
+
+export function TotalsCard({ type, totals, lineCount, isEstimate, children }: TotalsCardProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  return (
+    <Card>
+      <Column gap="sm">
+        <AmountRow
+          label={joinDetails(
+            t('common.totals.subtotal'),
+            t('common.lineCount', { count: lineCount }),
+          )}
+          value={formatMoney(totals.subtotal)}
+        />
+        <AmountRow
+          label={t('common.totals.discount')}
+          value={formatMoney(Big(0).minus(totals.discount).toFixed(2))}
+        />
+        <AmountRow label={t('common.totals.tax')} value={formatMoney(totals.tax)} />
+        <AmountRow label={t('common.totals.freight')} value={formatMoney(totals.freight)} />
+      </Column>
+      <Divider />
+      <Row accessible gap="sm" justify="space-between" wraps>
+        <Row gap="sm">
+          <Text variant="heading">{t('common.totals.total')}</Text>
+          {isEstimate && <Badge tone="warning" label={t('common.totals.estimate')} />}
+        </Row>
+        <Text variant="heading" isNumeric>
+          {formatMoney(applyTypeSign(type, totals.total))}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import Big from 'big.js';
+
+import { draftSchema } from '@/domain/draft';
+import { applyDraftChanges } from '@/domain/draftChanges';
+import { applyPriceChanges } from '@/domain/priceChanges';
+
+import type { Database } from './database';
+import { calculateDraftTotals, loadTotalsBasis } from './draftTotals';
+import { findTransaction, saveTransaction } from './transactions';
+
+/**
+ * Gives a record the prices that the ERP reported, and returns its new state: a draft when it needs
+ * a new signature or its payment now exceeds its total. Returns null when it has no price changes.
+ */
+export function acceptPriceChanges(
+  database: Database,
+  localId: string,
+): Promise<'draft' | 'queued' | null> {
+  return database.transaction(async (transaction) => {
+    const record = await findTransaction(transaction, localId);
+    if (record?.state !== 'failed' || record.priceChanges.length === 0) return null;
+    const lines = applyPriceChanges(record.lines, record.priceChanges);
+    const draft = applyDraftChanges(draftSchema.parse(record), { lines });
+    const totals = calculateDraftTotals(draft, await loadTotalsBasis(transaction, draft));
+    const needsReview =
+      record.signature !== null || Big(record.payment?.amount ?? 0).gt(totals.total);
+    const state = needsReview ? 'draft' : 'queued';
+    await saveTransaction(transaction, {
+      draft,
+      totals,
+      isEstimate: true,
+      language: record.language,
+      state,
+    });
+    return state;
+  });
+}

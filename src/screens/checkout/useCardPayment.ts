@@ -1,0 +1,52 @@
+import { randomUUID } from 'expo-crypto';
+
+import { roundDecimal } from '@/domain/decimals';
+import type { Draft } from '@/domain/draft';
+import type { Totals } from '@/domain/totals';
+import { useAccount } from '@/hooks/useAccount';
+import { useLocale } from '@/hooks/useLocale';
+import { AppError } from '@/lib/api/errors';
+import type { CardPaymentRow } from '@/lib/api/generated';
+import { type CardDetails, payByCard } from '@/lib/cardPayments';
+import { runCreditCheck } from '@/lib/db/credit';
+import { findCustomer } from '@/lib/db/customers';
+import { saveTransaction } from '@/lib/db/transactions';
+import { useIsOnline } from '@/stores/connectivity';
+
+export interface PayableDraft {
+  draft: Draft;
+  totals: Totals;
+  isEstimate: boolean;
+}
+
+/** Returns the function that checks and saves the draft, and then charges a card for it. */
+export function useCardPayment(payable: PayableDraft) {
+  const account = useAccount();
+  const { language } = useLocale();
+  const isOnline = useIsOnline();
+  const { database } = account;
+  const { localId, customerId } = payable.draft;
+
+  return async function submitCharge(amount: string, card: CardDetails): Promise<CardPaymentRow> {
+    if (!isOnline) throw new AppError('offline', 'A card payment needs a connection.');
+    if ((await findCustomer(database, customerId))?.pending) {
+      throw new AppError('customer_pending', `Customer ${customerId} has no ERP number.`);
+    }
+    const check = await runCreditCheck(database, payable.draft, payable.totals.total);
+    if (check && !check.isApproved) {
+      throw new AppError(
+        check.isOnCreditHold ? 'credit_hold' : 'credit_limit_exceeded',
+        `Customer ${customerId} fails the credit check.`,
+      );
+    }
+    if (!(await saveTransaction(database, { ...payable, language, state: 'draft' }))) {
+      throw new AppError('transaction_already_sent', `Transaction ${localId} is already sent.`);
+    }
+    return payByCard(account, {
+      localId,
+      idempotencyKey: randomUUID(),
+      amount: roundDecimal(amount),
+      card,
+    });
+  };
+}

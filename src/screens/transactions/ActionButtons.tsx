@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { CreditSheet } from '@/components/CreditSheet';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import type { TransactionAction } from '@/domain/transactionStates';
+import type { TransactionSummary } from '@/lib/db/transactionList';
+
+import { useTransactionActions } from './useTransactionActions';
+
+interface ActionButtonsProps {
+  record: TransactionSummary;
+  actions: TransactionAction[];
+  onDeleted?: () => void;
+}
+
+export function ActionButtons({ record, actions, onDeleted }: ActionButtonsProps) {
+  const { t } = useTranslation();
+  const { runAction, failedCheck, dismissCheck } = useTransactionActions(record, onDeleted);
+  return (
+    <Row gap="sm" wraps>
+      {actions.map((action) => (
+        <Button
+          key={action}
+          isCompact
+          variant={action === 'delete' ? 'danger' : 'secondary'}
+          label={t(`transactions.actions.${action}`)}
+          onPress={() => runAction(action)}
+        />
+      ))}
+      {failedCheck && (
+        <CreditSheet
+          check={failedCheck}
+          customerName={record.customerName}
+          onCancel={dismissCheck}
+          onOverride={() => runAction('override')}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,149 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationButton } from '@/components/ConfirmationButton';
+import { PriceChangeList } from '@/components/PriceChangeList';
+import { StateBadge } from '@/components/StateBadge';
+import { Button } from '@/components/ui/Button';
+import { Card, Divider } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { CardList } from '@/components/ui/RecordList';
+import { Screen } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { calculateExtension } from '@/domain/decimals';
+import { applyTypeSign } from '@/domain/totals';
+import { listActions } from '@/domain/transactionStates';
+import { usePermission } from '@/hooks/useAccount';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useTransactionStarter } from '@/hooks/useTransactionStarter';
+import type { TransactionRecord } from '@/lib/db/schema';
+import { findTransaction } from '@/lib/db/transactions';
+import { joinDetails } from '@/lib/formatters';
+import type { ScreenProps } from '@/navigation/types';
+
+import { ActionButtons } from './ActionButtons';
+import { Timeline } from './Timeline';
+import { TransactionSummaryCards } from './TransactionSummaryCards';
+
+interface TransactionDetailProps {
+  localId: string;
+  hasBackButton: boolean;
+  onClose: () => void;
+}
+
+function TransactionContent({
+  record,
+  onDeleted,
+}: {
+  record: TransactionRecord;
+  onDeleted: () => void;
+}) {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber, formatPrice } = useFormatters();
+  const actions = listActions(record);
+  return (
+    <CardList
+      rows={record.lines}
+      getKey={(line) => line.id}
+      getSectionTitle={() => t('common.lineCount', { count: record.lines.length })}
+      renderRow={(line) => (
+        <ListRow
+          title={line.description}
+          subtitle={joinDetails(
+            line.itemCode,
+            `${formatNumber(line.qty)} × ${formatPrice(line.unitPrice)}`,
+          )}
+          value={formatMoney(calculateExtension(line.qty, line.unitPrice))}
+        />
+      )}
+      header={
+        <Card>
+          <Row gap="sm" justify="space-between" wraps>
+            <Text variant="pageTitle" isNumeric>
+              {formatMoney(applyTypeSign(record.type, record.bookedTotal ?? record.totals.total))}
+            </Text>
+            <StateBadge state={record.state} />
+          </Row>
+          <Divider />
+          <Timeline record={record} />
+          {actions.includes('acceptPrices') && (
+            <PriceChangeList lines={record.lines} changes={record.priceChanges} />
+          )}
+          {actions.length > 0 && (
+            <ActionButtons record={record} actions={actions} onDeleted={onDeleted} />
+          )}
+        </Card>
+      }
+      footer={<TransactionSummaryCards record={record} />}
+    />
+  );
+}
+
+export function TransactionDetail({ localId, hasBackButton, onClose }: TransactionDetailProps) {
+  const { t } = useTranslation();
+  const { reorderLines } = useTransactionStarter();
+  const canOrder = usePermission('create_order');
+  const query = useLocalQuery(['transaction', localId], (database) =>
+    findTransaction(database, localId),
+  );
+  const record = query.data?.isCancelled ? null : query.data;
+  const erpNumber = record?.state === 'synced' ? record.erpNumber : null;
+  const canReorder = canOrder && record && record.state !== 'draft' && record.type !== 'creditMemo';
+  return (
+    <Screen
+      header={
+        <Header
+          title={
+            record
+              ? [t(`common.types.${record.type}`), erpNumber].filter(Boolean).join(' ')
+              : t('common.tabs.Transactions')
+          }
+          subtitle={record?.customerName}
+          hasBackButton={hasBackButton}
+          actions={record && <ConfirmationButton record={{ ...record, erpNumber }} />}
+        />
+      }
+      footer={
+        (canReorder || hasBackButton) && (
+          <Row gap="md">
+            {canReorder && (
+              <Button
+                grows
+                variant="secondary"
+                icon="repeat-outline"
+                label={t('transactions.reorder')}
+                onPress={() => reorderLines(record)}
+              />
+            )}
+            {hasBackButton && <Button grows label={t('common.done')} onPress={onClose} />}
+          </Row>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {() =>
+          record ? (
+            <TransactionContent record={record} onDeleted={onClose} />
+          ) : (
+            <EmptyState
+              icon="trash-outline"
+              tone="neutral"
+              title={t('transactions.deleted.title')}
+              message={t('transactions.deleted.message')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function TransactionDetailScreen({ route, navigation }: ScreenProps<'TransactionDetail'>) {
+  return (
+    <TransactionDetail localId={route.params.localId} hasBackButton onClose={navigation.goBack} />
+  );
+}
