@@ -39,7 +39,7 @@ function isRefusal({ status, code }: AppError): boolean {
 
 /** Resolves with a `pending` payment when the result is unknown; rejects when nothing was charged. */
 export async function payByCard(
-  { database, client }: Account,
+  { database, client }: Pick<Account, 'database' | 'client'>,
   charge: CardCharge,
 ): Promise<CardPaymentRow> {
   const { localId, amount, card } = charge;
@@ -90,7 +90,7 @@ export async function payByCard(
 
 /** Asks the server what became of a `pending` attempt, without charging. */
 export async function refreshCardPayment(
-  { database, client }: Account,
+  { database, client }: Pick<Account, 'database' | 'client'>,
   attempt: CardPaymentRow,
 ): Promise<CardPaymentRow> {
   const { data: payment } = await checkCardPayment({

@@ -30,7 +30,6 @@ import { SyncSheet } from '@/screens/sync/SyncSheet';
 import { PaymentScreen } from '@/screens/checkout/PaymentScreen';
 import { ReviewScreen } from '@/screens/checkout/ReviewScreen';
 import { SignatureScreen } from '@/screens/checkout/SignatureScreen';
-import { SyncSheet } from '@/screens/sync/SyncSheet';
 import { TransactionDetailScreen } from '@/screens/transactions/TransactionDetail';
 
 import { TabNavigator } from './TabNavigator';

@@ -1,0 +1,62 @@
+import { buildTransaction, buildUser } from '@dev/testing/factories';
+import { renderApp } from '@dev/testing/renderApp';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { transactions } from '@/lib/db/schema';
+
+const PORTAL_USER = buildUser({
+  role: 'portal',
+  permissions: ['create_order', 'view_orders'],
+  allowedCustomerIds: ['01-BAYVIEW'],
+});
+
+test.each([
+  'Customers',
+  'Contacts',
+  'Items',
+  'Open Orders',
+  'Open Invoices',
+  'Hotlists',
+  'New Transaction',
+  'Sync',
+  'Settings',
+])("a rep's Home has the tile %s", async (name) => {
+  await renderApp();
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test("a portal user's Home leads with Reorder", async () => {
+  await renderApp({ user: PORTAL_USER });
+
+  expect(await screen.findByRole('button', { name: 'Reorder' })).toBeOnTheScreen();
+});
+
+test('Home leaves out a tile without its permission', async () => {
+  await renderApp({ user: PORTAL_USER });
+
+  await screen.findByRole('button', { name: 'Open Orders' });
+  expect(screen.queryByRole('button', { name: 'Open Invoices' })).toBeNull();
+});
+
+test("Home sums today's sales", async () => {
+  const savedAt = new Date().toISOString();
+  const records = [
+    buildTransaction({ localId: 'a', savedAt }),
+    buildTransaction({ localId: 'b', savedAt }),
+  ];
+  await renderApp({ seedDatabase: (database) => database.insert(transactions).values(records) });
+
+  expect(await screen.findByText('$96.00')).toBeOnTheScreen();
+});
+
+test('a failed transaction on Home opens the failed list', async () => {
+  await renderApp({
+    seedDatabase: (database) =>
+      database.insert(transactions).values(buildTransaction({ state: 'failed' })),
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: '1 transaction failed' }));
+
+  expect(await screen.findByRole('radio', { name: 'Failed 1' })).toBeChecked();
+});

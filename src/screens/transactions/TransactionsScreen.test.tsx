@@ -1,0 +1,102 @@
+import { buildBalance, buildCustomer, buildTransaction, buildUser } from '@dev/testing/factories';
+import { renderApp } from '@dev/testing/renderApp';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import type { UserRow } from '@/lib/api/generated';
+import { customerBalances, customers, transactions } from '@/lib/db/schema';
+
+function buildOrder(
+  localId: string,
+  total: string,
+  overrides: Parameters<typeof buildTransaction>[0] = {},
+) {
+  const totals = { subtotal: total, discount: '0.00', tax: '0.00', freight: '0.00', total };
+  return buildTransaction({ localId, totals, ...overrides });
+}
+
+const HELD_ORDER = buildOrder('held', '200.00', {
+  state: 'hold',
+  errorCode: 'credit_limit_exceeded',
+});
+
+async function openTransactions(
+  records: ReturnType<typeof buildOrder>[],
+  { balance = '900.00', user }: { balance?: string; user?: UserRow } = {},
+) {
+  const { database } = await renderApp({
+    user,
+    async seedDatabase(database) {
+      await database.insert(customers).values(buildCustomer());
+      await database
+        .insert(customerBalances)
+        .values(buildBalance({ creditLimit: '1000.00', balance }));
+      await database.insert(transactions).values(records);
+    },
+  });
+  await userEvent.press(screen.getByRole('tab', { name: 'Transactions' }));
+  return async () => (await database.select().from(transactions).orderBy(transactions.localId))[0];
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('field scenario 14: releasing a hold checks again, with the orders queued since', async () => {
+  const loadHeldOrder = await openTransactions([HELD_ORDER, buildOrder('queued', '50.00')]);
+
+  await pressButton('Release');
+
+  expect(await screen.findByText('$1,150.00')).toBeOnTheScreen();
+  expect(await loadHeldOrder()).toMatchObject({ state: 'hold' });
+});
+
+test('a hold that now fits the limit is queued on release', async () => {
+  const loadHeldOrder = await openTransactions([HELD_ORDER], { balance: '800.00' });
+
+  await pressButton('Release');
+
+  await screen.findByText('Queued');
+  expect(await loadHeldOrder()).toMatchObject({ state: 'queued', overrideCredit: false });
+});
+
+test('override_credit releases a hold over the limit', async () => {
+  const loadHeldOrder = await openTransactions([HELD_ORDER], {
+    user: buildUser({ permissions: ['override_credit'] }),
+  });
+
+  await pressButton('Release');
+  await pressButton('Override and send');
+
+  await screen.findByText('Queued');
+  expect(await loadHeldOrder()).toMatchObject({ state: 'queued', overrideCredit: true });
+});
+
+test('a record in review says that the office is checking it', async () => {
+  await openTransactions([buildOrder('sent', '50.00', { sentVersion: 1, isInReview: true })]);
+
+  expect(
+    await screen.findByText('The office is checking whether this reached Sage 100.'),
+  ).toBeOnTheScreen();
+});
+
+test('a booked total that differs is shown beside the saved one', async () => {
+  await openTransactions([
+    buildOrder('booked', '50.00', { state: 'synced', erpNumber: '0001184', bookedTotal: '54.13' }),
+  ]);
+
+  await pressButton(/Order 0001184/);
+
+  expect(await screen.findByText('Booked in Sage 100')).toBeOnTheScreen();
+  expect(screen.getAllByText('$50.00')).toHaveLength(2);
+});
+
+test('deleting a record with a payment names the payment first', async () => {
+  await openTransactions([
+    buildOrder('paid', '50.00', { payment: { method: 'cash', amount: '50.00', checkNumber: '' } }),
+  ]);
+
+  await pressButton(/Queued/);
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/It has a payment from Bayview Café/)).toBeOnTheScreen();
+});
