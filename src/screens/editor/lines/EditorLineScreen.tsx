@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+
+import { Memos } from '@/components/Memos';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card, RowCard } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { Draft, DraftLine } from '@/domain/draft';
+import { getRestriction } from '@/domain/draftLines';
+import { usePermission } from '@/hooks/useAccount';
+import { useFormatters } from '@/hooks/useFormatters';
+import { describeRestriction } from '@/lib/describeRestriction';
+import { joinDetails } from '@/lib/formatters';
+import type { ScreenProps } from '@/navigation/types';
+import { useDraft, useDraftStore } from '@/stores/draft';
+import { changeLine } from '@/stores/editor/lineEdits';
+
+import { DoneFooter } from '../DoneFooter';
+import { LeaveScreen } from '../DraftGuard';
+import { WarehouseField } from '../WarehouseField';
+import { PriceCard } from './PriceCard';
+import { useLineActions } from './useLineActions';
+
+export function EditorLineScreen({ route }: ScreenProps<'EditorLine'>) {
+  const draft = useDraft();
+  const line = draft?.lines.find(({ id }) => id === route.params.lineId);
+  return draft && line ? <LineEditor draft={draft} line={line} /> : <LeaveScreen />;
+}
+
+function LineEditor({ draft, line }: { draft: Draft; line: DraftLine }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { removeWithUndo } = useLineActions();
+  const canOverridePrice = usePermission('override_price');
+  const item = useDraftStore((state) => state.saleItems.get(line.itemCode));
+  const restriction = getRestriction(item);
+  const availableQty = item?.availableQuantities[line.warehouse];
+
+  return (
+    <Screen
+      header={<Header title={line.description} subtitle={joinDetails(line.itemCode, line.unit)} />}
+      footer={<DoneFooter draft={draft} />}
+    >
+      <ScrollContent>
+        {restriction && (
+          <Banner tone="danger" message={describeRestriction(restriction, line.description)} />
+        )}
+        {item && !restriction && (
+          <>
+            <PriceCard line={line} item={item} type={draft.type} />
+            <Card>
+              <WarehouseField
+                value={line.warehouse}
+                hint={availableQty && t('editor.line.available', { qty: formatNumber(availableQty) })}
+                onChange={(warehouse) => changeLine(line.id, { warehouse })}
+              />
+            </Card>
+            <RowCard>
+              {line.itemType !== 'charge' && (
+                <SwitchRow
+                  title={t('editor.line.dropShip')}
+                  subtitle={t('editor.line.dropShipHint')}
+                  value={line.dropShip}
+                  onChange={(dropShip) => changeLine(line.id, { dropShip })}
+                />
+              )}
+              <SwitchRow
+                title={t('editor.line.discountable')}
+                subtitle={t('editor.line.discountableHint')}
+                value={line.discountable}
+                isDisabled={!canOverridePrice && !item.isDiscountable}
+                onChange={(discountable) => changeLine(line.id, { discountable })}
+              />
+            </RowCard>
+            <Memos itemCode={line.itemCode} />
+          </>
+        )}
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('editor.line.remove')}
+          onPress={() => removeWithUndo(line)}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Stack';
+import type { DraftLine, TransactionType } from '@/domain/draft';
+import { findShortStock, getRestriction } from '@/domain/draftLines';
+import { findNextBreak, findPriceTier } from '@/domain/pricing';
+import { useFormatters } from '@/hooks/useFormatters';
+import { describePriceSource } from '@/lib/describePrice';
+import { useDraftStore } from '@/stores/draft';
+
+export function LineBadges({ line, type }: { line: DraftLine; type: TransactionType }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatPrice } = useFormatters();
+  const item = useDraftStore((state) => state.saleItems.get(line.itemCode));
+  const restriction = getRestriction(item);
+  const availableQty = findShortStock(line, item, type);
+  const tiers = line.isPriceOverridden ? undefined : item?.tiers;
+  const tier = tiers && findPriceTier(tiers, line.qty);
+  const nextBreak = tiers && type !== 'creditMemo' && findNextBreak(tiers, line.qty);
+
+  return (
+    <Row gap="xs" wraps>
+      {restriction && <Badge tone="danger" label={t(`editor.restrictions.${restriction}`)} />}
+      {line.isPriceOverridden && <Badge tone="warning" label={t('editor.line.overridden')} />}
+      {tier?.rule && <Badge tone="accent" label={describePriceSource(tier)} />}
+      {nextBreak && (
+        <Badge
+          tone="success"
+          label={t('editor.line.nextBreak', {
+            qty: formatNumber(nextBreak.missingQty),
+            price: formatPrice(nextBreak.unitPrice),
+          })}
+        />
+      )}
+      {availableQty && (
+        <Badge
+          tone="warning"
+          label={
+            availableQty === '0'
+              ? t('editor.line.outOfStock')
+              : t('editor.line.shortStock', { qty: formatNumber(availableQty) })
+          }
+        />
+      )}
+      {line.dropShip && <Badge label={t('editor.line.dropShip')} />}
+      {line.itemType !== 'regular' && <Badge label={t(`editor.itemTypes.${line.itemType}`)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,76 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { ListRow } from '@/components/ui/ListRow';
+import { CardList } from '@/components/ui/RecordList';
+import { ScrollContent } from '@/components/ui/Screen';
+import { calculateExtension } from '@/domain/decimals';
+import type { Draft, DraftLine } from '@/domain/draft';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/lib/formatters';
+import { useDraftStore } from '@/stores/draft';
+
+import { HeaderSummary } from '../header/HeaderSummary';
+import { NoticeList } from '../NoticeList';
+import { EmptyLines } from './EmptyLines';
+import { LineRow } from './LineRow';
+
+function QuotedLineRow({ line: { description, itemCode, qty, unitPrice } }: { line: DraftLine }) {
+  const { formatMoney, formatNumber, formatPrice } = useFormatters();
+  return (
+    <ListRow
+      title={description}
+      subtitle={joinDetails(itemCode, `${formatNumber(qty)} × ${formatPrice(unitPrice)}`)}
+      value={formatMoney(calculateExtension(qty, unitPrice))}
+    />
+  );
+}
+
+/** Scrolls to a single added line, and to new notices. */
+function useAutomaticScroll(lineCount: number) {
+  const list = useRef<FlashListRef<DraftLine>>(null);
+  const noticeCount = useDraftStore((state) => state.notices.length);
+  const previousLineCount = useRef(lineCount);
+  useEffect(() => {
+    if (lineCount === previousLineCount.current + 1) list.current?.scrollToEnd();
+    previousLineCount.current = lineCount;
+  }, [lineCount]);
+  useEffect(() => {
+    if (noticeCount > 0) list.current?.scrollToTop();
+  }, [noticeCount]);
+  return list;
+}
+
+export function LineList({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const { lines, quoteNumber, type } = draft;
+  const list = useAutomaticScroll(lines.length);
+  const header = (
+    <>
+      {quoteNumber && <Banner message={t('editor.quote.locked', { number: quoteNumber })} />}
+      <NoticeList />
+      <HeaderSummary draft={draft} />
+    </>
+  );
+  if (lines.length === 0) {
+    return (
+      <ScrollContent>
+        {header}
+        {!quoteNumber && <EmptyLines />}
+      </ScrollContent>
+    );
+  }
+  return (
+    <CardList
+      ref={list}
+      rows={lines}
+      getKey={(line) => line.id}
+      header={header}
+      renderRow={(line) =>
+        quoteNumber ? <QuotedLineRow line={line} /> : <LineRow line={line} type={type} />
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QuantityStepper } from '@/components/ui/QuantityStepper';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+import { calculateExtension } from '@/domain/decimals';
+import type { DraftLine, TransactionType } from '@/domain/draft';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/lib/formatters';
+
+import { LineBadges } from './LineBadges';
+import { useLineActions } from './useLineActions';
+
+/** Memoized: an edit replaces only its own line, so only that row renders again. */
+export const LineRow = memo(function LineRow({
+  line,
+  type,
+}: {
+  line: DraftLine;
+  type: TransactionType;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatPrice } = useFormatters();
+  const { changeQuantity } = useLineActions();
+  return (
+    <View>
+      {/* The button lies under the content, since a button cannot contain the stepper's own. */}
+      <Touchable
+        aria-label={t('editor.line.edit', { name: line.description })}
+        onPress={() => navigation.navigate('EditorLine', { lineId: line.id })}
+        style={StyleSheet.absoluteFill}
+      />
+      <Column gap="xs" style={styles.content}>
+        <Row gap="md" align="flex-start" style={styles.inert}>
+          <Column grows>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {line.description}
+            </Text>
+          </Column>
+          <Text variant="rowTitle" isNumeric>
+            {formatMoney(calculateExtension(line.qty, line.unitPrice))}
+          </Text>
+        </Row>
+        <Row gap="sm" align="flex-start" style={styles.transparent}>
+          <Column grows gap="xs" style={styles.inert}>
+            <Text variant="caption" color="textSecondary" isNumeric>
+              {joinDetails(line.itemCode, formatPrice(line.unitPrice))}
+            </Text>
+            <LineBadges line={line} type={type} />
+          </Column>
+          <QuantityStepper
+            key={line.id}
+            name={line.description}
+            value={line.qty}
+            ignoresMinusSign={type === 'creditMemo'}
+            onChange={(qty) => changeQuantity(line, qty)}
+          />
+        </Row>
+      </Column>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: 'box-none' },
+  transparent: { pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
+});
