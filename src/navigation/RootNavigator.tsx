@@ -20,6 +20,11 @@ import { CustomerDetailScreen } from '@/screens/customers/CustomerDetail';
 import { CustomerFormScreen } from '@/screens/customers/CustomerFormScreen';
 import { DocumentDetailScreen } from '@/screens/documents/DocumentDetail';
 import { OpenInvoicesScreen, OpenOrdersScreen } from '@/screens/documents/DocumentsScreen';
+import { EditorScreen } from '@/screens/editor/EditorScreen';
+import { EditorHeaderScreen } from '@/screens/editor/header/EditorHeaderScreen';
+import { EditorItemsScreen } from '@/screens/editor/items/EditorItemsScreen';
+import { EditorLineScreen } from '@/screens/editor/lines/EditorLineScreen';
+import { QuickEntryScreen } from '@/screens/editor/lines/QuickEntryScreen';
 import { HotlistDetailScreen } from '@/screens/hotlists/HotlistDetail';
 import { HotlistMembersScreen } from '@/screens/hotlists/HotlistMembersScreen';
 import { HotlistsScreen } from '@/screens/hotlists/HotlistsScreen';
@@ -62,6 +67,11 @@ export function RootNavigator() {
         <Stack.Screen name="HotlistMembers" component={HotlistMembersScreen} />
 
         {/* Editor */}
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="EditorHeader" component={EditorHeaderScreen} />
+        <Stack.Screen name="EditorItems" component={EditorItemsScreen} />
+        <Stack.Screen name="EditorLine" component={EditorLineScreen} />
+        <Stack.Screen name="QuickEntry" component={QuickEntryScreen} />
 
         {/* Checkout and transactions */}
         <Stack.Screen name="Review" component={ReviewScreen} />

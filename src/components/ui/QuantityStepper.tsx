@@ -27,6 +27,13 @@ interface QuantityStepperProps extends Pick<
   ignoresMinusSign?: boolean;
 }
 
+/** Text being typed. `value` is what `onChange` last received, which the prop can lag behind. */
+interface Entry {
+  text: string;
+  initialValue: string;
+  value: string;
+}
+
 export function QuantityStepper({
   name,
   value,
@@ -42,16 +49,16 @@ export function QuantityStepper({
     allowsZero: true,
     ignoresMinusSign,
   });
-  const [entry, setEntry] = useState<{ text: string; initialValue: string } | null>(null);
+  const [entry, setEntry] = useState<Entry | null>(null);
   const text = entry?.text ?? formatText(value);
 
   function changeText(typedText: string) {
     const initialValue = entry?.initialValue ?? value;
-    setEntry({ text: typedText, initialValue });
     // Invalid text, such as a barcode from an attached scanner, restores the initial quantity.
     const typedValue = parseText(typedText).value;
     const nextValue = typedValue === null || typedValue === '0' ? initialValue : typedValue;
-    if (nextValue !== value) onChange(nextValue);
+    setEntry({ text: typedText, initialValue, value: nextValue });
+    if (nextValue !== (entry?.value ?? value)) onChange(nextValue);
   }
 
   function endEntry() {

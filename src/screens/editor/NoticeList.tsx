@@ -56,7 +56,9 @@ function NoticeRow({ notice }: { notice: DraftNotice }) {
     <Row accessible gap="md" align="flex-start">
       <Icon name={ICONS[notice.kind]} size={18} color="warning" />
       <Column grows>
-        {'itemCode' in notice && <Text variant="label">{notice.description || notice.itemCode}</Text>}
+        {'itemCode' in notice && (
+          <Text variant="label">{notice.description || notice.itemCode}</Text>
+        )}
         <Text variant="caption" color={'itemCode' in notice ? 'textSecondary' : 'text'}>
           {describeNotice()}
         </Text>

@@ -80,7 +80,9 @@ function CustomerCard({ draft }: { draft: Draft }) {
         <SelectField
           label={t('editor.header.salesperson')}
           options={
-            salespersonCode ? options : [{ value: '', label: t('editor.header.choose') }, ...options]
+            salespersonCode
+              ? options
+              : [{ value: '', label: t('editor.header.choose') }, ...options]
           }
           value={salespersonCode}
           error={salespersonCode ? null : t('errors.salesperson_required')}
@@ -96,7 +98,9 @@ function DeliverySection({ draft }: { draft: Draft }) {
   return (
     <Section title={t('editor.header.delivery')}>
       <Card>
-        {!draft.quoteNumber && <WarehouseField value={draft.warehouse} onChange={changeWarehouse} />}
+        {!draft.quoteNumber && (
+          <WarehouseField value={draft.warehouse} onChange={changeWarehouse} />
+        )}
         <DateField
           label={t('editor.header.shipDate')}
           value={draft.shipDate}

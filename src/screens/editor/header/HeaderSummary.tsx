@@ -24,7 +24,8 @@ export function HeaderSummary({ draft }: { draft: Draft }) {
   const { data: shipTo } = useLocalQuery(['shipTo', customerId, shipToCode], (database) =>
     findShipTo(database, customerId, shipToCode),
   );
-  const isIncomplete = (!salespersonCode && !isPortalUser) || (requireWarehouse && !draft.warehouse);
+  const isIncomplete =
+    (!salespersonCode && !isPortalUser) || (requireWarehouse && !draft.warehouse);
   const date = formatDate(draft.shipDate);
   const warehouse = getReferenceName(warehouses, draft.warehouse);
   const direction = draft.type === 'creditMemo' ? 'returns' : 'ships';

@@ -40,7 +40,8 @@ export function AddDueItems({ draft, dueItems }: { draft: Draft; dueItems: ItemQ
       />
     );
   }
-  if (missingItems.length === 0) return <Banner tone="neutral" message={t('editor.due.allAdded')} />;
+  if (missingItems.length === 0)
+    return <Banner tone="neutral" message={t('editor.due.allAdded')} />;
   return (
     <Card>
       <Row gap="md">

@@ -25,7 +25,13 @@ interface ItemEntryBarProps extends ItemSearchProps {
 }
 
 /** Search, the attached scanner and the camera. Each scan adds one unit to the item's line. */
-export function ItemEntryBar({ draft, query, onQueryChange, isCompact, children }: ItemEntryBarProps) {
+export function ItemEntryBar({
+  draft,
+  query,
+  onQueryChange,
+  isCompact,
+  children,
+}: ItemEntryBarProps) {
   const { t } = useTranslation();
   const { database } = useAccount();
   const { formatNumber } = useFormatters();
@@ -34,7 +40,10 @@ export function ItemEntryBar({ draft, query, onQueryChange, isCompact, children 
     const result = await addItems(database, [{ itemCode: item.id, qty: '1' }], 'addQuantity');
     const [refusal] = result?.refusals ?? [];
     if (refusal)
-      return { tone: 'danger', message: describeRestriction(refusal.restriction, refusal.description) };
+      return {
+        tone: 'danger',
+        message: describeRestriction(refusal.restriction, refusal.description),
+      };
     const [line] = result?.lines ?? [];
     if (!line) return;
     const params = { name: line.description, qty: formatNumber(line.qty) };

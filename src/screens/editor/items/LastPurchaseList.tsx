@@ -45,7 +45,10 @@ export function LastPurchaseList({ draft, onBrowse }: { draft: Draft; onBrowse: 
       case 'ordered':
         return t('editor.due.ordered', { qty, date: formatDate(dueState.orderDate) });
       case 'occasional':
-        return t('editor.due.lastBought', { qty: formatNumber(lastQty), date: formatDate(lastDate) });
+        return t('editor.due.lastBought', {
+          qty: formatNumber(lastQty),
+          date: formatDate(lastDate),
+        });
     }
   }
 

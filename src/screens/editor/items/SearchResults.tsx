@@ -34,7 +34,10 @@ export function SearchResults({ draft, query, onQueryChange }: ItemSearchProps) 
     if (!line || !warnDuplicateItems) return true;
     return requestConfirmation({
       title: t('editor.duplicate.title'),
-      message: t('editor.duplicate.message', { name: line.description, qty: formatNumber(line.qty) }),
+      message: t('editor.duplicate.message', {
+        name: line.description,
+        qty: formatNumber(line.qty),
+      }),
       confirmLabel: t('editor.duplicate.confirm'),
     });
   }
@@ -63,7 +66,11 @@ export function SearchResults({ draft, query, onQueryChange }: ItemSearchProps) 
           title={item.description || item.id}
           subtitle={joinDetails(item.id, item.unit)}
           leading={
-            item.restriction ? <IconTile icon="ban-outline" tone="neutral" /> : <IconTile icon="add" />
+            item.restriction ? (
+              <IconTile icon="ban-outline" tone="neutral" />
+            ) : (
+              <IconTile icon="add" />
+            )
           }
           value={formatPrice(findPriceTier(item.tiers, '1').unitPrice)}
           badge={renderBadge(item)}

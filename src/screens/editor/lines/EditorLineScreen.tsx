@@ -53,7 +53,9 @@ function LineEditor({ draft, line }: { draft: Draft; line: DraftLine }) {
             <Card>
               <WarehouseField
                 value={line.warehouse}
-                hint={availableQty && t('editor.line.available', { qty: formatNumber(availableQty) })}
+                hint={
+                  availableQty && t('editor.line.available', { qty: formatNumber(availableQty) })
+                }
                 onChange={(warehouse) => changeLine(line.id, { warehouse })}
               />
             </Card>

@@ -68,7 +68,11 @@ export const LineRow = memo(function LineRow({
 });
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: 'box-none' },
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    pointerEvents: 'box-none',
+  },
   transparent: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
 });
