@@ -20,7 +20,10 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  transform: { '\\.wav$': Object.values(preset.transform).find((entry) => /asset/i.test(entry)) },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.wav$': Object.values(preset.transform).find((entry) => /asset/i.test(entry)),
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`],
   testTimeout: 60_000,
 };
