@@ -25,6 +25,7 @@ import { EditorHeaderScreen } from '@/screens/editor/header/EditorHeaderScreen';
 import { EditorItemsScreen } from '@/screens/editor/items/EditorItemsScreen';
 import { EditorLineScreen } from '@/screens/editor/lines/EditorLineScreen';
 import { QuickEntryScreen } from '@/screens/editor/lines/QuickEntryScreen';
+import { PasteOrderScreen } from '@/screens/editor/paste/PasteOrderScreen';
 import { HotlistDetailScreen } from '@/screens/hotlists/HotlistDetail';
 import { HotlistMembersScreen } from '@/screens/hotlists/HotlistMembersScreen';
 import { HotlistsScreen } from '@/screens/hotlists/HotlistsScreen';
@@ -72,6 +73,7 @@ export function RootNavigator() {
         <Stack.Screen name="EditorItems" component={EditorItemsScreen} />
         <Stack.Screen name="EditorLine" component={EditorLineScreen} />
         <Stack.Screen name="QuickEntry" component={QuickEntryScreen} />
+        <Stack.Screen name="PasteOrder" component={PasteOrderScreen} />
 
         {/* Checkout and transactions */}
         <Stack.Screen name="Review" component={ReviewScreen} />
