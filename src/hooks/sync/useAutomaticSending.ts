@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { getBackoffDelay } from '@/lib/sync/backoff';
+import { openPasswordPrompt, useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
 import { showResultToasts } from './syncToasts';
@@ -16,10 +17,12 @@ const INITIAL_RETRY_DELAY_MS = 15_000;
 export function useAutomaticSending(requestSync: RequestSync): void {
   const isEnabled = useSettings((settings) => settings.sendAutomatically);
   const canReachServer = useCanReachServer();
+  const hasToken = useSession((session) => session.token !== null);
   const { fingerprint } = useOutbox();
 
   useEffect(() => {
     if (!isEnabled || !canReachServer || fingerprint === '') return;
+    if (!hasToken) return openPasswordPrompt();
     let isCurrent = true;
     let attemptCount = 0;
     let timer = setTimeout(sendQueue, DEBOUNCE_DELAY_MS);
@@ -36,5 +39,5 @@ export function useAutomaticSending(requestSync: RequestSync): void {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [isEnabled, canReachServer, fingerprint, requestSync]);
+  }, [isEnabled, canReachServer, hasToken, fingerprint, requestSync]);
 }
