@@ -1,6 +1,9 @@
 import { expect, test } from './support/fixtures';
 
-test('acceptance 1: Sync All loads the customers, with the chime and the counts', async ({ app, page }) => {
+test('acceptance 1: Sync All loads the customers, with the chime and the counts', async ({
+  app,
+  page,
+}) => {
   const playedSources: string[] = [];
   await page.exposeFunction('recordPlayback', (source: string) => playedSources.push(source));
   await page.addInitScript(

@@ -6,7 +6,10 @@ import { renderApp } from './renderApp';
 type Options = Parameters<typeof renderApp>[0] & { isConnected?: boolean };
 
 /** Renders the app against `api`, with a connection that the test can switch. */
-export async function renderConnectedApp(api: InMemoryApi, { isConnected = true, ...options }: Options = {}) {
+export async function renderConnectedApp(
+  api: InMemoryApi,
+  { isConnected = true, ...options }: Options = {},
+) {
   let notifyListener: (isConnected: boolean) => void;
   const app = await renderApp({
     ...options,

@@ -21,7 +21,10 @@ function setAppState(state: AppStateStatus) {
 beforeEach(() => useSettings.setState({ sendAutomatically: true }));
 
 test('reconnecting sends the queue, with a toast for the ERP number and no chime', async () => {
-  const { services, setConnected } = await renderConnectedApp(await startTestApi(), { isConnected: false, seedDatabase });
+  const { services, setConnected } = await renderConnectedApp(await startTestApi(), {
+    isConnected: false,
+    seedDatabase,
+  });
 
   await setConnected(true);
 
@@ -42,9 +45,13 @@ test('a result that comes after its push is pulled when the socket reports it', 
   const api = await startTestApi([]);
   api.answerRecord = () => ({ state: 'queued' });
   const { database } = await renderConnectedApp(api, { seedDatabase });
-  await waitFor(async () => expect(await database.select().from(syncState)).toMatchObject([{ cursor: '0' }]));
+  await waitFor(async () =>
+    expect(await database.select().from(syncState)).toMatchObject([{ cursor: '0' }]),
+  );
 
-  api.pages.push({ changes: { submissions: [buildSubmission({ id: 'A', revision: 2, erpNumber: '0002000' })] } });
+  api.pages.push({
+    changes: { submissions: [buildSubmission({ id: 'A', revision: 2, erpNumber: '0002000' })] },
+  });
 
   expect(await screen.findByText('Order 0002000 was sent')).toBeOnTheScreen();
   expect(api.pushes).toHaveLength(1);

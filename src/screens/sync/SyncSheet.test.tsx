@@ -17,8 +17,11 @@ beforeEach(() => useSettings.setState({ sendAutomatically: false }));
 
 test('a finished sync plays the chime and shows its counts and failures', async () => {
   const api = await startTestApi();
-  api.answerRecord = ({ localId }) => (localId === 'B' ? { state: 'failed', errorCode: 'price_changed' } : {});
-  const { services } = await renderConnectedApp(api, { seedDatabase: (database) => queueOrders(database, ['A', 'B']) });
+  api.answerRecord = ({ localId }) =>
+    localId === 'B' ? { state: 'failed', errorCode: 'price_changed' } : {};
+  const { services } = await renderConnectedApp(api, {
+    seedDatabase: (database) => queueOrders(database, ['A', 'B']),
+  });
 
   await startSync();
 
@@ -29,8 +32,12 @@ test('a finished sync plays the chime and shows its counts and failures', async 
 });
 
 test('the progress bar follows the rows that have arrived', async () => {
-  const api = await startTestApi([{ changes: { customers: [buildCustomer()] } }, { changes: { items: [buildItem()] } }]);
-  api.intercept = ({ url }, handle) => (url.searchParams.has('since') ? new Promise(() => undefined) : handle());
+  const api = await startTestApi([
+    { changes: { customers: [buildCustomer()] } },
+    { changes: { items: [buildItem()] } },
+  ]);
+  api.intercept = ({ url }, handle) =>
+    url.searchParams.has('since') ? new Promise(() => undefined) : handle();
   await renderConnectedApp(api);
 
   await startSync();
@@ -55,7 +62,10 @@ test('Quick transaction sync pulls only the transactions scope', async () => {
 
 test('offline, a sync says why, sends nothing and can be retried', async () => {
   const api = await startTestApi();
-  const { services, setConnected } = await renderConnectedApp(api, { isConnected: false, seedDatabase: (database) => queueOrders(database, ['A']) });
+  const { services, setConnected } = await renderConnectedApp(api, {
+    isConnected: false,
+    seedDatabase: (database) => queueOrders(database, ['A']),
+  });
 
   await startSync();
 
@@ -87,7 +97,9 @@ test("the pulled user record replaces the session's", async () => {
 
 test("the sheet shows the socket's count of changes on the server", async () => {
   const api = await startTestApi();
-  await renderConnectedApp(api, { seedDatabase: (database) => database.update(syncState).set({ cursor: '0' }) });
+  await renderConnectedApp(api, {
+    seedDatabase: (database) => database.update(syncState).set({ cursor: '0' }),
+  });
 
   await act(async () => openSyncSheet());
 

@@ -20,7 +20,9 @@ async function reconnectWithExpiredToken() {
 test('field scenario 9: a 401 asks for the password and keeps the queue', async () => {
   const { database } = await reconnectWithExpiredToken();
 
-  await waitFor(async () => expect(await loadStates(database)).toEqual({ A: 'queued', B: 'queued', D: 'draft' }));
+  await waitFor(async () =>
+    expect(await loadStates(database)).toEqual({ A: 'queued', B: 'queued', D: 'draft' }),
+  );
 });
 
 test('field scenario 9: the queue is sent once the password is entered', async () => {
@@ -30,5 +32,9 @@ test('field scenario 9: the queue is sent once the password is entered', async (
   await fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' }));
 
   await screen.findByText('Order 0001185 was sent');
-  expect(await loadStates(database)).toEqual({ A: 'synced 0001184', B: 'synced 0001185', D: 'draft' });
+  expect(await loadStates(database)).toEqual({
+    A: 'synced 0001184',
+    B: 'synced 0001185',
+    D: 'draft',
+  });
 });

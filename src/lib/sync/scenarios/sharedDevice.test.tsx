@@ -11,7 +11,7 @@ import { getDraft, setDraftContent, updateDraft } from '@/stores/draft';
 import { signIn, signOut } from '@/stores/session';
 import { useSyncStatus } from '@/stores/sync';
 
-test("field scenario 18: a second user sees nothing of the first, whose draft resumes", async () => {
+test('field scenario 18: a second user sees nothing of the first, whose draft resumes', async () => {
   const api = await startTestApi([{ changes: { customers: [buildCustomer()] } }, {}]);
   let failPull = () => {};
   const failure = new Promise<null>((resolve) => (failPull = () => resolve(null)));
@@ -22,7 +22,8 @@ test("field scenario 18: a second user sees nothing of the first, whose draft re
     files.set(fileName, connection);
     return { ...connection, close: async () => undefined };
   }
-  const countCustomersByFile = () => Promise.all([...files.values()].map((file) => createDatabase(file).$count(customers)));
+  const countCustomersByFile = () =>
+    Promise.all([...files.values()].map((file) => createDatabase(file).$count(customers)));
   const { services } = await renderConnectedApp(api, { services: { openSqlite } });
   async function switchUser(userName: string) {
     const password = logins.find((login) => login.userName === userName)?.password ?? '';
@@ -30,7 +31,9 @@ test("field scenario 18: a second user sees nothing of the first, whose draft re
     await act(() => signIn(services, { serverUrl: api.url, userName, password }));
     await screen.findAllByRole('tab');
   }
-  await act(async () => setDraftContent({ draft: buildDraft({ lines: [buildLine({ qty: '5' })] }) }));
+  await act(async () =>
+    setDraftContent({ draft: buildDraft({ lines: [buildLine({ qty: '5' })] }) }),
+  );
   await fireEventAsync.press(screen.getByRole('button', { name: 'Sync All' }));
   await waitFor(async () => expect(await countCustomersByFile()).toEqual([1]));
 
@@ -40,7 +43,11 @@ test("field scenario 18: a second user sees nothing of the first, whose draft re
 
   expect(getDraft()).toBeNull();
   expect(await countCustomersByFile()).toEqual([1, 0]);
-  expect(useSyncStatus.getState()).toMatchObject({ isSheetOpen: false, isSyncing: false, report: null });
+  expect(useSyncStatus.getState()).toMatchObject({
+    isSheetOpen: false,
+    isSyncing: false,
+    report: null,
+  });
   await switchUser('dana');
   expect(getDraft()?.lines).toMatchObject([{ qty: '7' }]);
 });
