@@ -6,7 +6,7 @@ import type { UserRow } from '@/lib/api/generated';
 import type { Database } from '@/lib/db/database';
 import { syncState } from '@/lib/db/schema';
 import type { DeviceServices } from '@/lib/device/services';
-import { useSession } from '@/stores/session';
+import { usePasswordPrompt, useSession } from '@/stores/session';
 
 import { openNodeSqlite } from '../stand-ins/nodeSqlite';
 import { createTestDatabase } from './database';
@@ -45,6 +45,7 @@ export async function renderApp(options: RenderOptions = {}) {
   });
   await services.secureStorage.setItemAsync('session-token', token);
   useSession.setState({ serverUrl, userName: user.userName, user });
+  usePasswordPrompt.setState({ isOpen: false });
   Dimensions.set({
     window: { width: options.windowWidth ?? 390, height: 844, scale: 2, fontScale: 1 },
   });

@@ -8,7 +8,7 @@ import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { openSyncSheet } from '@/stores/sync';
 
-async function startSync(choice = /^Sync All/) {
+async function startSync(choice = /^Sync All.+update everything/) {
   await act(async () => openSyncSheet());
   await fireEventAsync.press(await screen.findByRole('button', { name: choice }));
 }
