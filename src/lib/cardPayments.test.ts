@@ -93,3 +93,12 @@ test('a refused repeat leaves the first attempt pending', async () => {
 
   expect(await listPayments()).toMatchObject([{ id: 'key-1', status: 'pending' }]);
 });
+
+test('repeating a key that a pull has resolved keeps its approval when the reply is lost', async () => {
+  const { submitCharge, listPayments } = await createCheckout('approved', 'lost');
+
+  await submitCharge('key-1');
+  await submitCharge('key-1');
+
+  expect(await listPayments()).toMatchObject([{ id: 'key-1', status: 'approved' }]);
+});

@@ -51,8 +51,9 @@ export async function payByCard(
     body: { cardNumber, expiryMonth, expiryYear },
   });
 
-  const earlierAttempt = (await listCardCharges(database, localId)).find(
-    ({ status }) => status === 'pending',
+  const charges = await listCardCharges(database, localId);
+  const earlierAttempt = charges.find(
+    ({ id, status }) => id === charge.idempotencyKey || status === 'pending',
   );
   const attempt: CardPaymentRow = earlierAttempt ?? {
     id: charge.idempotencyKey,

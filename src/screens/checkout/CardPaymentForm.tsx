@@ -34,7 +34,9 @@ export function CardPaymentForm({ header, amountDue, ...payable }: CardPaymentFo
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const submitCharge = useCardPayment(payable);
-  const { amountSchema, defaultAmount } = useAmountField(amountDue);
+  // A pull can approve this form's own attempt, whose amount must stay valid for the repeat.
+  const [initialAmountDue] = useState(amountDue);
+  const { amountSchema, defaultAmount } = useAmountField(initialAmountDue);
   const [outcome, setOutcome] = useState<{ tone: Tone; message: string } | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { roundDecimal } from '@/domain/decimals';
 import type { Draft } from '@/domain/draft';
@@ -24,6 +25,8 @@ export function useCardPayment(payable: PayableDraft) {
   const account = useAccount();
   const { language } = useLocale();
   const isOnline = useIsOnline();
+  // The key lasts until this form has seen a final outcome, even when a pull brings it first.
+  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
   const { database } = account;
   const { localId, customerId } = payable.draft;
 
@@ -42,11 +45,13 @@ export function useCardPayment(payable: PayableDraft) {
     if (!(await saveTransaction(database, { ...payable, language, state: 'draft' }))) {
       throw new AppError('transaction_already_sent', `Transaction ${localId} is already sent.`);
     }
-    return payByCard(account, {
+    const payment = await payByCard(account, {
       localId,
-      idempotencyKey: randomUUID(),
+      idempotencyKey,
       amount: roundDecimal(amount),
       card,
     });
+    setIdempotencyKey(payment.status === 'pending' ? payment.id : randomUUID());
+    return payment;
   };
 }
