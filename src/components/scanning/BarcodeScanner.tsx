@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { createScanDebouncer } from '@/domain/scanDebouncer';
 import { createStyles } from '@/hooks/useTheme';
@@ -43,12 +44,7 @@ export function BarcodeScanner({ mode, onItemScanned, summary, onClose }: Barcod
   }, setFeedback);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalLayer onRequestClose={onClose}>
       <StatusBar style="light" />
       <View style={styles.scanner}>
         <Viewfinder
@@ -87,7 +83,7 @@ export function BarcodeScanner({ mode, onItemScanned, summary, onClose }: Barcod
           )}
         </ScrollView>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

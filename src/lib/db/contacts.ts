@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import { findCustomer } from './customers';
 import type { Database } from './database';
@@ -7,16 +7,26 @@ import type { SearchIndex } from './search/searchIndex';
 
 export type ContactWithCustomer = NonNullable<Awaited<ReturnType<typeof findContactWithCustomer>>>;
 
+export type ContactListRow = Awaited<ReturnType<typeof findContacts>>[number];
+
+function selectContacts(database: Database) {
+  return database
+    .select({ ...getTableColumns(contacts), customerName: customers.name })
+    .from(contacts)
+    .leftJoin(customers, eq(customers.id, contacts.customerId));
+}
+
+export function findContacts(database: Database, contactIds: string[]) {
+  return selectContacts(database).where(inArray(contacts.id, contactIds));
+}
+
 export function listContacts(
   database: Database,
   searchIndex: SearchIndex,
   searchText: string,
   { limit, offset }: { limit: number; offset: number },
 ) {
-  return database
-    .select({ ...getTableColumns(contacts), customerName: customers.name })
-    .from(contacts)
-    .leftJoin(customers, eq(customers.id, contacts.customerId))
+  return selectContacts(database)
     .where(searchIndex.buildFilter('contacts', searchText))
     .orderBy(sql`${contacts.name} collate nocase`)
     .limit(limit)

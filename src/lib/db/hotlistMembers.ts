@@ -1,15 +1,16 @@
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
 import { formatCity } from '@/domain/addresses';
 import type { Hotlist, HotlistKind } from '@/domain/hotlists';
 import type { ItemRow } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/formatters';
 
+import { findContacts, listContacts, type ContactListRow } from './contacts';
 import { listCustomers } from './customerList';
 import { findCustomer, type Customer } from './customers';
 import type { Database } from './database';
 import { searchItems } from './items';
-import { contacts, customers, items } from './schema';
+import { items } from './schema';
 import type { SearchIndex } from './search/searchIndex';
 
 /** A customer, item or contact, as a hotlist shows it. */
@@ -33,36 +34,12 @@ function convertCustomer(customer: Customer, id = customer.id): HotlistMember {
   return { id, name: customer.name, details, isAvailable: true };
 }
 
-async function listContactMembers(
-  database: Database,
-  condition: SQL | undefined,
-  limit: number,
-  offset = 0,
-): Promise<HotlistMember[]> {
-  const rows = await database
-    .select({
-      id: contacts.id,
-      name: contacts.name,
-      title: contacts.title,
-      company: customers.name,
-    })
-    .from(contacts)
-    .leftJoin(customers, eq(customers.id, contacts.customerId))
-    .where(condition)
-    .orderBy(sql`${contacts.name} collate nocase`)
-    .limit(limit)
-    .offset(offset);
-  return rows.map(({ id, name, title, company }) => ({
-    id,
-    name,
-    details: joinDetails(title, company),
-    isAvailable: true,
-  }));
+function convertContact({ id, name, title, customerName }: ContactListRow): HotlistMember {
+  return { id, name, details: joinDetails(title, customerName), isAvailable: true };
 }
 
 async function findMembers(database: Database, { kind, memberIds }: Hotlist) {
-  if (kind === 'contact')
-    return listContactMembers(database, inArray(contacts.id, memberIds), memberIds.length);
+  if (kind === 'contact') return (await findContacts(database, memberIds)).map(convertContact);
   if (kind === 'item')
     return (await database.select().from(items).where(inArray(items.id, memberIds))).map(
       convertItem,
@@ -99,12 +76,7 @@ export async function searchHotlistCandidates(
   page: { limit: number; offset: number },
 ): Promise<HotlistMember[]> {
   if (kind === 'contact') {
-    return listContactMembers(
-      database,
-      searchIndex.buildFilter('contacts', searchText),
-      page.limit,
-      page.offset,
-    );
+    return (await listContacts(database, searchIndex, searchText, page)).map(convertContact);
   }
   if (kind === 'item')
     return (await searchItems(database, searchIndex, searchText, page)).map(convertItem);

@@ -13,6 +13,7 @@ import { SplitView } from '@/components/ui/SplitView';
 import { useCompany } from '@/hooks/useCompany';
 import { useHotlists } from '@/hooks/useHotlists';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -28,15 +29,12 @@ export function HotlistsScreen({ navigation }: ScreenProps<'Hotlists'>) {
   const { refreshProps } = useSyncActions();
   const kinds = useHotlistKinds();
   const { data, error, refetch } = useHotlists();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { selectedId, selectRecord } = useSplitSelection((hotlistId) =>
+    navigation.navigate('HotlistDetail', { hotlistId }),
+  );
   const [isCreating, setIsCreating] = useState(false);
   const rows = data && kinds.flatMap((kind) => data.filter((hotlist) => hotlist.kind === kind));
   const shownList = rows?.find(({ id }) => id === selectedId) ?? rows?.[0];
-
-  function openHotlist(hotlistId: string) {
-    setSelectedId(hotlistId);
-    if (!isTablet) navigation.navigate('HotlistDetail', { hotlistId });
-  }
 
   const createAction = {
     label: t('hotlists.newList'),
@@ -71,7 +69,7 @@ export function HotlistsScreen({ navigation }: ScreenProps<'Hotlists'>) {
             leading={<IconTile icon={KIND_ICONS[kind]} />}
             hasChevron
             isSelected={isTablet && id === shownList?.id}
-            onPress={() => openHotlist(id)}
+            onPress={() => selectRecord(id)}
           />
         )}
       />
@@ -92,7 +90,7 @@ export function HotlistsScreen({ navigation }: ScreenProps<'Hotlists'>) {
       {isCreating && (
         <NewHotlistDialog
           hotlists={data ?? []}
-          onCreated={openHotlist}
+          onCreated={selectRecord}
           onClose={() => setIsCreating(false)}
         />
       )}

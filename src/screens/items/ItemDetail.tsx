@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { listAllowedTypes } from '@/domain/transactionTypes';
-import { useUser } from '@/hooks/useAccount';
-import { useCompany } from '@/hooks/useCompany';
+import { useAllowedTypes } from '@/hooks/useAllowedTypes';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { loadItemDetails, type ItemDetails } from '@/lib/db/itemDetails';
 import { describeRestriction } from '@/lib/describeRestriction';
@@ -52,10 +51,12 @@ function RestrictionBanner({ details: { item, saleItem, customer } }: { details:
 
 export function ItemDetail({ itemCode, customerId, hasBackButton }: ItemDetailProps) {
   const { t } = useTranslation();
-  const canCreateTransactions = listAllowedTypes(useUser(), useCompany()).length > 0;
+  const canCreateTransactions = useAllowedTypes().length > 0;
   const choice = usePricingTarget(customerId);
-  const query = useLocalQuery(['item', itemCode, choice.target], (database) =>
-    loadItemDetails(database, itemCode, choice.target),
+  const query = useLocalQuery(
+    ['item', itemCode, choice.target],
+    (database) => loadItemDetails(database, itemCode, choice.target),
+    { placeholderData: keepPreviousData },
   );
   const [qty, setQty] = useState('1');
 

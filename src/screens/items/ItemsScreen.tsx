@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SplitView } from '@/components/ui/SplitView';
 import { useCompany } from '@/hooks/useCompany';
-import { useIsTablet } from '@/hooks/useIsTablet';
+import { useSplitSelection } from '@/hooks/useSplitSelection';
 
 import { ItemDetail } from './ItemDetail';
 import { ItemList } from './ItemList';
@@ -13,14 +12,10 @@ import { ItemList } from './ItemList';
 export function ItemsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
   const { hasSynced } = useCompany();
-  const [selectedCode, setSelectedCode] = useState<string | null>(null);
-
-  function openItem(itemCode: string) {
-    setSelectedCode(itemCode);
-    if (!isTablet) navigation.navigate('ItemDetail', { itemCode });
-  }
+  const { selectedId, selectRecord } = useSplitSelection((itemCode) =>
+    navigation.navigate('ItemDetail', { itemCode }),
+  );
 
   const placeholder = hasSynced && (
     <EmptyState
@@ -32,10 +27,10 @@ export function ItemsScreen() {
   );
   return (
     <SplitView
-      list={<ItemList selectedCode={isTablet ? selectedCode : null} onOpenItem={openItem} />}
+      list={<ItemList selectedCode={selectedId} onOpenItem={selectRecord} />}
       detail={
-        selectedCode ? (
-          <ItemDetail key={selectedCode} itemCode={selectedCode} hasBackButton={false} />
+        selectedId ? (
+          <ItemDetail key={selectedId} itemCode={selectedId} hasBackButton={false} />
         ) : (
           placeholder
         )

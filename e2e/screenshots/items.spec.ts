@@ -1,0 +1,79 @@
+import { denyCamera, scanBarcode } from '../support/camera';
+import { expect, test, VIEWPORTS } from '../support/fixtures';
+
+test('items', async ({ app, page, t, capture }) => {
+  const searchField = app.getField(t('items.search'));
+  async function openItem(code: string) {
+    await searchField.fill(code);
+    await searchField.press('Enter');
+  }
+
+  await app.signIn();
+  await app.openTab(t('common.tabs.Items'));
+  await capture('items-never-synced', ['phone']);
+  await app.runFirstSync();
+  await capture('items');
+  await searchField.fill('nothing like this');
+  await capture('items-no-matches', ['phone']);
+
+  await app.tapButton(t('items.scanner.title'));
+  await capture('scanner');
+  await scanBarcode(page, '4006381333931');
+  await capture('scanner-unknown-code', ['phone']);
+  await scanBarcode(page, '036000291452');
+  await capture('item-standard-price', ['phone']);
+  await app.tapButton(t('items.chooseCustomer'));
+  await app.getRow('Bayview Café').click();
+  await capture('item-customer-price', ['phone', 'small']);
+  await app.tapButton(t('common.back'));
+
+  await openItem('SYR-HAZ');
+  await capture('item-inactive', ['phone']);
+  await app.tapButton(t('common.back'));
+  await openItem('SYR-VAN');
+  await page.getByRole('radio').nth(1).click();
+  await capture('item-quantity-breaks', ['phone', 'small']);
+  await app.tapButton(t('common.back'));
+
+  await denyCamera(page);
+  await app.tapButton(t('items.scanner.title'));
+  await capture('scanner-denied', ['phone', 'small']);
+  await app.tapButton(t('items.scanner.searchInstead'));
+
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await searchField.fill('syrup');
+  await app.getRow('Vanilla Syrup, 750 ml').click();
+  await capture('items-with-detail', ['tablet']);
+});
+
+test('hotlists', async ({ app, page, t, capture }) => {
+  await app.signIn();
+  await app.runFirstSync();
+  await app.tapButton(t('home.tiles.hotlists'));
+  await capture('hotlists-empty', ['phone']);
+
+  for (const kind of ['customer', 'item'] as const) {
+    await app.tapButton(t('hotlists.newList'));
+    await page
+      .getByRole('dialog')
+      .getByRole('tab', { name: t(`hotlists.kinds.${kind}`) })
+      .click();
+    await app.getField(t('hotlists.name')).fill(kind === 'item' ? 'Winter menu' : 'Tuesday route');
+    await capture('hotlist-new', ['phone', 'small']);
+    await app.tapButton(t('common.save'));
+    await capture('hotlist-no-members', ['phone']);
+    await app.tapButton(t(`hotlists.addMembers.${kind}`));
+    for (const index of [0, 2, 3]) await page.getByRole('checkbox').nth(index).click();
+    await capture(`hotlist-add-${kind}`, ['phone']);
+    await app.tapButton(t('common.done'));
+    await capture(`hotlist-${kind}`, ['phone', 'small']);
+    await app.tapButton(t('common.back'));
+  }
+  await capture('hotlists');
+
+  await app.getRow('Winter menu').click();
+  await app.getRow(/ · /).click();
+  await app.tapButton(t('hotlists.changeLists'));
+  await expect(page.getByRole('checkbox', { name: 'Winter menu' })).toBeChecked();
+  await capture('hotlist-sheet', ['phone']);
+});
