@@ -1,7 +1,7 @@
 import { denyCamera, scanBarcode } from './support/camera';
 import { expect, test } from './support/fixtures';
 
-const SEARCH_FIELD = 'Code, alias or description';
+const SEARCH_FIELD = 'Name, code or alias';
 
 test.beforeEach(async ({ app }) => {
   await app.signIn();

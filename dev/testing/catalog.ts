@@ -9,18 +9,16 @@ import { renderApp } from './renderApp';
 /** Stores Bayview Café and three items, two of which share the alias SYRUP. */
 export async function seedCatalog(database: Database): Promise<void> {
   await database.insert(customers).values(buildCustomer());
-  await database
-    .insert(items)
-    .values([
-      buildItem({ srp: '64.00' }),
-      buildItem({ id: 'SYR-VAN', description: 'Vanilla Syrup', priceBase: '8.00' }),
-      buildItem({
-        id: 'SYR-HAZ',
-        description: 'Hazelnut Syrup',
-        priceBase: '8.00',
-        isInactive: true,
-      }),
-    ]);
+  await database.insert(items).values([
+    buildItem({ srp: '64.00' }),
+    buildItem({ id: 'SYR-VAN', description: 'Vanilla Syrup', priceBase: '8.00' }),
+    buildItem({
+      id: 'SYR-HAZ',
+      description: 'Hazelnut Syrup',
+      priceBase: '8.00',
+      isInactive: true,
+    }),
+  ]);
   await database.insert(itemAliases).values([
     { id: '1', itemCode: 'COF-ESP-5', alias: '036000291452' },
     { id: '2', itemCode: 'SYR-VAN', alias: '614141000036' },
@@ -29,8 +27,10 @@ export async function seedCatalog(database: Database): Promise<void> {
   ]);
 }
 
+/** Presses the last match, which belongs to the topmost screen or modal. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  const [button] = (await screen.findAllByRole('button', { name })).reverse();
+  if (button) await userEvent.press(button);
 }
 
 /** Renders the app on the Items tab, over the catalog and whatever `seedDatabase` adds. */

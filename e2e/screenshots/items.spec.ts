@@ -12,6 +12,7 @@ test('items', async ({ app, page, t, capture }) => {
   await app.openTab(t('common.tabs.Items'));
   await capture('items-never-synced', ['phone']);
   await app.runFirstSync();
+  await expect(app.getRow('Almond')).toBeVisible();
   await capture('items');
   await searchField.fill('nothing like this');
   await capture('items-no-matches', ['phone']);
@@ -66,6 +67,7 @@ test('hotlists', async ({ app, page, t, capture }) => {
     for (const index of [0, 2, 3]) await page.getByRole('checkbox').nth(index).click();
     await capture(`hotlist-add-${kind}`, ['phone']);
     await app.tapButton(t('common.done'));
+    await expect(page.getByRole('button', { name: / · / })).toHaveCount(3);
     await capture(`hotlist-${kind}`, ['phone', 'small']);
     await app.tapButton(t('common.back'));
   }

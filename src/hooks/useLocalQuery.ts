@@ -25,6 +25,8 @@ export interface ListQuery<Row> {
   /** Undefined until the first page has loaded. */
   rows: Row[] | undefined;
   error: Error | null;
+  /** True while `rows` may still be those of the previous key or commit. */
+  isFetching?: boolean;
   refetch: () => unknown;
   loadNextPage?: () => void;
 }
@@ -50,7 +52,7 @@ export function useLocalList<Row>(
   loadPage: (database: Database, page: Page) => Promise<Row[]>,
 ): ListQuery<Row> {
   const { database } = useAccount();
-  const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
+  const { data, error, isFetching, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) => loadPage(database, { limit: PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
@@ -63,5 +65,5 @@ export function useLocalList<Row>(
   function loadNextPage() {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
-  return { rows, error, refetch, loadNextPage };
+  return { rows, error, isFetching, refetch, loadNextPage };
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
+import { showUndoToast } from '@/components/ui/undoToast';
 import { spacing } from '@/constants/theme';
 import type { Hotlist } from '@/domain/hotlists';
 import { useHotlistActions } from '@/hooks/useHotlists';
@@ -27,15 +27,7 @@ export function HotlistMemberRow({ hotlist, member }: { hotlist: Hotlist; member
 
   async function removeMember() {
     if (!(await setMembership(hotlist.id, id, false))) return;
-    const toastId = toast(t('hotlists.removed', { name }), {
-      action: {
-        label: t('common.undo'),
-        onClick: () => {
-          toast.dismiss(toastId);
-          void setMembership(hotlist.id, id, true);
-        },
-      },
-    });
+    showUndoToast(t('hotlists.removed', { name }), () => setMembership(hotlist.id, id, true));
   }
 
   return (

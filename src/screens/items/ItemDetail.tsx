@@ -72,16 +72,7 @@ export function ItemDetail({ itemCode, customerId, hasBackButton }: ItemDetailPr
   const header = (
     <Header
       title={data?.item.description || itemCode}
-      subtitle={
-        data
-          ? joinDetails(
-              itemCode,
-              data.item.type === 'regular'
-                ? data.item.productLine
-                : t(`items.types.${data.item.type}`),
-            )
-          : undefined
-      }
+      subtitle={data ? joinDetails(itemCode, data.item.unit) : undefined}
       hasBackButton={hasBackButton}
       actions={data && <HotlistButton kind="item" memberId={itemCode} />}
     />

@@ -39,7 +39,12 @@ export function ItemFacts({
         {customer && canViewPurchases && (
           <FactRow label={t('items.facts.lastBought')} value={lastPurchaseText} />
         )}
-        {item.unit !== '' && <FactRow label={t('items.facts.unit')} value={item.unit} />}
+        {item.productLine !== '' && (
+          <FactRow label={t('items.facts.productLine')} value={item.productLine} />
+        )}
+        {item.type !== 'regular' && (
+          <FactRow label={t('items.facts.type')} value={t(`items.types.${item.type}`)} />
+        )}
       </RowCard>
     </Section>
   );

@@ -11,16 +11,18 @@ import { EmptyState, NoMatchesState } from '@/components/ui/EmptyState';
 import { PageHeader } from '@/components/ui/Header';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { usePermission } from '@/hooks/useAccount';
 import { useCompany } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import { findPricingCustomer } from '@/lib/db/itemDetails';
 
 import { PricingCustomerButton } from './PricingCustomerButton';
-import { useItemList } from './useItemList';
+import { useItemList, type PricedItem } from './useItemList';
 import { usePricingTarget } from './usePricingTarget';
 
 interface ItemListProps {
@@ -41,10 +43,11 @@ function useScannerFocus() {
   return { fieldRef, rememberScan: () => void (isScanning.current = true) };
 }
 
-function NoItemsState() {
+function NoItemsState({ isFetching }: { isFetching?: boolean }) {
   const { t } = useTranslation();
   const { syncAll } = useSyncActions();
   const canViewAllItems = usePermission('view_all_items');
+  if (isFetching) return <Skeleton />;
   return (
     <EmptyState
       icon="cube-outline"
@@ -62,6 +65,7 @@ export function ItemList({ selectedCode, onOpenItem }: ItemListProps) {
   const { refreshProps } = useSyncActions();
   const { fieldRef, rememberScan } = useScannerFocus();
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset<PricedItem>(searchText);
   const choice = usePricingTarget();
   const query = useItemList(searchText, choice.target);
   const { data: customer } = useLocalQuery(['pricingCustomer', choice.target], (database) =>
@@ -99,12 +103,13 @@ export function ItemList({ selectedCode, onOpenItem }: ItemListProps) {
   const noDataState = searchText ? (
     <NoMatchesState onClear={() => setSearchText('')} />
   ) : (
-    <NoItemsState />
+    <NoItemsState isFetching={query.isFetching} />
   );
   return (
     <Screen header={header}>
       <RecordList
         {...refreshProps}
+        ref={listRef}
         query={query}
         getKey={({ item }) => item.id}
         emptyState={hasSynced ? noDataState : <NeverSyncedState />}

@@ -6,7 +6,7 @@ import { openSettings } from 'expo-linking';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
-const getSearchField = () => screen.getByLabelText('Code, alias or description');
+const getSearchField = () => screen.getByLabelText('Name, code or alias');
 const findHeading = (name: string) => screen.findByRole('heading', { name });
 
 async function openScanner(options?: { isPermitted: boolean }) {

@@ -16,6 +16,8 @@ import { useSettings } from '@/stores/settings';
 import { PricingCustomerButton } from './PricingCustomerButton';
 import type { PricingChoice } from './usePricingTarget';
 
+const EACH_UNITS = ['each', 'ea'];
+
 interface PriceCardProps {
   details: ItemDetails;
   qty: string;
@@ -27,6 +29,7 @@ export function PriceCard({ details: { item, saleItem, customer }, qty, choice }
   const formatters = useFormatters();
   const { formatPrice } = formatters;
   const showSrp = useSettings((settings) => settings.showSrp);
+  const unit = item.unit.toLowerCase();
   const tier = findPriceTier(saleItem.tiers, qty);
   const retailPrice =
     showSrp && Big(item.srp).gt(0) && t('items.retail', { price: formatPrice(item.srp) });
@@ -53,8 +56,10 @@ export function PriceCard({ details: { item, saleItem, customer }, qty, choice }
               {formatPrice(item.priceBase)}
             </Text>
           )}
-          {item.unit !== '' && (
-            <Text color="onHeroSecondary">{t('items.perUnit', { unit: item.unit })}</Text>
+          {unit !== '' && (
+            <Text color="onHeroSecondary">
+              {t(EACH_UNITS.includes(unit) ? 'items.each' : 'items.perUnit', { unit })}
+            </Text>
           )}
         </Row>
         <Text variant="caption" color="onHeroSecondary">

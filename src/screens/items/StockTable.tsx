@@ -108,6 +108,6 @@ export function StockTable({ details: { item, saleItem, stock } }: { details: It
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  nameCell: { flex: 3 },
+  nameCell: { flex: 3, minWidth: 96 },
   quantityCell: { flex: 2 },
 });

@@ -1,13 +1,20 @@
 import { findPriceTier } from '@/domain/pricing';
 import { useAccount } from '@/hooks/useAccount';
 import { useLocalList } from '@/hooks/useLocalQuery';
+import type { ItemRow } from '@/lib/api/generated';
 import { loadItemPrices, type PricingTarget } from '@/lib/db/itemDetails';
 import { searchItems } from '@/lib/db/items';
+
+export interface PricedItem {
+  item: ItemRow;
+  unitPrice: string;
+  isBlocked: boolean;
+}
 
 /** Lists the items that match `searchText`, each with the price of one unit. */
 export function useItemList(searchText: string, target: PricingTarget) {
   const { searchIndex } = useAccount();
-  return useLocalList(['itemList', searchText, target], async (database, page) => {
+  return useLocalList<PricedItem>(['itemList', searchText, target], async (database, page) => {
     const items = await searchItems(database, searchIndex, searchText, page);
     const saleItems = await loadItemPrices(
       database,

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
+import { showUndoToast } from '@/components/ui/undoToast';
 import type { DraftLine } from '@/domain/draft';
 import { useAccount } from '@/hooks/useAccount';
 import { reportEditError } from '@/hooks/useEditorContext';
 import { changeLine, removeLine } from '@/stores/editor/lineEdits';
-
-const UNDO_DURATION_MS = 8000;
 
 export function useLineActions() {
   const { t } = useTranslation();
@@ -14,16 +12,9 @@ export function useLineActions() {
 
   function removeWithUndo(line: DraftLine) {
     const restoreLine = removeLine(database, line);
-    const toastId = toast(t('editor.line.removed', { name: line.description }), {
-      duration: UNDO_DURATION_MS,
-      action: {
-        label: t('common.undo'),
-        onClick() {
-          toast.dismiss(toastId);
-          restoreLine().catch(reportEditError);
-        },
-      },
-    });
+    showUndoToast(t('editor.line.removed', { name: line.description }), () =>
+      restoreLine().catch(reportEditError),
+    );
   }
 
   function changeQuantity(line: DraftLine, qty: string) {
