@@ -15,9 +15,10 @@ import { nodeHttpAdapter } from './services';
 
 const runningApis: InMemoryApi[] = [];
 
-afterEach(() => Promise.all(runningApis.splice(0).map((api) => api.stop())));
+// Not afterEach, which would run while the test's app is still mounted.
+afterAll(() => Promise.all(runningApis.splice(0).map((api) => api.stop())));
 
-/** Starts an in-memory API that stops when the test ends. */
+/** Starts an in-memory API that stops when the test file ends. */
 export async function startTestApi(pages?: CannedPage[]): Promise<InMemoryApi> {
   const api = await startInMemoryApi(pages);
   runningApis.push(api);

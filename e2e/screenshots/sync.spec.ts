@@ -1,3 +1,4 @@
+import { addItem, openReview, startOrder } from '../support/editorSteps';
 import { expect, test } from '../support/fixtures';
 
 test('the first sync', async ({ app, page, t, capture }) => {
@@ -19,4 +20,29 @@ test('the first sync', async ({ app, page, t, capture }) => {
   resumePull();
   await expect(app.getText(t('sync.finished'))).toBeVisible();
   await capture('sync-finished');
+});
+
+test('a sync with a sent and a failed order', async ({ app, page, t, sage, capture }) => {
+  await page.addInitScript(
+    `localStorage.settings = '{"state":{"sendAutomatically":false},"version":0}'`,
+  );
+  await app.signIn();
+  await app.runFirstSync();
+  await app.setOffline(true);
+  for (const item of ['Chai Concentrate, case of 6', 'Oat Milk, case of 12']) {
+    await startOrder(app, 'Alder Grove Market');
+    await addItem(app, item);
+    await openReview(app);
+    await app.tapButton(t('checkout.save.order'));
+    await app.tapButton(t('common.done'));
+    await app.openTab(t('common.tabs.Home'));
+  }
+  await app.tapButton(t('home.tiles.sync'));
+  await capture('sync-choices-offline');
+
+  await sage.upsertRows('CI_Item', [{ ItemCode: 'MLK-OAT-12', StandardUnitPrice: '36.00' }]);
+  await app.setOffline(false);
+  await app.getRow(t('sync.all.title')).click();
+  await expect(app.getText(t('errors.price_changed'))).toBeVisible();
+  await capture('sync-failures');
 });

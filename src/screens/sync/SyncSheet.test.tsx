@@ -8,9 +8,9 @@ import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { openSyncSheet } from '@/stores/sync';
 
-async function startSync(choice = /^Sync All.+update everything/) {
+async function startSync(choice = 'Send your work and update everything') {
   await act(async () => openSyncSheet());
-  await fireEventAsync.press(await screen.findByRole('button', { name: choice }));
+  await fireEventAsync.press(await screen.findByText(choice));
 }
 
 beforeEach(() => useSettings.setState({ sendAutomatically: false }));
@@ -54,7 +54,7 @@ test('Quick transaction sync pulls only the transactions scope', async () => {
   };
   await renderConnectedApp(api);
 
-  await startSync(/^Quick transaction sync/);
+  await startSync('Quick transaction sync');
 
   await screen.findByText('Sync complete');
   expect(scopes).toEqual(['transactions']);
