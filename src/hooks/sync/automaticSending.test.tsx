@@ -4,6 +4,7 @@ import { renderConnectedApp } from '@dev/testing/renderConnectedApp';
 import { loadStates, queueOrders, startTestApi } from '@dev/testing/sync';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
+import { toast } from 'sonner-native';
 
 import type { Database } from '@/lib/db/database';
 import { syncState } from '@/lib/db/schema';
@@ -19,6 +20,8 @@ function setAppState(state: AppStateStatus) {
 }
 
 beforeEach(() => useSettings.setState({ sendAutomatically: true }));
+
+afterEach(() => act(async () => void toast.dismiss()));
 
 test('reconnecting sends the queue, with a toast for the ERP number and no chime', async () => {
   const { services, setConnected } = await renderConnectedApp(await startTestApi(), {

@@ -1,7 +1,8 @@
 import logins from '@dev/logins.json';
 import { renderConnectedApp } from '@dev/testing/renderConnectedApp';
 import { loadStates, queueOrders, startTestApi } from '@dev/testing/sync';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 async function reconnectWithExpiredToken() {
   const { database, setConnected } = await renderConnectedApp(await startTestApi(), {
@@ -16,6 +17,8 @@ async function reconnectWithExpiredToken() {
   await setConnected(true);
   return { database, passwordField: await screen.findByLabelText('Password') };
 }
+
+afterEach(() => act(async () => void toast.dismiss()));
 
 test('field scenario 9: a 401 asks for the password and keeps the queue', async () => {
   const { database } = await reconnectWithExpiredToken();
