@@ -1,4 +1,9 @@
-import { type DecimalInputError, parseLimitedDecimal, QUANTITY_LIMITS } from './decimalInput';
+import {
+  type DecimalInput,
+  type DecimalInputError,
+  parseLimitedDecimal,
+  QUANTITY_LIMITS,
+} from './decimalInput';
 import type { PastedRow } from './pastedRows';
 import type { SaleItem } from './saleItem';
 
@@ -22,11 +27,19 @@ function removeDuplicateChoices(choices: PastedChoice[]): PastedChoice[] {
   ];
 }
 
+/** Pasted text has its author's number format, so `1,200` and `1.200` both read two ways. */
+function parseQuantity(text: string): DecimalInput[] {
+  const parseText = (input: string, decimalSeparator: string) =>
+    parseLimitedDecimal(input, decimalSeparator, QUANTITY_LIMITS);
+  const input = parseText(text, '');
+  if (input.error !== 'ambiguous') return [input];
+  return [parseText(text.replace(/[.,]/, ''), '.'), parseText(text.replace(',', '.'), '.')];
+}
+
 /** A row is matched only when it has exactly one item and exactly one number. It never guesses. */
 export function matchPastedRow(
   { isHeader, readings }: PastedRow,
   findItems: (code: string) => SaleItem[],
-  decimalSeparator: string,
 ): RowOutcome {
   if (isHeader) return { status: 'header' };
   const matches = readings.flatMap(({ code, quantityTexts }) =>
@@ -38,11 +51,9 @@ export function matchPastedRow(
   if (sellableMatches.length === 0) return { status: 'restricted', item: firstMatch.item };
 
   const candidates = sellableMatches.flatMap(({ item, quantityTexts }) =>
-    quantityTexts.map((quantityText) => ({
-      item,
-      quantityText,
-      ...parseLimitedDecimal(quantityText, decimalSeparator, QUANTITY_LIMITS),
-    })),
+    quantityTexts.flatMap((quantityText) =>
+      parseQuantity(quantityText).map((input) => ({ item, quantityText, ...input })),
+    ),
   );
   if (candidates.length === 0) {
     const choices = sellableMatches.map(({ item }) => ({ item, qty: '1' }));

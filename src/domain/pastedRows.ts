@@ -20,13 +20,16 @@ interface Columns {
 
 const CELL_DELIMITERS = ['\t', ';', '|'];
 const QUOTED_CELL = /"(?:[^"]|"")*"/g;
+/** A spreadsheet quotes a cell that holds a line break. */
+const QUOTED_INNER_CELL = /[\t,;]"[^"]*"(?=[\t,;\r\n]|$)/g;
 const QUANTITY_HEADING = /^(order(ed)? )?(qty|quantity|cant|cantidad|units|unidades)\b(?!.*hand)/i;
 const CODE_HEADING = /\b(code|sku|upc|barcode|alias|c[oó]digo|(item|part) ?(no|number|#))/i;
 const LIST_MARKER = /^(?:>\s*)*(?:(?:[-*•·]|\d+[.)])\s+)?/;
 const UNIT_SUFFIX = /(\d)\s*(ea|each|pcs?|units?|cs|cases?|bags?|box(es)?|uds?|unidades|cajas?)$/i;
 /** A size such as "750 ml" or "case of 12" belongs to a description and is not a quantity. */
 const PACK_SIZE = /\s\d[\d.,]*\s(lbs?|oz|ml|kg|g|l)\b|\bof \d+(?=\s|,|$)/gi;
-const MARKED_QUANTITY = /^(\d[\d.,]*) ?[x*] (.+)$|^(.+) [x*] ?(\d[\d.,]*)$/i;
+const LEADING_QUANTITY = /^(\d[\d.,]*) ?[x*] (.+)$/i;
+const TRAILING_QUANTITY = /^(.+) [x*] ?(\d[\d.,]*)$/i;
 const NUMBER = /^[-+(]?[\d.,' ]*\d[\d.,]*[-)]?$/;
 const BARCODE = /^\d{8,}$/;
 
@@ -35,22 +38,16 @@ function normalizeText(text: string): string {
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\ufeff]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/×/g, ' x ');
+    .replace(/×/g, ' x ')
+    .replace(QUOTED_INNER_CELL, (cell) => cell.replace(/[\r\n]+/g, ' '));
 }
 
+/** Splits at each delimiter outside a quoted cell. A quote inside a cell, as in `12"`, is text. */
 function splitCells(text: string, delimiter: string): string[] {
-  const cells =
-    text.match(
-      new RegExp(`(?:"[^"]*"(?= *(?:[${delimiter}"]|$))|[^${delimiter}])*[${delimiter}]?`, 'g'),
-    ) ?? [];
-  return cells
-    .filter((cell) => cell !== '')
-    .map((cell) =>
-      (cell.endsWith(delimiter) ? cell.slice(0, -1) : cell)
-        .trim()
-        .replace(/^"(.*)"$/, '$1')
-        .trim(),
-    );
+  const cellPattern = new RegExp(` *(?:"((?:[^"]|"")*)" *|([^${delimiter}]*))[${delimiter}]`, 'g');
+  return [...(text + delimiter).matchAll(cellPattern)].map(([, quotedCell, plainCell = '']) =>
+    (quotedCell ?? plainCell).trim(),
+  );
 }
 
 function findDelimiter(text: string): string | undefined {
@@ -97,30 +94,41 @@ function readByColumns(text: string, columns: Columns): RowReading[] | null {
     .map((code) => ({ code, quantityTexts }));
 }
 
+function listQuantityTexts(cells: string[]): string[] {
+  return cells.map(removeUnit).filter((cell) => NUMBER.test(cell) && !BARCODE.test(cell));
+}
+
+/** Without a header, any cell can be the code, and any other number its quantity. */
+function readCells(cells: string[]): RowReading[] {
+  return cells.map((code, codeIndex) => ({
+    code,
+    quantityTexts: listQuantityTexts(cells.filter((_, index) => index !== codeIndex)),
+  }));
+}
+
+/** Reads `10 x CODE` or `CODE x 10`, in which the marked number is never the code. */
+function readMarkedText(itemText: string, quantityText: string): RowReading[] {
+  return [{ code: itemText, quantityTexts: [] }, ...readCells(splitWords(itemText))].map(
+    ({ code, quantityTexts }) => ({ code, quantityTexts: [quantityText, ...quantityTexts] }),
+  );
+}
+
 function readByContent(rowText: string): RowReading[] {
   const delimiter = findDelimiter(rowText.trim());
-  const text = rowText.trim().replace(delimiter ? '' : LIST_MARKER, '');
-  const marked = delimiter ? null : MARKED_QUANTITY.exec(text.replace(/\s+/g, ' '));
-  if (marked) {
-    const [, leadingQty, trailingText, leadingText = '', trailingQty = ''] = marked;
-    const itemText = trailingText ?? leadingText;
-    const quantityTexts = [leadingQty ?? trailingQty];
-    return [itemText, ...splitWords(itemText)].map((code) => ({ code, quantityTexts }));
-  }
-  const cells = delimiter ? splitCells(text, delimiter) : splitWords(text);
+  if (delimiter) return readCells(splitCells(rowText, delimiter));
+
+  const text = rowText.trim().replace(/\s+/g, ' ').replace(LIST_MARKER, '');
+  const [, leadingQty, textAfter] = LEADING_QUANTITY.exec(text) ?? [];
+  if (leadingQty && textAfter) return readMarkedText(textAfter, leadingQty);
+  const [, textBefore, trailingQty] = TRAILING_QUANTITY.exec(text) ?? [];
+  if (trailingQty && textBefore) return readMarkedText(textBefore, trailingQty);
+
   // A code can contain spaces, so the words before or after a quantity count as one code too.
-  const joinedCodes = delimiter || cells.length < 3 ? [] : [cells.slice(1), cells.slice(0, -1)];
-  const listQuantities = (candidates: string[]) =>
-    candidates.map(removeUnit).filter((cell) => NUMBER.test(cell) && !BARCODE.test(cell));
+  const words = splitWords(text);
   return [
-    ...cells.map((code, codeIndex) => ({
-      code,
-      quantityTexts: listQuantities(cells.filter((_, index) => index !== codeIndex)),
-    })),
-    ...joinedCodes.map((words, index) => ({
-      code: words.join(' '),
-      quantityTexts: listQuantities(index === 0 ? cells.slice(0, 1) : cells.slice(-1)),
-    })),
+    ...readCells(words),
+    { code: words.slice(1).join(' '), quantityTexts: listQuantityTexts(words.slice(0, 1)) },
+    { code: words.slice(0, -1).join(' '), quantityTexts: listQuantityTexts(words.slice(-1)) },
   ];
 }
 

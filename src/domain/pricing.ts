@@ -93,7 +93,10 @@ function calculateTier(rules: PriceRule[], breakQty: string, input: PricingInput
   const [regularRule] = groupByPriority(reachedRules, customer).flat();
   const promotion = reachedRules.find(({ scope }) => scope === 'promotion');
   const rule = promotion && getPrice(promotion).lt(getPrice(regularRule)) ? promotion : regularRule;
-  return { breakQty, unitPrice: roundDecimal(getPrice(rule), priceDecimals), rule: rule ?? null };
+  // The first tier of a quantity schedule often repeats the base price, which needs no reason.
+  const isBasePrice = !rule || (Big(rule.breakQty).eq(0) && getPrice(rule).eq(item.priceBase));
+  const unitPrice = roundDecimal(getPrice(rule), priceDecimals);
+  return { breakQty, unitPrice, rule: isBasePrice ? null : rule };
 }
 
 /** Prices an item for every quantity at once, so that a quantity edit needs no query. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
@@ -6,6 +7,7 @@ import type { TransactionType } from '@/domain/draft';
 import type { ItemQuantity } from '@/domain/draftLines';
 import type { DocumentRow } from '@/lib/api/generated';
 import { findQuoteConversion } from '@/lib/db/quoteConversions';
+import type { TransactionRecord } from '@/lib/db/schema';
 import type { ItemSource } from '@/navigation/types';
 import { requestCustomer } from '@/stores/customerRequest';
 import { getDraft } from '@/stores/draft';
@@ -35,6 +37,8 @@ interface StartOptions {
   source?: ItemSource;
 }
 
+type SavedRecord = Pick<TransactionRecord, 'localId' | 'state'>;
+
 const DEFAULT_SOURCES = { select: 'all', lastPurchase: 'lastPurchases', none: undefined } as const;
 
 /** Every way into the editor. Each function keeps the open draft and reports its own failure. */
@@ -43,6 +47,7 @@ export function useTransactionStarter() {
   const navigation = useNavigation();
   const context = useEditorContext();
   const isTablet = useIsTablet();
+  const isOpening = useRef(false);
   const { database, user } = context;
 
   async function showEditor(opening: Opening | null, source?: ItemSource) {
@@ -81,30 +86,37 @@ export function useTransactionStarter() {
     await showEditor(opening, source ?? defaultSource);
   }
 
-  async function editTransaction(localId: string) {
+  async function editTransaction({ localId, state }: SavedRecord) {
     const opening = await openSavedTransaction(context, localId);
-    if (opening) await showEditor(opening);
-    else toast.error(t('editor.start.alreadySent'));
+    if (!opening) return void toast.error(t('editor.start.alreadySent'));
+    if (state !== 'draft') toast.info(t('editor.start.reopened'));
+    await showEditor(opening);
   }
 
   async function convertQuote(quote: DocumentRow) {
     const conversion = await findQuoteConversion(database, quote.customerId, quote.number);
-    if (conversion?.state === 'draft') return editTransaction(conversion.localId);
+    if (conversion?.state === 'draft') return editTransaction(conversion);
     if (conversion)
       return navigation.navigate('TransactionDetail', { localId: conversion.localId });
     const isOpen = getDraft()?.quoteNumber === quote.number;
     await showEditor(isOpen ? null : await openQuoteConversion(context, quote));
   }
 
+  // A double tap would otherwise open two drafts and save the first.
+  async function runOnce(openEditor: () => Promise<void>) {
+    if (isOpening.current) return;
+    isOpening.current = true;
+    await openEditor().catch(reportEditError);
+    isOpening.current = false;
+  }
+
   return {
-    startTransaction: (options: StartOptions = {}) =>
-      startTransaction(options).catch(reportEditError),
-    resumeTransaction: () => showEditor(null).catch(reportEditError),
-    editTransaction: ({ localId }: { localId: string }) =>
-      editTransaction(localId).catch(reportEditError),
+    startTransaction: (options: StartOptions = {}) => runOnce(() => startTransaction(options)),
+    resumeTransaction: () => runOnce(() => showEditor(null)),
+    editTransaction: (record: SavedRecord) => runOnce(() => editTransaction(record)),
     /** Takes a document or a transaction record as it is. */
     reorderLines: (source: ReorderSource) =>
-      openReorder(context, source).then(showEditor).catch(reportEditError),
-    convertQuote: (quote: DocumentRow) => convertQuote(quote).catch(reportEditError),
+      runOnce(async () => showEditor(await openReorder(context, source))),
+    convertQuote: (quote: DocumentRow) => runOnce(() => convertQuote(quote)),
   };
 }

@@ -31,7 +31,7 @@ export async function loadCustomerDefaults(
   if (!customer) throw new AppError('customer_not_allowed', `Customer ${customerId} is unknown.`);
   if (customer.status === 'inactive')
     throw new AppError('customer_inactive', `Customer ${customerId} is inactive.`);
-  const shipTo = await findShipTo(database, customer.id, shipToCode ?? customer.primaryShipToCode);
+  const shipTo = await findShipTo(database, customer.id, shipToCode || customer.primaryShipToCode);
   return {
     customerId: customer.id,
     customerName: customer.name,

@@ -13,7 +13,6 @@ export async function matchPastedOrder(
   database: Database,
   draft: Draft,
   text: string,
-  decimalSeparator: string,
 ): Promise<PastedLine[]> {
   const rows = splitPastedRows(text);
   const rowCount = rows.filter((row) => !row.isHeader).length;
@@ -33,9 +32,14 @@ export async function matchPastedOrder(
   const findItems = (code: string) =>
     (itemCodes.get(code) ?? []).flatMap((itemCode) => saleItems.get(itemCode) ?? []);
 
-  return rows.map((row) => ({
-    rowNumber: row.rowNumber,
-    text: row.text,
-    ...matchPastedRow(row, findItems, decimalSeparator),
-  }));
+  const headerIndex = rows.findIndex((row) => row.isHeader);
+  return rows.map((row, index) => {
+    const outcome = matchPastedRow(row, findItems);
+    const isTitle = index < headerIndex && outcome.status === 'unknown';
+    return {
+      rowNumber: row.rowNumber,
+      text: row.text,
+      ...(isTitle ? { status: 'header' } : outcome),
+    };
+  });
 }

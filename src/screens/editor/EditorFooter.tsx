@@ -49,6 +49,7 @@ export function EditorFooter({ draft }: { draft: Draft }) {
       </Column>
       <Button
         label={t('editor.review')}
+        variant={draft.lines.length > 0 ? 'primary' : 'secondary'}
         trailingIcon="arrow-forward"
         onPress={() => openReview().catch(reportEditError)}
       />

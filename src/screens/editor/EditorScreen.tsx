@@ -51,7 +51,7 @@ function Editor({ draft, source }: { draft: Draft; source?: ItemSource }) {
         </View>
       )}
       <View style={styles.linePane}>
-        <Screen header={header} footer={<EditorFooter draft={draft} />}>
+        <Screen header={header} footer={!isSearching && <EditorFooter draft={draft} />}>
           <Column grows>
             {/* The lines stay mounted under the results, and so keep their scroll position. */}
             <Column grows aria-hidden={isSearching}>

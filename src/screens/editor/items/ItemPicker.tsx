@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Header, HeaderBar } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
 import type { ItemSource } from '@/navigation/types';
 
 import { EditorFooter } from '../EditorFooter';
@@ -41,11 +43,13 @@ export function ItemPicker({ initialSource, isScreen, ...search }: ItemPickerPro
   const controls = (
     <>
       <ItemEntryBar {...search} />
-      <FilterChips
-        options={sources.map((value) => ({ value, label: t(`editor.sources.${value}.title`) }))}
-        value={source}
-        onChange={showSource}
-      />
+      <View style={!isScreen && styles.paneChips}>
+        <FilterChips
+          options={sources.map((value) => ({ value, label: t(`editor.sources.${value}.title`) }))}
+          value={source}
+          onChange={showSource}
+        />
+      </View>
     </>
   );
   if (!isScreen) return <Screen header={<HeaderBar>{controls}</HeaderBar>}>{renderList()}</Screen>;
@@ -62,3 +66,6 @@ export function ItemPicker({ initialSource, isScreen, ...search }: ItemPickerPro
     </Screen>
   );
 }
+
+// Gives the pane's header the height of the one beside it.
+const styles = StyleSheet.create({ paneChips: { paddingVertical: spacing.xs } });

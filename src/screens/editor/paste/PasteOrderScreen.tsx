@@ -14,7 +14,6 @@ import type { PastedChoice } from '@/domain/pastedOrder';
 import { useAccount } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { reportEditError, reportRefusals } from '@/hooks/useEditorContext';
-import { useLocale } from '@/hooks/useLocale';
 import { matchPastedOrder } from '@/lib/db/pastedOrder';
 import { describeError } from '@/lib/describeError';
 import { addItems } from '@/stores/editor/lineEdits';
@@ -30,13 +29,12 @@ function PasteOrder({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { database } = useAccount();
-  const { decimalSeparator } = useLocale();
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
   const releaseGuard = useDiscardGuard(hasText);
 
   const matching = useMutation({
-    mutationFn: () => matchPastedOrder(database, draft, text, decimalSeparator),
+    mutationFn: () => matchPastedOrder(database, draft, text),
   });
   const adding = useMutation({
     mutationFn(choices: PastedChoice[]) {

@@ -1,0 +1,138 @@
+import {
+  addItem,
+  getQuantityField,
+  openLine,
+  openReview,
+  startOrder,
+  tapMenuAction,
+  tapSearchResult,
+} from './support/editorSteps';
+import { expect, test, VIEWPORTS } from './support/fixtures';
+
+const ESPRESSO = 'Espresso Roast, 5 lb';
+const VANILLA = 'Vanilla Syrup, 750 ml';
+
+test.beforeEach(async ({ app }) => {
+  await app.signIn();
+  await app.runFirstSync();
+});
+
+test("acceptance 3: a customer's 10% rule sets the unit price", async ({ app }) => {
+  await startOrder(app, 'Bayview Café');
+
+  await addItem(app, ESPRESSO);
+
+  await expect(app.getText('COF-ESP-5 · $43.20')).toBeVisible();
+  await openLine(app, ESPRESSO);
+  await expect(app.getText('Customer price · 10% off')).toBeVisible();
+});
+
+test('acceptance 6: adding an item twice warns, and is allowed', async ({ app }) => {
+  await startOrder(app, 'Alder Grove Market');
+  await addItem(app, ESPRESSO);
+
+  await tapSearchResult(app, ESPRESSO);
+
+  await expect(app.getText('Already on this transaction')).toBeVisible();
+  await app.tapButton('Add another line');
+  await expect(app.getText('2 lines · estimate')).toBeVisible();
+});
+
+test('acceptance 7: a relaunch offers the draft with its quantity of 5', async ({ app }) => {
+  await startOrder(app, 'Alder Grove Market');
+  await addItem(app, ESPRESSO);
+  await getQuantityField(app, ESPRESSO).fill('5');
+
+  await app.page.reload();
+
+  await app.getRow('Resume transaction').click();
+  await expect(getQuantityField(app, ESPRESSO)).toHaveValue('5');
+  await expect(app.getText('$240.00')).toBeVisible();
+});
+
+test("Quick entry's return key moves down, and 0 removes a line with Undo", async ({ app }) => {
+  await startOrder(app, 'Alder Grove Market');
+  await addItem(app, ESPRESSO);
+  await addItem(app, VANILLA);
+  await tapMenuAction(app, 'Quick entry');
+  await expect(app.getButton('Done')).toBeVisible();
+
+  await getQuantityField(app, ESPRESSO).fill('0');
+  await app.page.keyboard.press('Enter');
+
+  await expect(getQuantityField(app, VANILLA)).toBeFocused();
+  await getQuantityField(app, VANILLA).fill('12');
+  await expect(app.getText('1 line · estimate')).toBeVisible();
+  await app.getText('Undo').click();
+  await expect(app.getText('$138.00')).toBeVisible();
+});
+
+test('a pasted order adds its matched and chosen lines, and names the rest', async ({ app }) => {
+  await startOrder(app, 'Alder Grove Market');
+  await app.getRow('Paste an order').click();
+  await app
+    .getField('Items and quantities')
+    .fill('2 x ESP5\n\n614141000036\t12\nTEA-CHAI-6\nNOPE-1, 4');
+
+  await app.tapButton('Preview');
+
+  await expect(app.getText('Line 5 · Unknown item')).toBeVisible();
+  await app.getRow('No quantity').click();
+  await app.getRow('1 × TEA-CHAI-6').click();
+  await expect(app.getText('1 line will be left out')).toBeVisible();
+  await app.tapButton('Add 3 lines');
+  await expect(app.getText('$236.00')).toBeVisible();
+});
+
+test('a reorder from an invoice lists what changed and reaches the ERP', async ({ app, sage }) => {
+  await app.tapButton('Open Invoices');
+  await app.getRow('Bayview Café').click();
+
+  await app.tapButton('Reorder');
+
+  await expect(app.getText('1 change since last time')).toBeVisible();
+  await expect(getQuantityField(app, ESPRESSO)).toHaveValue('10');
+  await app.getRow('Dana Reyes').click();
+  await app.getField('PO number').fill('REORDER-1');
+  await app.tapButton('Done');
+  await openReview(app);
+  await app.tapButton('Save order');
+  await expect
+    .poll(() => sage.findRows('SO_SalesOrderHeader', { CustomerPONo: 'REORDER-1' }))
+    .toMatchObject([{ CustomerNo: 'BAYVIEW', OrderType: 'S' }]);
+});
+
+test('a quote becomes an order under its own number', async ({ app, sage }) => {
+  const findOrders = (filter = {}) =>
+    sage.findRows('SO_SalesOrderHeader', { CustomerNo: 'BAYVIEW', ...filter });
+  const [{ SalesOrderNo } = {}] = await findOrders({ OrderType: 'Q' });
+  const orderCount = (await findOrders()).length;
+  await app.tapButton('Open Orders');
+  await app.page.getByRole('radio', { name: 'Quotes' }).click();
+  await app.getRow('Bayview Café').click();
+
+  await app.tapButton('Turn into order');
+  await openReview(app);
+  await app.tapButton('Save order');
+
+  await expect.poll(() => findOrders({ SalesOrderNo })).toMatchObject([{ OrderType: 'S' }]);
+  expect(await findOrders()).toHaveLength(orderCount);
+});
+
+test('a tablet shows items beside lines, and rotating loses nothing', async ({ app }) => {
+  const { width, height } = VIEWPORTS.tablet;
+  await app.page.setViewportSize({ width, height });
+  await startOrder(app, 'Bayview Café');
+
+  await app.tapButton('Add all due');
+  await expect(app.getText('COF-ESP-5 · $43.20')).toBeVisible();
+  await app.getField('Code, alias or description').fill('chai concentrate');
+  await app.page.setViewportSize({ width: height, height: width });
+
+  await expect(app.getField('Code, alias or description')).toHaveValue('chai concentrate');
+  await app.getRow('TEA-CHAI-6').click();
+  await app.page.setViewportSize({ width, height });
+  await expect(app.getText('5 lines · estimate')).toBeVisible();
+  await openReview(app);
+  await expect(app.getButton('Save order')).toBeVisible();
+});
