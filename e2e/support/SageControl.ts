@@ -1,4 +1,6 @@
-type SageRow = Record<string, string>;
+import type { ErpConnectionUpdateWritable } from '@/lib/api/generated';
+
+export type SageRow = Record<string, string>;
 
 /** The stand-in's control API. */
 export class SageControl {
@@ -19,6 +21,11 @@ export class SageControl {
 
   upsertRows(table: string, rows: SageRow[]): Promise<SageRow[]> {
     return this.sendRequest('POST', `tables/${table}`, rows);
+  }
+
+  /** Returns the settings with which a server connects to the stand-in. */
+  loadConnection(): Promise<ErpConnectionUpdateWritable> {
+    return this.sendRequest('GET', 'connection');
   }
 
   setFaults(faults: Record<string, unknown>): Promise<unknown> {
