@@ -40,6 +40,7 @@ class ErrorCode(StrEnum):
     CUSTOMER_INACTIVE = "customer_inactive"
     CUSTOMER_PENDING = "customer_pending"
     CUSTOMER_FAILED = "customer_failed"
+    CANCELLED_BY_OFFICE = "cancelled_by_office"
     CUSTOMER_CANCELLED = "customer_cancelled"
     ITEM_NOT_ALLOWED = "item_not_allowed"
     ITEM_INACTIVE = "item_inactive"

@@ -20,6 +20,8 @@ export type TransactionAction =
 /** Lists what the user can do with a record, the most useful action first. */
 export function listActions(record: PushState & { errorCode: string | null }): TransactionAction[] {
   if (!isEditable(record)) return [];
+  // The server accepts no new version of a cancelled record.
+  if (record.errorCode === 'cancelled_by_office') return ['delete'];
   if (record.state === 'failed') {
     return record.errorCode === 'price_changed'
       ? ['acceptPrices', 'edit', 'delete']

@@ -9,6 +9,7 @@ import type { Account } from '@/lib/account';
 import { createApiClient } from '@/lib/api/client';
 import { createSession, type LoginResponse, type UserRow } from '@/lib/api/generated';
 import { createDatabase, type Database, type SqliteConnection } from '@/lib/db/database';
+import { transactions } from '@/lib/db/schema';
 import { fts5SearchIndex } from '@/lib/db/search/fts5';
 import { createSyncCoordinator, type RunSync } from '@/lib/sync/coordinator';
 import { requeueUnansweredRecords } from '@/lib/sync/pushRecords';
@@ -71,6 +72,12 @@ export class Device {
     if (error) throw error;
   }
 
+  /** Returns each transaction's state and ERP number, by its PO number. */
+  async loadStates(): Promise<Record<string, string>> {
+    const rows = await this.database.select().from(transactions);
+    return Object.fromEntries(rows.map((row) => [row.po, `${row.state} ${row.erpNumber}`]));
+  }
+
   /** Closing the connection rolls back an open transaction and fails every later statement. */
   async kill(): Promise<void> {
     this.isKilled = true;
@@ -109,6 +116,7 @@ export class Device {
     });
     // The app imports the same SQL files through its bundler.
     await migrate(
+      // @ts-expect-error The migrator's type asks for `batch`, which it does not call.
       database,
       async (statements) => {
         for (const statement of statements) await connection.execute(statement, []);

@@ -75,7 +75,7 @@ export async function followUpCustomers({ device, random, ledger }: Actor): Prom
   const isRejected = eq(pendingCustomers.state, 'failed');
   for (const record of await database.select().from(pendingCustomers).where(isRejected)) {
     const entry = ledger.customers.get(record.localId);
-    if (random.drawBoolean(50)) {
+    if (record.errorCode !== 'cancelled_by_office' && random.drawBoolean(50)) {
       await savePendingCustomer(database, record.localId, { ...record, zip: VALID_POSTAL_CODE });
     } else if (entry && (await deletePendingCustomer(database, record.localId)) === 'deleted') {
       entry.isDeleted = true;

@@ -19,4 +19,5 @@ AuditAction = Literal[
     "credit_overridden",
     "submission_resolved",
     "payment_resolved",
+    "confirmation_failed",
 ]

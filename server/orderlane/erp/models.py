@@ -34,6 +34,7 @@ class MirrorStatus(Base):
     last_refresh_at: Mapped[datetime | None]
     last_full_scan_at: Mapped[datetime | None]
     full_scan_requested_at: Mapped[datetime | None]
+    price_scan_requested_at: Mapped[datetime | None]
     error_code: Mapped[str | None]
     error_text: Mapped[str | None]
     warnings: Mapped[list[JsonObject]] = mapped_column(default=list)

@@ -8,6 +8,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from orderlane.advisory_locks import open_locked_session
+from orderlane.audit.service import record_audit_event
 from orderlane.company.schemas import CompanySettingsRow
 from orderlane.company.service import load_company_settings
 from orderlane.config import Settings
@@ -72,7 +73,8 @@ async def attempt_delivery(
     mail.retry_at = datetime.now(UTC) + timedelta(minutes=2**mail.attempt_count)
     mail.attempt_count += 1
     await session.commit()
-    message = render_confirmation(await load_confirmation(session, mail, company))
+    confirmation = await load_confirmation(session, mail, company)
+    message = render_confirmation(confirmation)
     sender_name = collapse_whitespace(company.name)
     try:
         await send_message(settings, message, sender_name, mail.recipient, mail.submission_id)
@@ -81,6 +83,10 @@ async def attempt_delivery(
         mail.error_text = str(error)
         if isinstance(error, PermanentMailError) or mail.attempt_count >= MAX_ATTEMPT_COUNT:
             mail.state = "failed"
+            details = {"recipient": mail.recipient, "reason": mail.error_text}
+            record_audit_event(
+                session, None, "confirmation_failed", confirmation.document.number, details
+            )
     else:
         mail.state, mail.error_text = "sent", None
 

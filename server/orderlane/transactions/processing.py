@@ -13,11 +13,17 @@ from orderlane.advisory_locks import open_locked_session
 from orderlane.config import Settings
 from orderlane.erp.client import open_erp_client
 from orderlane.erp.connection import require_erp_config
+from orderlane.erp.mirror.status import request_price_scan
 from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
 from orderlane.transactions.completion import complete_submission
 from orderlane.transactions.customer_booking import book_customer
-from orderlane.transactions.errors import CreditError, DependencyPendingError, OutcomeUnknownError
+from orderlane.transactions.errors import (
+    CreditError,
+    DependencyPendingError,
+    OutcomeUnknownError,
+    PriceChangedError,
+)
 from orderlane.transactions.models import Submission
 from orderlane.transactions.quote_conversion import book_quote_conversion
 from orderlane.transactions.schemas import SubmissionRow, SubmissionState
@@ -111,6 +117,8 @@ async def record_error(session: AsyncSession, submission: Submission, error: Api
     if SubmissionRow.model_validate(submission).model_dump(exclude={"revision"}) == previous_result:
         # A retry with the same outcome gives the device nothing to pull.
         submission.revision = previous_revision
+    if isinstance(error, PriceChangedError):
+        await request_price_scan(session)
     if state == "queued":
         backoff = timedelta(seconds=min(2**submission.retry_count, MAX_BACKOFF_SECONDS))
         submission.retry_at = func.now() + backoff

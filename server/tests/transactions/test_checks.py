@@ -1,9 +1,9 @@
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
 from orderlane.customers.models import Customer, PurchaseHistory
 from orderlane.erp.mirror.job import refresh_mirror
-from orderlane.items.models import Item, PurchaseControl
+from orderlane.items.models import Item, PriceRule, PurchaseControl
 from orderlane.reference.models import ErpOptions
 from orderlane.users.permissions import DEFAULT_PERMISSIONS
 from tests.transactions.records import build_line, build_transaction, find_erp_rows, get_outcome
@@ -113,6 +113,23 @@ async def test_purchase_controls_decide_an_item(rep, session, mode, basis, contr
     result = await rep.push_transaction(build_transaction())
 
     assert result["errorCode"] == error_code
+
+
+async def test_a_changed_price_makes_the_next_refresh_find_a_deleted_rule(
+    create_rep_without, sage, session, engine, erp_config
+):
+    device = await create_rep_without("override_price")
+    sage.company.delete_rows("IM_PriceCode", ItemCode="SYR-VAN")
+    sage.company.upsert_row("CI_Item", ItemCode="SYR-VAN", DateUpdated="2020-01-01")
+    for table in ["IM_AliasItem", "IM_ItemMemo"]:
+        sage.company.delete_rows(table, ItemCode="SYR-VAN")
+    lines = [build_line("SYR-VAN", qty="12", unit_price="7.50")]
+    await device.push_transaction(build_transaction(lines=lines))
+
+    await refresh_mirror(engine, erp_config)
+
+    rules = select(PriceRule).filter_by(item_code="SYR-VAN", is_deleted=False)
+    assert (await session.scalars(rules)).all() == []
 
 
 async def test_a_changed_price_fails_with_both_prices(create_rep_without, sage):

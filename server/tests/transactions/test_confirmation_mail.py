@@ -6,6 +6,7 @@ from sqlalchemy import func, select, update
 
 from dev.mail_sink import start_mail_sink
 from dev.sage100.posting import complete_order
+from orderlane.audit.models import AuditEvent
 from orderlane.erp.mirror.job import refresh_mirror
 from orderlane.mail.models import ConfirmationMail
 from orderlane.mail.outbox import send_due_confirmations
@@ -148,3 +149,12 @@ async def test_disabling_email_stops_a_queued_one(rep, configure_company, delive
     await configure_company(allow_print_email=False)
 
     assert await deliver_mail() == []
+
+
+async def test_an_undeliverable_email_is_in_the_audit_log(rep, session, deliver_mail):
+    await rep.push_transaction(build_order(confirmationEmail="hana"))
+
+    await deliver_mail()
+
+    event = await session.scalar(select(AuditEvent).filter_by(action="confirmation_failed"))
+    assert (event.subject, event.details["recipient"]) == ("0020012", "hana")

@@ -14,6 +14,16 @@ import type { RecordResult } from './report';
 
 type PushedRecord = PendingCustomer | TransactionRecord;
 
+/** A record that the office cancelled stays on the device until its user deletes it. */
+const LOCAL_STATES = {
+  queued: 'queued',
+  review: 'queued',
+  hold: 'hold',
+  failed: 'failed',
+  cancelled: 'failed',
+  synced: 'synced',
+} as const;
+
 function isApplicable(record: PushedRecord, submission: SubmissionRow): boolean {
   if (record.state === 'synced') return false;
   if (submission.version < record.version) {
@@ -24,9 +34,14 @@ function isApplicable(record: PushedRecord, submission: SubmissionRow): boolean 
   return record.state === 'syncing' || submission.revision > record.resultRevision;
 }
 
+function getErrorCode(record: PushedRecord, submission: SubmissionRow): SubmissionRow['errorCode'] {
+  if (submission.state === 'cancelled') return 'cancelled_by_office';
+  return submission.version < record.version ? 'version_conflict' : submission.errorCode;
+}
+
 function buildResultColumns(record: PushedRecord, submission: SubmissionRow) {
   const { state, erpNumber, errorText, errorParams } = submission;
-  const localState = state === 'review' || state === 'cancelled' ? 'queued' : state;
+  const localState = LOCAL_STATES[state];
   return {
     state: localState,
     isInReview: state === 'review',
@@ -35,7 +50,7 @@ function buildResultColumns(record: PushedRecord, submission: SubmissionRow) {
     resultRevision: submission.revision,
     syncedAt: state === 'synced' ? new Date().toISOString() : null,
     erpNumber,
-    errorCode: submission.version < record.version ? 'version_conflict' : submission.errorCode,
+    errorCode: getErrorCode(record, submission),
     errorText,
     errorParams,
   } as const;
@@ -56,7 +71,7 @@ async function applySubmission(
       ? await database.select().from(pendingCustomers).where(isRecord).get()
       : await database.select().from(transactions).where(isRecord).get();
   if (!record || !isApplicable(record, submission)) return null;
-  if (submission.state === 'cancelled') {
+  if (submission.state === 'cancelled' && record.isCancelled) {
     await database.delete(table).where(isRecord);
     return null;
   }

@@ -173,3 +173,16 @@ test("a new customer's ERP number replaces its local id in a hotlist", async () 
     { operation: 'add', memberId: '01-0001184' },
   ]);
 });
+
+test('a record that the office cancelled stays, with the reason', async () => {
+  const { api, database, syncAll } = await createSyncFixture();
+  await queueOrders(database, ['A']);
+  api.answerRecord = () => ({ state: 'cancelled', erpNumber: null });
+
+  await syncAll();
+
+  expect(await findTransaction(database, 'A')).toMatchObject({
+    state: 'failed',
+    errorCode: 'cancelled_by_office',
+  });
+});

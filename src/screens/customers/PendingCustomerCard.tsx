@@ -52,13 +52,15 @@ export function PendingCustomerCard({ pending }: { pending: PendingCustomer }) {
         <Banner icon="time-outline" message={t('customers.pending.queued')} />
       )}
       <Row gap="sm">
-        <Button
-          grows
-          isCompact
-          variant="secondary"
-          label={t(isRejected ? 'customers.pending.correct' : 'common.edit')}
-          onPress={() => navigation.navigate('CustomerForm', { pending })}
-        />
+        {errorCode !== 'cancelled_by_office' && (
+          <Button
+            grows
+            isCompact
+            variant="secondary"
+            label={t(isRejected ? 'customers.pending.correct' : 'common.edit')}
+            onPress={() => navigation.navigate('CustomerForm', { pending })}
+          />
+        )}
         <Button
           grows
           isCompact

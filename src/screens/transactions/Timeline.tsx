@@ -27,6 +27,7 @@ const STEP_LOOKS = {
   active: { icon: 'sync-outline', tone: 'accent' },
   upcoming: { icon: 'time-outline', tone: 'neutral' },
   hold: { icon: 'pause', tone: 'warning' },
+  superseded: { icon: 'alert', tone: 'warning' },
   failed: { icon: 'close', tone: 'danger' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
@@ -68,8 +69,8 @@ function useSteps(record: TransactionRecord): Step[] {
     if (state === 'synced') {
       return {
         title: t('transactions.timeline.booked', { number: record.erpNumber }),
-        detail: syncedAt && formatDateTime(syncedAt),
-        status: 'done',
+        detail: problem ?? (syncedAt && formatDateTime(syncedAt)),
+        status: problem ? 'superseded' : 'done',
       };
     }
     if (state === 'failed')

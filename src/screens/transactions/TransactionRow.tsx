@@ -53,7 +53,7 @@ export function TransactionRow({ record, isSelected, onPress }: TransactionRowPr
           <Text variant="caption" color="textSecondary">
             {problem}
           </Text>
-          {state !== 'queued' && state !== 'syncing' && (
+          {state !== 'queued' && quickActions.length > 0 && (
             <ActionButtons key={record.localId} record={record} actions={quickActions} />
           )}
         </Column>

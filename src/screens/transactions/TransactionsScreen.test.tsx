@@ -100,3 +100,18 @@ test('deleting a record with a payment names the payment first', async () => {
 
   expect(await screen.findByText(/It has a payment from Bayview Café/)).toBeOnTheScreen();
 });
+
+test('a record that the office cancelled shows the reason, and offers no Retry', async () => {
+  const cancellation = { state: 'failed', errorCode: 'cancelled_by_office' } as const;
+  await openTransactions([buildOrder('cancelled', '50.00', cancellation)]);
+
+  expect(await screen.findByText(/The office cancelled this/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('a booked record says when its last change was not applied', async () => {
+  const booking = { state: 'synced', erpNumber: '0001184', errorCode: 'version_conflict' } as const;
+  await openTransactions([buildOrder('superseded', '50.00', booking)]);
+
+  expect(await screen.findByText(/The office booked an earlier version/)).toBeOnTheScreen();
+});

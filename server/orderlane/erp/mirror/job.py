@@ -3,6 +3,7 @@
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from dataclasses import replace
 from datetime import UTC, date, datetime, timedelta
 
 from sqlalchemy import case, func, select, text
@@ -19,6 +20,7 @@ from orderlane.erp.errors import ErpCredentialsRequiredError, ErpUnavailableErro
 from orderlane.erp.mirror.datasets import refresh_dataset
 from orderlane.erp.mirror.status import (
     is_full_scan_due,
+    is_price_scan_due,
     is_refresh_due,
     load_mirror_status,
     record_failure,
@@ -69,10 +71,13 @@ async def refresh_datasets(
     session: AsyncSession, config: ErpConfig, today: date, updated_since: date | None
 ) -> list[MirrorWarning]:
     request = await build_read_request(session, today, updated_since)
+    requests = dict.fromkeys(INCREMENTAL_DATASETS if updated_since else Dataset, request)
+    if is_price_scan_due(await load_mirror_status(session)):
+        requests[Dataset.CATALOG] = replace(request, updated_since=None)
     warnings = []
     async with open_erp_reader(config) as reader:
-        for dataset in INCREMENTAL_DATASETS if updated_since else Dataset:
-            warnings += await refresh_dataset(session, reader, dataset, request)
+        for dataset, dataset_request in requests.items():
+            warnings += await refresh_dataset(session, reader, dataset, dataset_request)
     return warnings
 
 

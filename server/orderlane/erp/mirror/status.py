@@ -40,6 +40,16 @@ async def request_full_scan(session: AsyncSession) -> None:
     await save_mirror_status(session, full_scan_requested_at=datetime.now(UTC))
 
 
+async def request_price_scan(session: AsyncSession) -> None:
+    """Make the next refresh read the whole catalog: `DateUpdated` does not show a deleted rule."""
+    await save_mirror_status(session, price_scan_requested_at=datetime.now(UTC))
+
+
+def is_price_scan_due(status: MirrorStatus) -> bool:
+    requested_at, refreshed_at = status.price_scan_requested_at, status.last_refresh_at
+    return requested_at is not None and (refreshed_at is None or requested_at >= refreshed_at)
+
+
 def is_scan_pending(status: MirrorStatus) -> bool:
     """A request whose scan failed is not pending: it waits for the interval, like any retry."""
     requested_at, attempted_at = status.full_scan_requested_at, status.last_attempt_at

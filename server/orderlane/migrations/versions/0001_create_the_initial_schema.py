@@ -310,6 +310,7 @@ def upgrade() -> None:
         sa.Column("last_refresh_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_full_scan_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("full_scan_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("price_scan_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("error_code", sa.Text(), nullable=True),
         sa.Column("error_text", sa.Text(), nullable=True),
         sa.Column("warnings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),

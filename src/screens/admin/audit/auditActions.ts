@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 import type { AuditEventRow } from '@/lib/api/generated';
 
-export const CATEGORIES = ['signIns', 'changes', 'credit'] as const;
+export const CATEGORIES = ['signIns', 'changes', 'credit', 'mail'] as const;
 
 type AuditAction = AuditEventRow['action'];
 export type Category = (typeof CATEGORIES)[number];
@@ -23,6 +23,7 @@ export const ACTIONS: Record<AuditAction, { category: Category; icon: IconName; 
   erp_refresh_requested: { category: 'changes', icon: 'refresh', tone: 'neutral' },
   submission_resolved: { category: 'changes', icon: 'file-tray-outline', tone: 'accent' },
   payment_resolved: { category: 'changes', icon: 'card-outline', tone: 'accent' },
+  confirmation_failed: { category: 'mail', icon: 'mail-outline', tone: 'danger' },
   credit_overridden: { category: 'credit', icon: 'hand-left-outline', tone: 'warning' },
 };
 
