@@ -46,9 +46,12 @@ test('review, payment and signature', async ({ app, t, capture, page }, { projec
   await capture('confirmation-menu');
   const popup = page.waitForEvent('popup');
   await app.tapButton(t('checkout.pdf.print'));
-  await (
-    await popup
-  ).pdf({ path: `screenshots/${project.name}/confirmation.pdf`, printBackground: true });
+  const confirmation = await popup;
+  await expect(confirmation.locator('h1')).toBeVisible();
+  await confirmation.pdf({
+    path: `screenshots/${project.name}/confirmation.pdf`,
+    printBackground: true,
+  });
 });
 
 test('Home and Transactions', async ({ app, t, capture, sage }) => {

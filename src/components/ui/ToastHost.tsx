@@ -1,28 +1,31 @@
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
-import { radii, sizes, typography } from '@/constants/theme';
-import { useColors, useThemeName } from '@/hooks/useTheme';
+import { radii, sizes, spacing, themes, typography } from '@/constants/theme';
 
 /** Toasts appear below the header, so that they cover no navigation button. */
 const HEADER_HEIGHT = 72;
 
+/** A toast is dark in both themes, so that it stands out from the white cards. */
+const colors = themes.dark;
+
 export function ToastHost() {
-  const colors = useColors();
+  const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   return (
     <Toaster
-      theme={useThemeName()}
+      theme="dark"
       position="top-center"
       offset={top + HEADER_HEIGHT}
       visibleToasts={2}
       toastOptions={{
         style: {
-          maxWidth: sizes.sheetWidth,
+          marginHorizontal: Math.max(spacing.lg, (width - sizes.sheetWidth) / 2),
           borderRadius: radii.control,
           borderWidth: 1,
-          borderColor: colors.border,
-          backgroundColor: colors.surfaceRaised,
+          borderColor: colors.inputBorder,
+          backgroundColor: colors.surfaceMuted,
         },
         titleStyle: { ...typography.rowTitle, fontWeight: 'normal', color: colors.text },
         descriptionStyle: { ...typography.caption, color: colors.text },

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing, type Tone } from '@/constants/theme';
-import { useUser } from '@/hooks/useAccount';
+import { type Permission, useUser } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/hooks/useTheme';
 import { openSyncSheet, useSyncStatus } from '@/stores/sync';
@@ -23,11 +23,20 @@ interface TileProps {
   onPress: () => void;
 }
 
-function AreaTile({ label, icon, tone, onPress }: TileProps) {
+function AreaTile({
+  label,
+  icon,
+  tone,
+  onPress,
+  columnCount,
+}: TileProps & { columnCount: number }) {
   const styles = useStyles();
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable onPress={() => onPress()} style={[styles.tile, { flexBasis, minWidth: '30%' }]}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.tile, { flexBasis, minWidth: `${90 / columnCount}%` }]}
+    >
       <IconTile icon={icon} tone={tone} size={36} />
       <Text variant="label">{label}</Text>
     </Touchable>
@@ -71,51 +80,57 @@ export function HomeTiles() {
   const styles = useStyles();
   const { permissions } = useUser();
   const pendingCount = useSyncStatus((status) => status.pendingCount);
+  const allAreas: (TileProps & { permission?: Permission })[] = [
+    {
+      label: t('common.tabs.Customers'),
+      icon: 'business-outline',
+      tone: 'accent',
+      onPress: () => navigate('Tabs', { screen: 'Customers' }),
+    },
+    {
+      label: t('home.tiles.contacts'),
+      icon: 'people-outline',
+      tone: 'accent',
+      permission: 'view_contacts',
+      onPress: () => navigate('Contacts'),
+    },
+    {
+      label: t('common.tabs.Items'),
+      icon: 'cube-outline',
+      tone: 'accent',
+      onPress: () => navigate('Tabs', { screen: 'Items' }),
+    },
+    {
+      label: t('home.tiles.openOrders'),
+      icon: 'cart-outline',
+      tone: 'success',
+      permission: 'view_orders',
+      onPress: () => navigate('OpenOrders'),
+    },
+    {
+      label: t('home.tiles.openInvoices'),
+      icon: 'document-text-outline',
+      tone: 'success',
+      permission: 'view_invoices',
+      onPress: () => navigate('OpenInvoices'),
+    },
+    {
+      label: t('home.tiles.hotlists'),
+      icon: 'star-outline',
+      tone: 'success',
+      onPress: () => navigate('Hotlists'),
+    },
+  ];
+  const areas = allAreas.filter(
+    ({ permission }) => !permission || permissions.includes(permission),
+  );
+  const columnCount = areas.length === 4 ? 2 : 3;
   return (
     <>
       <Row wraps align="stretch" style={styles.grid}>
-        <AreaTile
-          label={t('common.tabs.Customers')}
-          icon="business-outline"
-          tone="accent"
-          onPress={() => navigate('Tabs', { screen: 'Customers' })}
-        />
-        {permissions.includes('view_contacts') && (
-          <AreaTile
-            label={t('home.tiles.contacts')}
-            icon="people-outline"
-            tone="accent"
-            onPress={() => navigate('Contacts')}
-          />
-        )}
-        <AreaTile
-          label={t('common.tabs.Items')}
-          icon="cube-outline"
-          tone="accent"
-          onPress={() => navigate('Tabs', { screen: 'Items' })}
-        />
-        {permissions.includes('view_orders') && (
-          <AreaTile
-            label={t('home.tiles.openOrders')}
-            icon="cart-outline"
-            tone="success"
-            onPress={() => navigate('OpenOrders')}
-          />
-        )}
-        {permissions.includes('view_invoices') && (
-          <AreaTile
-            label={t('home.tiles.openInvoices')}
-            icon="document-text-outline"
-            tone="success"
-            onPress={() => navigate('OpenInvoices')}
-          />
-        )}
-        <AreaTile
-          label={t('home.tiles.hotlists')}
-          icon="star-outline"
-          tone="success"
-          onPress={() => navigate('Hotlists')}
-        />
+        {areas.map((area) => (
+          <AreaTile key={area.label} {...area} columnCount={columnCount} />
+        ))}
       </Row>
       <Row wraps align="stretch" style={styles.grid}>
         <UtilityTile

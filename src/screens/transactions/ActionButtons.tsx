@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CreditSheet } from '@/components/CreditSheet';
 import { Button } from '@/components/ui/Button';
@@ -11,22 +12,25 @@ import { useTransactionActions } from './useTransactionActions';
 interface ActionButtonsProps {
   record: TransactionSummary;
   actions: TransactionAction[];
+  /** Arranges the buttons in two columns. */
+  fillsWidth?: boolean;
   onDeleted?: () => void;
 }
 
-export function ActionButtons({ record, actions, onDeleted }: ActionButtonsProps) {
+export function ActionButtons({ record, actions, fillsWidth, onDeleted }: ActionButtonsProps) {
   const { t } = useTranslation();
   const { runAction, failedCheck, dismissCheck } = useTransactionActions(record, onDeleted);
   return (
     <Row gap="sm" wraps>
       {actions.map((action) => (
-        <Button
-          key={action}
-          isCompact
-          variant={action === 'delete' ? 'danger' : 'secondary'}
-          label={t(`transactions.actions.${action}`)}
-          onPress={() => runAction(action)}
-        />
+        <View key={action} style={fillsWidth && styles.half}>
+          <Button
+            isCompact
+            variant={action === 'delete' ? 'danger' : 'secondary'}
+            label={t(`transactions.actions.${action}`)}
+            onPress={() => runAction(action)}
+          />
+        </View>
       ))}
       {failedCheck && (
         <CreditSheet
@@ -39,3 +43,5 @@ export function ActionButtons({ record, actions, onDeleted }: ActionButtonsProps
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });

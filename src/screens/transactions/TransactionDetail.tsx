@@ -74,7 +74,7 @@ function TransactionContent({
             <PriceChangeList lines={record.lines} changes={record.priceChanges} />
           )}
           {actions.length > 0 && (
-            <ActionButtons record={record} actions={actions} onDeleted={onDeleted} />
+            <ActionButtons fillsWidth record={record} actions={actions} onDeleted={onDeleted} />
           )}
         </Card>
       }
