@@ -1,5 +1,5 @@
 import { parsePhoneNumber, splitEmailAddresses } from './links';
-import { removeAccents } from './search';
+import { removeAccents, splitTokens } from './search';
 
 export interface CustomerIdentity {
   name: string;
@@ -16,8 +16,8 @@ const MAX_PHONE_KEY_LENGTH = 10;
 
 /** Returns the words that tell one business from another, without case or accents. */
 export function listNameWords(name: string): string[] {
-  const plainName = removeAccents(name).toLowerCase().replace(/['’.]/g, '');
-  return (plainName.match(/[\p{L}\p{N}]+/gu) ?? []).filter((word) => !GENERIC_WORDS.has(word));
+  const words = splitTokens(removeAccents(name).replace(/['’.]/g, ''));
+  return words.filter((word) => !GENERIC_WORDS.has(word));
 }
 
 /** Returns the digits to compare, or an empty string for fewer than seven. */

@@ -1,0 +1,84 @@
+import { expect, test } from '../support/fixtures';
+
+test('customers', async ({ app, t, capture }) => {
+  await app.signIn();
+  await app.openTab(t('common.tabs.Customers'));
+  await capture('customers-never-synced', ['phone']);
+  await app.runFirstSync();
+  await capture('customers');
+
+  await app.getRow('Bayview Café').click();
+  await capture('customer-overview');
+  await app.getText(t('customers.shipTos.title')).scrollIntoViewIfNeeded();
+  await capture('customer-overview-details', ['phone', 'small']);
+  for (const tab of ['orders', 'invoices', 'history'] as const) {
+    await app.openTab(t(`customers.tabs.${tab}`));
+    await capture(`customer-${tab}`, ['phone', 'small']);
+  }
+  await app.tapButton(t('common.back'));
+  await capture('customers-split', ['tablet']);
+
+  await app.getField(t('customers.search')).fill('cedar ridge');
+  await app.getRow('Cedar Ridge Lodge').click();
+  await capture('customer-reminder', ['phone']);
+  await app.tapButton(t('customers.memos.dismiss'));
+  await app.tapButton(t('common.back'));
+
+  await app.getField(t('customers.search')).fill('old mill');
+  await capture('customers-no-matches', ['phone']);
+  await app.tapButton(t('customers.searchAll'));
+  await app.getRow('Old Mill Grocery').click();
+  await capture('customer-inactive', ['phone', 'small']);
+  await app.tapButton(t('common.back'));
+  await app.tapButton(t('common.clearSearch'));
+
+  await app.setOffline(true);
+  await app.tapButton(t('customers.form.new'));
+  await app.getField(t('customers.fields.name')).fill('Bayview Cafe Inc.');
+  await app.getField(t('customers.fields.email')).fill('orders');
+  await app.getField(t('customers.fields.email')).blur();
+  await capture('customer-form');
+  await app
+    .getField(t('customers.fields.name'))
+    .fill('Hilltop Provisions and Mercantile of Hood River');
+  await app.getField(t('customers.fields.email')).fill('');
+  await app.getField(t('customers.fields.zip')).fill('00000');
+  await app.getField(t('customers.fields.priceLevel')).scrollIntoViewIfNeeded();
+  await capture('customer-form-account', ['phone', 'small']);
+  await app.tapButton(t('customers.form.save'));
+  await capture('customer-pending', ['phone', 'small']);
+  await app.setOffline(false);
+  await expect(app.getButton(t('customers.pending.correct'))).toBeVisible();
+  await capture('customer-rejected', ['phone']);
+});
+
+test('contacts and documents', async ({ app, t, capture }) => {
+  await app.signIn();
+  await app.runFirstSync();
+  await app.tapButton(t('contacts.title'));
+  await capture('contacts', ['phone']);
+  await app.getField(t('contacts.search')).fill('luis ortega');
+  await app.getRow('Bayview Café').click();
+  await capture('contact', ['phone', 'small']);
+  await app.tapButton(t('common.back'));
+  await capture('contacts-split', ['tablet']);
+  await app.tapButton(t('common.back'));
+
+  await app.tapButton(t('documents.orders.title'));
+  await capture('open-orders', ['phone', 'small']);
+  await app.getField(t('documents.search')).fill('bayview');
+  for (const status of ['backOrder', 'quote'] as const) {
+    await app.getRow(new RegExp(`Bayview.*${t(`documents.statuses.${status}`)}`)).click();
+    await capture(`document-${status}`, ['phone', 'small']);
+    await app.tapButton(t('common.back'));
+  }
+  await capture('open-orders-split', ['tablet']);
+  await app.tapButton(t('common.back'));
+
+  await app.tapButton(t('documents.invoices.title'));
+  await capture('open-invoices', ['phone', 'small']);
+  await app.getRow(t('documents.statuses.overdue')).click();
+  await capture('document-invoice', ['phone']);
+  await app.tapButton(t('common.back'));
+  await capture('open-invoices-split', ['tablet']);
+});
