@@ -1,6 +1,8 @@
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)(\S.*)$/i;
 const BARE_WEB_ADDRESS = /^www\.\S+$/i;
-const PHONE_NUMBER = /(\+?\(?\d[\d\s().\u2010-\u2015-]*\d)(?:[\s,]*(?:ext\w*?|x|#)[\s.:]*(\d+))?/i;
+// A slash belongs to the number only after an area code; elsewhere it starts a second number.
+const PHONE_NUMBER =
+  /(\+?\(?\d(?:[\d\s().\u2010-\u2015-]|\/(?=\d{3}\D?\d{4}\b))*\d)(?:[\s,]*(?:ext[a-z]*|x|#)[\s.:]*(\d+))?/i;
 
 /** Returns the URL of an extra field's value, or null unless it is http, https, mailto or tel. */
 export function parseSafeLink(value: string): string | null {
