@@ -55,7 +55,7 @@ test('customers', async ({ app, t, capture }) => {
 test('contacts and documents', async ({ app, t, capture }) => {
   await app.signIn();
   await app.runFirstSync();
-  await app.tapButton(t('contacts.title'));
+  await app.tapButton(t('home.tiles.contacts'));
   await capture('contacts', ['phone']);
   await app.getField(t('contacts.search')).fill('luis ortega');
   await app.getRow('Bayview Café').click();
@@ -64,7 +64,7 @@ test('contacts and documents', async ({ app, t, capture }) => {
   await capture('contacts-split', ['tablet']);
   await app.tapButton(t('common.back'));
 
-  await app.tapButton(t('documents.orders.title'));
+  await app.tapButton(t('home.tiles.openOrders'));
   await capture('open-orders', ['phone', 'small']);
   await app.getField(t('documents.search')).fill('bayview');
   for (const status of ['backOrder', 'quote'] as const) {
@@ -75,7 +75,7 @@ test('contacts and documents', async ({ app, t, capture }) => {
   await capture('open-orders-split', ['tablet']);
   await app.tapButton(t('common.back'));
 
-  await app.tapButton(t('documents.invoices.title'));
+  await app.tapButton(t('home.tiles.openInvoices'));
   await capture('open-invoices', ['phone', 'small']);
   await app.getRow(t('documents.statuses.overdue')).click();
   await capture('document-invoice', ['phone']);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
@@ -24,6 +24,9 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
+/** On a narrower screen, or with larger text, a row with a value gives its tile's room to the title. */
+const MIN_WIDTH_FOR_TILE_AND_VALUE = 340;
+
 export function ListRow({
   title,
   titleColor,
@@ -37,9 +40,11 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isCrowded = Boolean(value) && width / fontScale < MIN_WIDTH_FOR_TILE_AND_VALUE;
   const content = (
     <>
-      {leading}
+      {!isCrowded && leading}
       <Column grows>
         <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
           {title}

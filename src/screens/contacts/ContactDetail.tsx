@@ -11,7 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useAllowedTypes } from '@/hooks/useAllowedTypes';
+import { useCanCreateTransaction } from '@/hooks/useCanCreateTransaction';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { type ContactWithCustomer, findContactWithCustomer } from '@/lib/db/contacts';
 import type { ScreenProps } from '@/navigation/types';
@@ -27,7 +27,7 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
 
 export function ContactDetail({ contactId, hasBackButton }: ContactDetailProps) {
   const { t } = useTranslation();
-  const canStartTransaction = useAllowedTypes().length > 0;
+  const canCreateTransaction = useCanCreateTransaction();
   const query = useLocalQuery(['contact', contactId], (database) =>
     findContactWithCustomer(database, contactId),
   );
@@ -48,7 +48,7 @@ export function ContactDetail({ contactId, hasBackButton }: ContactDetailProps) 
               actions={<HotlistButton kind="contact" memberId={contact.id} />}
             />
           }
-          footer={canStartTransaction && <NewTransactionButton customer={customer} />}
+          footer={canCreateTransaction && <NewTransactionButton customer={customer} />}
         >
           <ContactCards contact={contact} customer={customer} />
         </Screen>

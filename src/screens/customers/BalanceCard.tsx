@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { SegmentBar } from '@/components/ui/ProgressBar';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Statistic } from '@/components/ui/Statistic';
 import { Text } from '@/components/ui/Text';
 import type { CreditCheck } from '@/domain/credit';
@@ -41,7 +41,7 @@ export function BalanceCard({ balances, credit }: BalanceCardProps) {
             label={summary}
             segments={slices.map(({ value, color }) => ({ share: value / totalValue, color }))}
           />
-          <Row wraps gap="sm" justify="space-between">
+          <Row wraps gap="xs" justify="space-between">
             {slices.map(({ bucket, amount, color }) => (
               <Statistic
                 key={bucket}
@@ -53,16 +53,22 @@ export function BalanceCard({ balances, credit }: BalanceCardProps) {
           </Row>
         </>
       )}
-      <Text variant="caption" color="textSecondary">
-        {joinDetails(
-          credit?.available &&
-            t('customers.balance.limit', { amount: formatWholeMoney(credit.creditLimit) }),
-          credit?.available &&
-            Big(credit.unposted).gt(0) &&
-            t('customers.balance.unposted', { amount: formatWholeMoney(credit.unposted) }),
-          erpRefreshedAt && t('customers.balance.asOf', { time: formatDateTime(erpRefreshedAt) }),
+      <Column>
+        {credit?.available && (
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              t('customers.balance.limit', { amount: formatWholeMoney(credit.creditLimit) }),
+              Big(credit.unposted).gt(0) &&
+                t('customers.balance.unposted', { amount: formatWholeMoney(credit.unposted) }),
+            )}
+          </Text>
         )}
-      </Text>
+        {erpRefreshedAt && (
+          <Text variant="caption" color="textSecondary">
+            {t('customers.balance.asOf', { time: formatDateTime(erpRefreshedAt) })}
+          </Text>
+        )}
+      </Column>
     </Card>
   );
 }

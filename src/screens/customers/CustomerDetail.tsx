@@ -11,7 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePermission } from '@/hooks/useAccount';
-import { useAllowedTypes } from '@/hooks/useAllowedTypes';
+import { useCanCreateTransaction } from '@/hooks/useCanCreateTransaction';
 import { useReferenceData } from '@/hooks/useCompany';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { type Customer, findCustomer } from '@/lib/db/customers';
@@ -77,7 +77,7 @@ function LoadedCustomer({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { paymentTerms } = useReferenceData();
-  const canStartTransaction = useAllowedTypes().length > 0;
+  const canCreateTransaction = useCanCreateTransaction();
   const tabs = useAvailableTabs(customer);
   const [tab, setTab] = useState<Tab>('overview');
   const [searches, setSearches] = useState({
@@ -115,7 +115,7 @@ function LoadedCustomer({
   return (
     <Screen
       header={header}
-      footer={canStartTransaction && <NewTransactionButton customer={customer} />}
+      footer={canCreateTransaction && <NewTransactionButton customer={customer} />}
     >
       {tab === 'overview' && <OverviewTab customer={customer} />}
       {documentProps && (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Stack';
-import { Statistic } from '@/components/ui/Statistic';
+import { Column, Row } from '@/components/ui/Stack';
+import { LegendLabel, Statistic } from '@/components/ui/Statistic';
 import { Text } from '@/components/ui/Text';
 import { calculateGrowthPercent, compareWithPreviousYear } from '@/domain/sales';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,7 +15,7 @@ const CHART_HEIGHT = 72;
 export function SalesCard({ sales }: { sales: CustomerSalesRow }) {
   const { t } = useTranslation();
   const { formatWholeMoney } = useFormatters();
-  const growthPercent = calculateGrowthPercent(sales.salesYtd, sales.salesLytd);
+  const growthPercent = calculateGrowthPercent(sales.months);
   return (
     <Card>
       <Row gap="sm" justify="space-between">
@@ -39,12 +39,10 @@ export function SalesCard({ sales }: { sales: CustomerSalesRow }) {
         />
         <Statistic
           label={t('customers.sales.yearToDate')}
-          markerColor="chartStrong"
           value={formatWholeMoney(sales.salesYtd)}
         />
         <Statistic
           label={t('customers.sales.lastYearToDate')}
-          markerColor="chartMuted"
           value={formatWholeMoney(sales.salesLytd)}
         />
       </Row>
@@ -60,7 +58,8 @@ function MonthlyChart({ months }: Pick<CustomerSalesRow, 'months'>) {
     ({ month, amount }) => `${formatMonth(month)} ${formatWholeMoney(amount)}`,
   );
   return (
-    <BarChart
+    <Column gap="sm">
+<BarChart
       label={t('customers.sales.summary', { amounts: amounts.join('; ') })}
       height={CHART_HEIGHT}
       groups={comparisons.map(({ month, amount, previousAmount }) => ({
@@ -71,5 +70,10 @@ function MonthlyChart({ months }: Pick<CustomerSalesRow, 'months'>) {
         ],
       }))}
     />
+    <Row wraps gap="md" justify="center">
+      <LegendLabel label={t('customers.sales.previousYear')} markerColor="chartMuted" />
+      <LegendLabel label={t('customers.sales.lastTwelveMonths')} markerColor="chartStrong" />
+    </Row>
+    </Column>
   );
 }

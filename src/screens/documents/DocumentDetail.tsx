@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { RecordScreen } from '@/components/RecordScreen';
 import { OrderSignatureCard } from '@/components/OrderSignatureCard';
+import { RecordScreen } from '@/components/RecordScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Header } from '@/components/ui/Header';
 import { CardList } from '@/components/ui/RecordList';
@@ -78,7 +78,7 @@ function LoadedDocument({
         footer={
           <>
             <DocumentAmounts document={document} />
-            {document.kind === 'order' && <OrderSignatureCard document={document} />}
+            {kind === 'order' && <OrderSignatureCard document={document} />}
             <DocumentFacts {...details} />
           </>
         }
