@@ -1,5 +1,10 @@
 import { buildDocument } from '@dev/testing/customerFactories';
-import { pressButton, pressTab, renderCustomerDetail, renderCustomerList } from '@dev/testing/customerScreens';
+import {
+  pressButton,
+  pressTab,
+  renderCustomerDetail,
+  renderCustomerList,
+} from '@dev/testing/customerScreens';
 import { buildBalance, buildCustomer, buildUser } from '@dev/testing/factories';
 import { screen } from '@testing-library/react-native';
 

@@ -8,7 +8,9 @@ import { customerBalances, customers } from '@/lib/db/schema';
 test('a row shows the balance and the status', async () => {
   await renderCustomerList({
     seedDatabase: (database) =>
-      database.insert(customerBalances).values(buildBalance({ balance: '3250.00', pastDue: '850' })),
+      database
+        .insert(customerBalances)
+        .values(buildBalance({ balance: '3250.00', pastDue: '850' })),
   });
 
   expect(await screen.findByRole('button', { name: /Bayview Café/ })).toHaveTextContent(

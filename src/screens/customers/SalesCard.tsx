@@ -59,21 +59,21 @@ function MonthlyChart({ months }: Pick<CustomerSalesRow, 'months'>) {
   );
   return (
     <Column gap="sm">
-<BarChart
-      label={t('customers.sales.summary', { amounts: amounts.join('; ') })}
-      height={CHART_HEIGHT}
-      groups={comparisons.map(({ month, amount, previousAmount }) => ({
-        caption: formatMonth(month).charAt(0).toUpperCase(),
-        bars: [
-          { value: Number(previousAmount), color: 'chartMuted' },
-          { value: Number(amount), color: 'chartStrong' },
-        ],
-      }))}
-    />
-    <Row wraps gap="md" justify="center">
-      <LegendLabel label={t('customers.sales.previousYear')} markerColor="chartMuted" />
-      <LegendLabel label={t('customers.sales.lastTwelveMonths')} markerColor="chartStrong" />
-    </Row>
+      <BarChart
+        label={t('customers.sales.summary', { amounts: amounts.join('; ') })}
+        height={CHART_HEIGHT}
+        groups={comparisons.map(({ month, amount, previousAmount }) => ({
+          caption: formatMonth(month).charAt(0).toUpperCase(),
+          bars: [
+            { value: Number(previousAmount), color: 'chartMuted' },
+            { value: Number(amount), color: 'chartStrong' },
+          ],
+        }))}
+      />
+      <Row wraps gap="md" justify="center">
+        <LegendLabel label={t('customers.sales.previousYear')} markerColor="chartMuted" />
+        <LegendLabel label={t('customers.sales.lastTwelveMonths')} markerColor="chartStrong" />
+      </Row>
     </Column>
   );
 }
