@@ -67,8 +67,10 @@ test("a rejected customer's offline order is booked once the customer is correct
   await app.getField('ZIP code').fill('97031');
   await app.tapButton('Save customer');
 
+  // The rejected attempt used up the number 0001001.
+  await expect(app.getText('01-0001002 · Net 30')).toBeVisible();
   await expect
-    .poll(() => sage.findRows('SO_SalesOrderHeader', { CustomerNo: '0001001' }))
+    .poll(() => sage.findRows('SO_SalesOrderHeader', { CustomerNo: '0001002' }))
     .toHaveLength(1);
 });
 

@@ -27,12 +27,6 @@ export async function seedCatalog(database: Database): Promise<void> {
   ]);
 }
 
-/** Presses the last match, which belongs to the topmost screen or modal. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const [button] = (await screen.findAllByRole('button', { name })).reverse();
-  if (button) await userEvent.press(button);
-}
-
 /** Renders the app on the Items tab, over the catalog and whatever `seedDatabase` adds. */
 export async function renderItemsTab(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({

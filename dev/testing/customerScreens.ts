@@ -1,20 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Database } from '@/lib/db/database';
 import { customers } from '@/lib/db/schema';
 
 import { buildCustomer } from './factories';
 import { renderApp } from './renderApp';
+import { pressButton, pressTab } from './userActions';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function pressTab(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
 
 /** Renders the app with Bayview Café, besides the rows of `options.seedDatabase`. */
 export function renderWithCustomer(options: RenderOptions = {}) {

@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // Only libraries' native halves are mocked, with the mocks that they ship where they have one.
@@ -38,5 +39,7 @@ jest.mock('expo-crypto', () => {
 });
 
 setUpTests();
+// Queries deliver their results from a timer, which is outside the test's own `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => AsyncStorage.clear());

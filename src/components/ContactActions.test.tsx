@@ -1,5 +1,6 @@
-import { pressButton, renderCustomerDetail } from '@dev/testing/customerScreens';
+import { renderCustomerDetail } from '@dev/testing/customerScreens';
 import { buildCustomer } from '@dev/testing/factories';
+import { pressButton } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as MailComposer from 'expo-mail-composer';

@@ -1,4 +1,5 @@
-import { pressButton, renderCustomerList } from '@dev/testing/customerScreens';
+import { renderCustomerList } from '@dev/testing/customerScreens';
+import { pressButton } from '@dev/testing/userActions';
 import { screen, userEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 

@@ -1,5 +1,6 @@
 import { buildMemo } from '@dev/testing/customerFactories';
-import { pressButton, renderCustomerList } from '@dev/testing/customerScreens';
+import { renderCustomerList } from '@dev/testing/customerScreens';
+import { pressButton } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 import type { MemoRow } from '@/lib/api/generated';

@@ -37,11 +37,10 @@ export function DocumentTotals({ filter, summary }: DocumentTotalsProps) {
       <Row wraps gap="md" justify="space-between">
         {totals
           .filter(([, count]) => count > 0)
-          .map(([name, count, amount], index) => (
+          .map(([name, count, amount]) => (
             <Statistic
               key={name}
               variant="heading"
-              align={index > 0 ? 'flex-end' : undefined}
               label={t(`documents.totals.${name}`, { count })}
               value={formatMoney(amount)}
             />
@@ -83,10 +82,11 @@ function AgingCard({ filter, summary }: DocumentTotalsProps) {
             {t('documents.totals.invoiceUnit', { count: documentCount })}
           </Text>
         </DonutChart>
-        <Column grows gap="xs" style={styles.legend}>
+        <Column grows style={styles.legend}>
+          <Text variant="label">{t('documents.totals.daysPastDue')}</Text>
           {slices.map(({ bucket, amount, color }) => (
             <Row key={bucket} accessible gap="xs" justify="space-between">
-              <LegendLabel label={t(`customers.aging.long.${bucket}`)} markerColor={color} />
+              <LegendLabel label={t(`customers.aging.short.${bucket}`)} markerColor={color} />
               <Text variant="label" isNumeric>
                 {formatWholeMoney(amount)}
               </Text>
@@ -98,4 +98,4 @@ function AgingCard({ filter, summary }: DocumentTotalsProps) {
   );
 }
 
-const styles = StyleSheet.create({ legend: { maxWidth: 320 } });
+const styles = StyleSheet.create({ legend: { maxWidth: 320, gap: 2 } });

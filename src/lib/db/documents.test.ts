@@ -34,7 +34,7 @@ test.each([
   ['backOrder', ['2']],
   ['hold', ['3']],
   ['quotes', ['4']],
-  ['open', ['5', '6', '7', '8']],
+  ['open', ['5', '7', '8', '6']],
   ['overdue', ['5']],
   ['paid', ['9']],
 ] as const)('the filter %s lists the documents %j', async (filter, expectedNumbers) => {

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { and, asc, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { findCustomer } from './customers';
@@ -15,21 +15,21 @@ export type DocumentDetails = NonNullable<Awaited<ReturnType<typeof findDocument
 const { lines: _lines, ...headerColumns } = getTableColumns(documents);
 const { kind, status, date, dueDate, number, total, balance } = headerColumns;
 
-/** Unpaid invoices are listed oldest first, to be collected; everything else newest first. */
+/** Unpaid invoices are listed by due date, to be collected; everything else newest first. */
 export function listDocuments(
   database: Database,
   searchIndex: SearchIndex,
   query: DocumentQuery,
   { limit, offset }: { limit: number; offset: number },
 ) {
-  const direction = query.filter === 'open' || query.filter === 'overdue' ? asc : desc;
+  const isUnpaid = query.filter === 'open' || query.filter === 'overdue';
   const customerName = sql<string>`coalesce(
     (select name from customers where customers.id = documents.customerId), documents.customerId)`;
   return database
     .select({ ...headerColumns, customerName })
     .from(documents)
     .where(matchDocuments(database, searchIndex, query))
-    .orderBy(direction(date), direction(number))
+    .orderBy(...(isUnpaid ? [dueDate, number] : [desc(date), desc(number)]))
     .limit(limit)
     .offset(offset);
 }

@@ -1,5 +1,6 @@
 import { buildContact } from '@dev/testing/customerFactories';
-import { pressButton, renderWithCustomer } from '@dev/testing/customerScreens';
+import { renderWithCustomer } from '@dev/testing/customerScreens';
+import { pressButton } from '@dev/testing/userActions';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 

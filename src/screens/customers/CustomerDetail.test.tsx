@@ -1,11 +1,7 @@
 import { buildDocument } from '@dev/testing/customerFactories';
-import {
-  pressButton,
-  pressTab,
-  renderCustomerDetail,
-  renderCustomerList,
-} from '@dev/testing/customerScreens';
+import { renderCustomerDetail, renderCustomerList } from '@dev/testing/customerScreens';
 import { buildBalance, buildCustomer, buildUser } from '@dev/testing/factories';
+import { pressButton, pressTab } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import { customerBalances, customers, documents } from '@/lib/db/schema';

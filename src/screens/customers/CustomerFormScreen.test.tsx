@@ -1,5 +1,6 @@
 import { buildPendingCustomer } from '@dev/testing/customerFactories';
-import { pressButton, renderCustomerList } from '@dev/testing/customerScreens';
+import { renderCustomerList } from '@dev/testing/customerScreens';
+import { pressButton } from '@dev/testing/userActions';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { pendingCustomers } from '@/lib/db/schema';
@@ -85,7 +86,7 @@ test('a deleted customer leaves the list', async () => {
 
   await pressButton('Delete');
   await screen.findByText('Delete Hilltop Provisions?');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
+  await pressButton('Delete');
 
   await screen.findByText('Bayview Café');
   await waitFor(() => expect(screen.queryByText('Hilltop Provisions')).toBeNull());

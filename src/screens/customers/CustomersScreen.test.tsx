@@ -1,6 +1,7 @@
-import { pressButton, pressTab, renderCustomerList } from '@dev/testing/customerScreens';
+import { renderCustomerList } from '@dev/testing/customerScreens';
 import { buildBalance, buildCustomer, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressTab } from '@dev/testing/userActions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { customerBalances, customers } from '@/lib/db/schema';

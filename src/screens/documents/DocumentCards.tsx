@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerLink } from '@/components/CustomerLink';
 import { useDocumentStatus } from '@/components/documents/useDocumentStatus';
+import { TotalsCard } from '@/components/TotalsCard';
 import { Badge } from '@/components/ui/Badge';
-import { Card, Divider, RowCard } from '@/components/ui/Card';
-import { AmountRow, FactRow } from '@/components/ui/FactRow';
+import { RowCard } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatStreet } from '@/domain/addresses';
+import { applyTypeSign } from '@/domain/totals';
 import { useReferenceData } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DocumentRow } from '@/lib/api/generated';
@@ -57,24 +59,22 @@ export function DocumentCustomers({ customer, billTo }: DocumentDetails) {
 }
 
 export function DocumentAmounts({ document }: { document: DocumentRow }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const amounts = { ...document, discount: Big(document.discount).neg().toFixed() };
+  // The ERP stores a credit memo's amounts negative, and `TotalsCard` applies that sign itself.
+  const removeSign = (amount: string) => applyTypeSign(document.kind, amount);
+  const totals = {
+    subtotal: removeSign(document.subtotal),
+    discount: removeSign(document.discount),
+    tax: removeSign(document.tax),
+    freight: removeSign(document.freight),
+    total: removeSign(document.total),
+  };
   return (
-    <Card>
-      <AmountRow label={t('common.totals.subtotal')} value={formatMoney(document.subtotal)} />
-      {(['discount', 'tax', 'freight'] as const)
-        .filter((name) => !Big(amounts[name]).eq(0))
-        .map((name) => (
-          <AmountRow
-            key={name}
-            label={t(`common.totals.${name}`)}
-            value={formatMoney(amounts[name])}
-          />
-        ))}
-      <Divider />
-      <AmountRow label={t('common.totals.total')} value={formatMoney(document.total)} />
-    </Card>
+    <TotalsCard
+      type={document.kind}
+      totals={totals}
+      lineCount={document.lines.length}
+      isEstimate={false}
+    />
   );
 }
 

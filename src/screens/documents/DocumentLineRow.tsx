@@ -18,7 +18,7 @@ export function DocumentLineRow({ document, line }: { document: DocumentRow; lin
   return (
     <ListRow
       title={line.description || itemCode}
-      subtitle={joinDetails(itemCode, `${quantity} × ${formatPrice(line.unitPrice)}`)}
+      subtitle={joinDetails(`${quantity} × ${formatPrice(line.unitPrice)}`, itemCode)}
       value={formatMoney(line.extension)}
       badge={
         <>

@@ -1,6 +1,7 @@
 import { buildDocument, buildDocumentLine } from '@dev/testing/customerFactories';
-import { pressButton, renderWithCustomer } from '@dev/testing/customerScreens';
+import { renderWithCustomer } from '@dev/testing/customerScreens';
 import { buildItem } from '@dev/testing/factories';
+import { pressButton } from '@dev/testing/userActions';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addCalendarDays, getToday } from '@/domain/dates';

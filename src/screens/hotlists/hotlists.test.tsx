@@ -1,6 +1,7 @@
-import { pressButton, renderItemsTab, seedCatalog } from '@dev/testing/catalog';
+import { renderItemsTab, seedCatalog } from '@dev/testing/catalog';
 import { buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Database } from '@/lib/db/database';
@@ -21,17 +22,15 @@ async function openHotlists(hotlist: typeof hotlists.$inferInsert = WEEKLY, user
     windowWidth: 1180,
     async seedDatabase(database) {
       await seedCatalog(database);
-      await database
-        .insert(contacts)
-        .values({
-          id: 'luis',
-          customerId: '01-BAYVIEW',
-          name: 'Luis Ortega',
-          title: 'Buyer',
-          phone: '',
-          email: '',
-          notes: '',
-        });
+      await database.insert(contacts).values({
+        id: 'luis',
+        customerId: '01-BAYVIEW',
+        name: 'Luis Ortega',
+        title: 'Buyer',
+        phone: '',
+        email: '',
+        notes: '',
+      });
       await database.insert(hotlists).values(hotlist);
     },
   });

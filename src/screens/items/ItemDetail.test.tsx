@@ -1,5 +1,6 @@
-import { pressButton, renderItemsTab } from '@dev/testing/catalog';
+import { renderItemsTab } from '@dev/testing/catalog';
 import { buildUser } from '@dev/testing/factories';
+import { pressButton } from '@dev/testing/userActions';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Database } from '@/lib/db/database';
@@ -34,29 +35,25 @@ async function seedDetails(database: Database) {
     },
   ]);
   await database.insert(schema.warehouses).values({ id: '000', name: 'Portland' });
-  await database
-    .insert(schema.warehouseQuantities)
-    .values({
-      id: '1',
-      itemCode: 'COF-ESP-5',
-      warehouse: '000',
-      onHand: '240',
-      onOrder: '36',
-      committed: '30',
-      backOrdered: '6',
-    });
-  await database
-    .insert(schema.purchaseHistory)
-    .values({
-      id: '1',
-      customerId: '01-BAYVIEW',
-      itemCode: 'COF-ESP-5',
-      purchaseCount: 1,
-      lastDate: '2020-09-02',
-      lastQty: '10',
-      lastUnitPrice: '41.00',
-      usualQty: '10',
-    });
+  await database.insert(schema.warehouseQuantities).values({
+    id: '1',
+    itemCode: 'COF-ESP-5',
+    warehouse: '000',
+    onHand: '240',
+    onOrder: '36',
+    committed: '30',
+    backOrdered: '6',
+  });
+  await database.insert(schema.purchaseHistory).values({
+    id: '1',
+    customerId: '01-BAYVIEW',
+    itemCode: 'COF-ESP-5',
+    purchaseCount: 1,
+    lastDate: '2020-09-02',
+    lastQty: '10',
+    lastUnitPrice: '41.00',
+    usualQty: '10',
+  });
 }
 
 async function openItem(description: string, options: Parameters<typeof renderItemsTab>[0] = {}) {
@@ -123,15 +120,13 @@ test('says why a blocked item cannot be added', async () => {
   await openItem('Vanilla Syrup', {
     user: BUYER,
     async seedDatabase(database) {
-      await database
-        .insert(schema.erpOptions)
-        .values({
-          id: '1',
-          priceDecimals: 2,
-          purchaseControlMode: 'deny',
-          purchaseControlBasis: 'customer',
-          canCreateInvoices: false,
-        });
+      await database.insert(schema.erpOptions).values({
+        id: '1',
+        priceDecimals: 2,
+        purchaseControlMode: 'deny',
+        purchaseControlBasis: 'customer',
+        canCreateInvoices: false,
+      });
       await database
         .insert(schema.purchaseControls)
         .values({ id: '1', customerId: '01-BAYVIEW', itemCode: 'SYR-VAN' });

@@ -1,6 +1,7 @@
 import { createTestCamera } from '@dev/testing/camera';
-import { pressButton, renderItemsTab } from '@dev/testing/catalog';
+import { renderItemsTab } from '@dev/testing/catalog';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 

@@ -1,5 +1,6 @@
 import { buildBalance, buildCustomer, buildTransaction, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { UserRow } from '@/lib/api/generated';
@@ -35,10 +36,6 @@ async function openTransactions(
   });
   await userEvent.press(screen.getByRole('tab', { name: 'Transactions' }));
   return async () => (await database.select().from(transactions).orderBy(transactions.localId))[0];
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('field scenario 14: releasing a hold checks again, with the orders queued since', async () => {

@@ -156,7 +156,7 @@ CREATE TABLE `documents` (
 CREATE INDEX `documents_by_customer_id` ON `documents` (`customerId`);--> statement-breakpoint
 CREATE INDEX `documents_by_bill_to_customer_id` ON `documents` (`billToCustomerId`);--> statement-breakpoint
 CREATE INDEX `open_orders_by_date` ON `documents` (`date`,`number`) WHERE kind in ('order', 'quote');--> statement-breakpoint
-CREATE INDEX `open_invoices_by_date` ON `documents` (`date`,`number`) WHERE kind in ('invoice', 'creditMemo') and status <> 'paid';--> statement-breakpoint
+CREATE INDEX `open_invoices_by_due_date` ON `documents` (`dueDate`,`number`) WHERE kind in ('invoice', 'creditMemo') and status <> 'paid';--> statement-breakpoint
 CREATE INDEX `paid_invoices_by_date` ON `documents` (`date`,`number`) WHERE status = 'paid';--> statement-breakpoint
 CREATE TABLE `hotlist_changes` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,

@@ -37,7 +37,7 @@ export const documents = sqliteTable(
     index('documents_by_customer_id').on(table.customerId),
     index('documents_by_bill_to_customer_id').on(table.billToCustomerId),
     index('open_orders_by_date').on(table.date, table.number).where(IS_OPEN_ORDER),
-    index('open_invoices_by_date').on(table.date, table.number).where(IS_OPEN_INVOICE),
+    index('open_invoices_by_due_date').on(table.dueDate, table.number).where(IS_OPEN_INVOICE),
     index('paid_invoices_by_date').on(table.date, table.number).where(IS_PAID_INVOICE),
   ],
 );
