@@ -92,6 +92,14 @@ describe('searchItems', () => {
     expect(await searchCodes(query)).toEqual(['COF-ESP-5', 'COF-ESP-50']);
   });
 
+  test('ranks a description that starts with the query before one that contains it', async () => {
+    const { searchCodes } = await createCatalog([
+      { id: 'A', description: 'Granola with Oats' },
+      { id: 'B', description: 'Oat Milk' },
+    ]);
+    expect(await searchCodes('oat')).toEqual(['B', 'A']);
+  });
+
   test('pages through 260 matches with none missing or repeated', async () => {
     const rows = Array.from({ length: 259 }, (_, index) => ({ id: `CUP-${index}` }));
     const { searchCodes } = await createCatalog([...rows, { id: 'CUP' }]);

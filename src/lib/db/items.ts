@@ -60,6 +60,7 @@ export async function searchItems(
   }
   const exactItems = await findItemsByBarcode(database, query);
   const windowStart = offset - (offset % SORT_WINDOW_SIZE);
+  const tokens = splitTokens(query);
   const unpunctuatedCode = sql.raw(removeCodePunctuation('items.id'));
   const exactCodes = exactItems.map(({ id }) => id);
   const exactRowids = sql`SELECT rowid FROM ${items} WHERE ${inArray(items.id, exactCodes)}`;
@@ -70,7 +71,8 @@ export async function searchItems(
     .from(items)
     .where(sql`items.rowid IN (${windowRowids})`)
     .orderBy(
-      sql`${unpunctuatedCode} <> ${splitTokens(query).join('')} collate nocase`,
+      sql`${unpunctuatedCode} <> ${tokens.join('')} collate nocase`,
+      sql`${items.description} NOT LIKE ${`${tokens[0]}%`}`,
       BY_DESCRIPTION,
     )
     .limit(limit)

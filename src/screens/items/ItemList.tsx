@@ -40,7 +40,10 @@ function useScannerFocus() {
       isScanning.current = false;
     }, []),
   );
-  return { fieldRef, rememberScan: () => void (isScanning.current = true) };
+  function rememberScan() {
+    isScanning.current = true;
+  }
+  return { fieldRef, rememberScan };
 }
 
 function NoItemsState({ isFetching }: { isFetching?: boolean }) {
