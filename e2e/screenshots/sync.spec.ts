@@ -34,7 +34,7 @@ test('a sync with a sent and a failed order', async ({ app, page, t, sage, captu
     await addItem(app, item);
     await openReview(app);
     await app.tapButton(t('checkout.save.order'));
-    await expect(app.getText(t('sync.states.queued'))).toBeVisible();
+    await expect(app.getText(t('transactions.states.queued'))).toBeVisible();
     await app.tapButton(t('common.back'));
   }
   await app.tapButton(t('home.tiles.sync'));

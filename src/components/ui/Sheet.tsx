@@ -50,6 +50,9 @@ export function Sheet({ isOpen, onClose, children }: SheetProps) {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          // The padding for over-drag can be scrolled into view when the content changes.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           topInset={insets.top + spacing.xxl}
           animationConfigs={{ duration: MOTION_DURATION_MS }}
           backdropComponent={Backdrop}

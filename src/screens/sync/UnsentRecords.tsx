@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
+import { StateBadge } from '@/components/StateBadge';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { describeReason, describeRecord } from '@/lib/describeSync';
@@ -9,11 +8,8 @@ import { joinDetails } from '@/lib/formatters';
 import type { RecordResult } from '@/lib/sync/report';
 import { closeSyncSheet } from '@/stores/sync';
 
-const TONES = { failed: 'danger', hold: 'warning', queued: 'accent', synced: 'success' } as const;
-
 /** The records that a sync left without an ERP number, each with its reason. */
 export function UnsentRecords({ results }: { results: RecordResult[] }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   function openRecord({ type, localId, customerId }: RecordResult) {
@@ -30,7 +26,7 @@ export function UnsentRecords({ results }: { results: RecordResult[] }) {
           key={result.localId}
           title={joinDetails(result.customerName, describeRecord(result))}
           subtitle={describeReason(result)}
-          badge={<Badge label={t(`sync.states.${result.state}`)} tone={TONES[result.state]} />}
+          badge={<StateBadge state={result.state} />}
           onPress={() => openRecord(result)}
         />
       ))}
