@@ -14,7 +14,7 @@ async function checkPendingPayments({ account, database }: Device): Promise<void
   }
 }
 
-function listUnansweredRecords({ database }: Device): Promise<unknown[]> {
+export function listUnansweredRecords({ database }: Device): Promise<unknown[]> {
   return database.all(sql`
     SELECT localId FROM transactions
     WHERE state = 'queued' AND NOT isInReview AND errorCode IS NOT 'customer_failed'
@@ -22,7 +22,7 @@ function listUnansweredRecords({ database }: Device): Promise<unknown[]> {
 }
 
 /** Syncs without faults until every record has an answer or waits for a person. */
-export function drainQueues(environment: Environment, devices: Device[], timeoutMs: number) {
+export function drainQueues(environment: Environment, devices: Device[]) {
   async function isDrained(): Promise<boolean> {
     await expireAttempts(environment);
     await resolvePayments(environment);
@@ -34,5 +34,5 @@ export function drainQueues(environment: Environment, devices: Device[], timeout
       WHERE state = 'queued' AND error_code IS DISTINCT FROM 'customer_failed'`);
     return deviceRows.flat().length + serverRows.length === 0;
   }
-  return waitUntil('every queue is drained', isDrained, timeoutMs);
+  return waitUntil('every queue is drained', isDrained);
 }
