@@ -18,7 +18,10 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/dev/testing/unmountAfterEach.ts',
+    '<rootDir>/dev/testing/setup.ts',
+  ],
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transform: {
     '\\.mjs$': 'babel-jest',

@@ -24,6 +24,17 @@ test('customers', async ({ app, t, capture }) => {
   await app.tapButton(t('customers.memos.dismiss'));
   await app.tapButton(t('common.back'));
 
+  await app.getField(t('customers.search')).fill('north shore');
+  await app.getRow('North Shore Deli').click();
+  await capture('customer-credit-hold', ['phone', 'small']);
+  await app.tapButton(t('common.back'));
+
+  await app.getField(t('customers.search')).fill('02-EVER');
+  await app.getRow('02-EVER ·').click();
+  await app.getText(t('customers.account')).scrollIntoViewIfNeeded();
+  await capture('customer-national-account', ['phone']);
+  await app.tapButton(t('common.back'));
+
   await app.getField(t('customers.search')).fill('old mill');
   await capture('customers-no-matches', ['phone']);
   await app.tapButton(t('customers.searchAll'));
@@ -81,4 +92,13 @@ test('contacts and documents', async ({ app, t, capture }) => {
   await capture('document-invoice', ['phone']);
   await app.tapButton(t('common.back'));
   await capture('open-invoices-split', ['tablet']);
+});
+
+test("a portal user's customer", async ({ app, t, capture }) => {
+  await app.signIn('portal');
+  await app.runFirstSync();
+  await app.openTab(t('common.tabs.Customers'));
+  await capture('customers-portal', ['phone', 'tablet']);
+  await app.getRow('Bayview Café').click();
+  await capture('customer-portal', ['phone']);
 });

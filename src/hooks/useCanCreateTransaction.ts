@@ -1,13 +1,8 @@
-import { useUser } from './useAccount';
+import { listAllowedTypes } from '@/domain/transactionTypes';
 
-const CREATE_PERMISSIONS = [
-  'create_order',
-  'create_quote',
-  'create_invoice',
-  'create_credit_memo',
-] as const;
+import { useUser } from './useAccount';
+import { useCompany } from './useCompany';
 
 export function useCanCreateTransaction(): boolean {
-  const { permissions } = useUser();
-  return CREATE_PERMISSIONS.some((permission) => permissions.includes(permission));
+  return listAllowedTypes(useUser(), useCompany()).length > 0;
 }

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { useAllowedTypes } from '@/hooks/useAllowedTypes';
+import { useCanCreateTransaction } from '@/hooks/useCanCreateTransaction';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { loadItemDetails, type ItemDetails } from '@/lib/db/itemDetails';
 import { describeRestriction } from '@/lib/describeRestriction';
@@ -51,7 +51,7 @@ function RestrictionBanner({ details: { item, saleItem, customer } }: { details:
 
 export function ItemDetail({ itemCode, customerId, hasBackButton }: ItemDetailProps) {
   const { t } = useTranslation();
-  const canCreateTransactions = useAllowedTypes().length > 0;
+  const canCreateTransactions = useCanCreateTransaction();
   const choice = usePricingTarget(customerId);
   const query = useLocalQuery(
     ['item', itemCode, choice.target],
