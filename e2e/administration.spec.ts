@@ -2,6 +2,7 @@ import {
   createOrderInReview,
   createPendingPayment,
   openAdministration,
+  signOut,
 } from './support/administration';
 import { ApiDriver, buildOrder } from './support/ApiDriver';
 import { expect, test } from './support/fixtures';
@@ -22,10 +23,8 @@ test('acceptance 8: a portal user sees only the allowed customers', async ({ app
   await expect(app.getRow('Rosa Peña')).toContainText('2 customers');
 
   await app.page.reload();
-  await app.tapButton('Settings');
-  await app.tapButton('Sign out');
-  await expect(app.getText('Sign out?')).toBeVisible();
-  await app.tapButton('Sign out');
+  await app.tapButton('Open settings');
+  await signOut(app);
   await app.submitSignIn(server.url, 'rosa', 'rosa-orders-1');
   await app.runFirstSync();
   await app.openTab('Customers');

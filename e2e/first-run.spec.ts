@@ -1,3 +1,4 @@
+import { signOut } from './support/administration';
 import { expect } from './support/fixtures';
 import { FIRST_ADMIN, test } from './support/productionServer';
 
@@ -41,10 +42,8 @@ test('first run: an administrator takes an empty server to a working company', a
   await expect(app.getText(/^Set-up/)).toBeHidden();
 
   await app.tapButton('Back');
-  await app.tapButton('Settings');
-  await app.tapButton('Sign out');
-  await expect(app.getText('Sign out?')).toBeVisible();
-  await app.tapButton('Sign out');
+  await app.tapButton('Open settings');
+  await signOut(app);
   await app.submitSignIn(server.url, 'dana', 'a-new-password');
   await app.runFirstSync();
   await app.openTab('Customers');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { en } from '../src/locales/en';
 import { es } from '../src/locales/es';
 import type { ManagedUser } from '../src/lib/api/generated';
+import { signOut } from './support/administration';
 import { ApiDriver } from './support/ApiDriver';
 import { expect, test } from './support/fixtures';
 
@@ -32,7 +33,7 @@ async function findEnglishLabels(page: Page): Promise<string[]> {
 test('acceptance 11: with Spanish selected, all labels are in Spanish', async ({ app, page }) => {
   await app.signIn();
   await app.runFirstSync();
-  await app.tapButton('Settings');
+  await app.tapButton('Open settings');
   expect(await findEnglishLabels(page)).toContain('Language');
 
   await app.getRow('Language').click();
@@ -49,7 +50,7 @@ test('acceptance 11: with Spanish selected, all labels are in Spanish', async ({
 
 test('a changed password replaces the old one at the next sign-in', async ({ app, server }) => {
   await app.signIn();
-  await app.tapButton('Settings');
+  await app.tapButton('Open settings');
   await app.getRow('Change password').click();
   await app.getField('Current password').fill('dana-demo-1');
   await app.getField('New password').fill('a-longer-secret');
@@ -57,9 +58,7 @@ test('a changed password replaces the old one at the next sign-in', async ({ app
   await app.tapButton('Change password');
   await expect(app.getText('Password changed')).toBeVisible();
 
-  await app.tapButton('Sign out');
-  await expect(app.getText('Sign out?')).toBeVisible();
-  await app.tapButton('Sign out');
+  await signOut(app);
   await app.submitSignIn(server.url, 'dana', 'dana-demo-1');
   await expect(app.getText('Wrong credentials')).toBeVisible();
   await app.submitSignIn(server.url, 'dana', 'a-longer-secret');

@@ -5,7 +5,14 @@ import type { AppDriver } from './AppDriver';
 import type { SageControl } from './SageControl';
 
 export async function openSettings(app: AppDriver): Promise<void> {
-  await app.tapButton(app.t('settings.title'));
+  await app.tapButton(app.t('home.openSettings'));
+}
+
+/** Starts on Settings. */
+export async function signOut(app: AppDriver): Promise<void> {
+  const name = app.t('settings.signOut.label');
+  await app.tapButton(name);
+  await app.page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 export async function openAdministration(app: AppDriver): Promise<void> {

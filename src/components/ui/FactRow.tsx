@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   label: { maxWidth: '45%' },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
 });

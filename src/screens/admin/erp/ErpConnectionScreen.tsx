@@ -7,6 +7,7 @@ import { RowCard } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Header } from '@/components/ui/Header';
 import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -25,20 +26,15 @@ import { useAdminMutation } from '../useAdminData';
 import { MirrorCard } from './MirrorCard';
 import { WarningRow } from './WarningRow';
 
-function RefreshButton() {
+function RefreshButton({ isScanPending }: { isScanPending: boolean }) {
   const { t } = useTranslation();
   const { mutate, isPending } = useAdminMutation((client) => requestErpRefresh({ client }));
   return (
     <Button
       icon="refresh"
-      label={t('admin.erp.refreshNow')}
-      isLoading={isPending}
-      onPress={() =>
-        mutate(undefined, {
-          onSuccess: () => toast.success(t('admin.erp.refreshRequested')),
-          onError: (error) => toast.error(describeError(error)),
-        })
-      }
+      label={t(isScanPending ? 'admin.erp.refreshing' : 'admin.erp.refreshNow')}
+      isLoading={isPending || isScanPending}
+      onPress={() => mutate(undefined, { onError: (error) => toast.error(describeError(error)) })}
     />
   );
 }
@@ -80,14 +76,14 @@ function Facts({ connection, mirror }: { connection: ErpConnectionFields; mirror
         <RowCard>
           <FactRow label={t('admin.fields.companyCode')} value={connection.companyCode} />
           <FactRow label={t('admin.fields.userName')} value={connection.userName} />
-          <FactRow label={t('admin.fields.webServicesUrl')} value={connection.webServicesUrl} />
-          <FactRow
-            label={t('admin.fields.sdataUrl')}
-            value={connection.sdataUrl || t('common.none')}
-          />
           <FactRow
             label={t('admin.fields.tableReader')}
             value={t(`admin.erp.readers.${connection.tableReader}`)}
+          />
+          <ListRow title={t('admin.fields.webServicesUrl')} subtitle={connection.webServicesUrl} />
+          <ListRow
+            title={t('admin.fields.sdataUrl')}
+            subtitle={connection.sdataUrl || t('common.none')}
           />
         </RowCard>
       </Section>
@@ -111,7 +107,9 @@ export function ErpConnectionScreen({ navigation }: ScreenProps<'ErpConnection'>
     >
       {({ connection, mirror }, refreshProps) => (
         <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-          <MirrorCard mirror={mirror}>{connection && <RefreshButton />}</MirrorCard>
+          <MirrorCard mirror={mirror}>
+            {connection && <RefreshButton isScanPending={mirror.isScanPending} />}
+          </MirrorCard>
           <ProblemsSection mirror={mirror} />
           {connection && <Facts connection={connection} mirror={mirror} />}
         </ScrollContent>

@@ -37,7 +37,7 @@ export function MirrorCard({ mirror, children }: { mirror: MirrorReport; childre
             {t(`admin.erp.states.${state}.title`)}
           </Text>
         </Column>
-        {isScanPending ? (
+        {isScanPending && state === 'loading' ? (
           <ActivityIndicator aria-label={t('admin.erp.refreshing')} color={colors.primary} />
         ) : (
           <IconTile {...APPEARANCES[state]} size={48} />

@@ -59,7 +59,7 @@ function PaymentItem({ payment, onApprove }: PaymentItemProps) {
   return (
     <ExplainedRow
       title={payment.customerName || payment.customerId}
-      subtitle={joinDetails(payment.userName, formatDateTime(payment.createdAt))}
+      subtitle={payment.userName}
       leading={<IconTile icon="card-outline" tone={tone} />}
       value={amount}
       badge={
@@ -67,6 +67,7 @@ function PaymentItem({ payment, onApprove }: PaymentItemProps) {
       }
       explanation={t(`admin.payments.reasons.${getReason(payment)}`, { name: payment.userName })}
       diagnostic={joinDetails(
+        formatDateTime(payment.createdAt),
         t('admin.payments.card', { lastFourDigits }),
         `${t(`common.types.${payment.transactionType}`)} ${payment.orderNumber ?? ''}`.trim(),
         authorizationNumber && t('admin.payments.authorization', { authorizationNumber }),

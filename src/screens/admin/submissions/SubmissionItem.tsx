@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { AdminSubmission } from '@/lib/api/generated';
 import { describeErrorCode } from '@/lib/describeError';
 import { joinDetails } from '@/lib/formatters';
 
 import { ExplainedRow } from '../ExplainedRow';
+import { SubmissionActions } from './SubmissionActions';
 import { OPEN_STATES, STATE_APPEARANCES } from './submissionStates';
 import type { SubmissionAction } from './useResolveSubmission';
 
@@ -55,28 +54,23 @@ export function SubmissionItem({ submission, onAction }: SubmissionItemProps) {
   const appearance = STATE_APPEARANCES[state];
   const typeName =
     type === 'customer' ? t('admin.submissions.newCustomer') : type && t(`common.types.${type}`);
+  const title =
+    submission.customerName || submission.customerId || t('admin.submissions.unreadable');
   const hasDiagnostic = errorCode !== null && CODES_WITH_DIAGNOSTIC.includes(errorCode);
   return (
     <ExplainedRow
-      title={submission.customerName || submission.customerId || t('admin.submissions.unreadable')}
-      subtitle={joinDetails(typeName, submission.userName, formatDateTime(submission.createdAt))}
+      title={title}
+      subtitle={joinDetails(typeName, submission.userName)}
       leading={<IconTile {...appearance} />}
       value={total ? formatMoney(total) : undefined}
       badge={<Badge label={t(`admin.submissions.states.${state}`)} tone={appearance.tone} />}
       explanation={useReason(submission)}
-      diagnostic={hasDiagnostic ? submission.errorText : null}
+      diagnostic={joinDetails(
+        formatDateTime(submission.createdAt),
+        hasDiagnostic && submission.errorText,
+      )}
     >
-      <Row gap="sm" wraps>
-        {actions.map((action) => (
-          <Button
-            key={action}
-            isCompact
-            variant={action === 'link' || action === 'release' ? 'primary' : 'secondary'}
-            label={t(`admin.submissions.actions.${action}`)}
-            onPress={() => onAction(action)}
-          />
-        ))}
-      </Row>
+      <SubmissionActions title={title} actions={actions} onAction={onAction} />
     </ExplainedRow>
   );
 }

@@ -28,7 +28,7 @@ import { buildNewUserValues, buildUserSchema, type UserSubmission } from './user
 function UserEditor({ user, lookups }: { user?: ManagedUserDetail; lookups: AdminLookups }) {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(buildUserSchema(t)),
+    resolver: zodResolver(buildUserSchema(t, !user)),
     defaultValues: user
       ? { ...user, password: '' }
       : buildNewUserValues(lookups.defaultPermissions),

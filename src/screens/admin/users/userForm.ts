@@ -13,13 +13,13 @@ export type UserValues = z.input<Schema>;
 export type UserSubmission = z.output<Schema>;
 export type UserForm = UseFormReturn<UserValues, unknown, UserSubmission>;
 
-export function buildUserSchema(t: TFunction) {
+export function buildUserSchema(t: TFunction, isNew: boolean) {
   const requiredText = z.string().trim().min(1, t('admin.required'));
   return z
     .object({
       name: requiredText,
       userName: requiredText,
-      password: z.string(),
+      password: isNew ? z.string().min(1, t('settings.password.required')) : z.string(),
       role: z.enum(ROLES),
       permissions: z.array(z.custom<Permission>()),
       customerScope: z.enum(CUSTOMER_SCOPES),

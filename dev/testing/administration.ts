@@ -1,0 +1,155 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import type {
+  AdminLookups,
+  AdminSubmission,
+  AdminSubmissionPage,
+  CompanySettingsRow,
+  ErpConnectionReport,
+  ManagedUserDetail,
+  UserRow,
+} from '@/lib/api/generated';
+import type { DeviceServices } from '@/lib/device/services';
+
+import type { ApiResponse } from '../api/routes';
+import { buildSubmission, buildUser } from './factories';
+import { renderApp } from './renderApp';
+import { startTestApi } from './sync';
+
+export const ADMIN = buildUser({ id: 'admin-1', userName: 'admin', name: 'Morgan', role: 'admin' });
+
+const COMPANY: CompanySettingsRow = {
+  id: 'company',
+  name: 'Harbor Supply Co.',
+  currency: 'USD',
+  checkCredit: true,
+  warnDuplicateItems: true,
+  allowPrintEmail: true,
+  requireWarehouse: false,
+  requireSignature: false,
+  shipDays: 1,
+  defaultTaxSchedule: '',
+  defaultTermsCode: '',
+  defaultPriceLevel: '',
+  cashPaymentType: 'CASH',
+  checkPaymentType: 'CHECK',
+  cardPaymentType: 'CARD',
+};
+
+const LOOKUPS: AdminLookups = {
+  salespeople: [{ id: '01-0100', name: 'Dana Reyes' }],
+  taxSchedules: [],
+  paymentTerms: [],
+  defaultPermissions: {
+    rep: ['create_order', 'create_quote', 'view_orders'],
+    portal: ['create_order', 'view_orders'],
+    admin: ['create_order', 'create_quote', 'view_orders', 'override_credit'],
+  },
+};
+
+export const ERP_REPORT: ErpConnectionReport = {
+  connection: {
+    companyCode: 'HSC',
+    webServicesUrl: 'https://sage.example/MasService.svc',
+    sdataUrl: 'https://sage.example',
+    tableReader: 'sdata',
+    userName: 'orderlane',
+    idempotencyKeyField: 'Comment',
+    refreshIntervalSeconds: 60,
+    fullScanIntervalMinutes: 60,
+    historyMonths: 13,
+  },
+  mirror: {
+    state: 'ok',
+    isScanPending: false,
+    lastRefreshAt: '2027-03-12T17:00:00Z',
+    lastFullScanAt: '2027-03-12T17:00:00Z',
+    errorCode: null,
+    errorText: null,
+    warnings: [],
+  },
+};
+
+function buildManagedUser(user: UserRow): ManagedUserDetail {
+  return { ...user, customerScope: 'all', isDisabled: false, allowedCustomers: [] };
+}
+
+export function buildSubmissionPage(...overrides: Partial<AdminSubmission>[]): AdminSubmissionPage {
+  const submissions = overrides.map((fields): AdminSubmission => ({
+    ...buildSubmission({ id: 'order-1', state: 'failed' }),
+    userName: 'Dana Reyes',
+    customerName: 'Bayview Café',
+    type: 'order',
+    total: '48.00',
+    reservedNumber: null,
+    createdAt: '2027-03-12T17:00:00Z',
+    actions: [],
+    ...fields,
+  }));
+  const count = (state: string) => submissions.filter((row) => row.state === state).length;
+  const counts = {
+    queued: 0,
+    hold: count('hold'),
+    failed: count('failed'),
+    review: count('review'),
+  };
+  return { submissions, counts, nextOffset: null };
+}
+
+export function buildResponse(body: unknown): ApiResponse {
+  return { status: 200, body };
+}
+
+/** Renders the app online. `responses`, by method and path, can be changed during the test. */
+export async function renderWithResponses(
+  overrides: Record<string, ApiResponse> = {},
+  options: Parameters<typeof renderApp>[0] = {},
+) {
+  const responses: Record<string, ApiResponse> = {
+    'GET /admin/erp-connection': buildResponse(ERP_REPORT),
+    'GET /admin/company': buildResponse(COMPANY),
+    'GET /admin/lookups': buildResponse(LOOKUPS),
+    'GET /admin/users': buildResponse([ADMIN, buildUser()].map(buildManagedUser)),
+    'GET /admin/users/user-1': buildResponse(buildManagedUser(buildUser())),
+    'GET /admin/sessions': buildResponse([]),
+    'GET /admin/submissions': buildResponse(buildSubmissionPage()),
+    'GET /admin/payments': buildResponse([]),
+    ...overrides,
+  };
+  const sentBodies: Record<string, unknown> = {};
+  const api = await startTestApi([]);
+  api.intercept = ({ method, url, body }, handle) => {
+    const route = `${method} ${url.pathname}`;
+    if (method !== 'GET') sentBodies[route] = JSON.parse(body.toString() || 'null');
+    return responses[route] ?? handle();
+  };
+  let setConnected: (isConnected: boolean) => void = () => undefined;
+  const subscribeToConnectivity: DeviceServices['subscribeToConnectivity'] = (listener) => {
+    setConnected = listener;
+    listener(true);
+    return () => undefined;
+  };
+  const app = await renderApp({
+    user: ADMIN,
+    ...options,
+    serverUrl: api.url,
+    services: { subscribeToConnectivity, ...options.services },
+  });
+  return { ...app, responses, sentBodies, setConnected };
+}
+
+/** Presses each named button in turn. Of several with one name, the last is the topmost. */
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    const [button] = (await screen.findAllByRole('button', { name })).reverse();
+    if (button) await userEvent.press(button);
+  }
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export function openAdministration(...rowNames: (string | RegExp)[]): Promise<void> {
+  return pressButtons('Open settings', /^Administration/, ...rowNames);
+}

@@ -1,0 +1,56 @@
+import {
+  buildResponse,
+  openAdministration,
+  pressButtons,
+  renderWithResponses,
+} from '@dev/testing/administration';
+import { screen } from '@testing-library/react-native';
+
+import type { UnresolvedPaymentRow } from '@/lib/api/generated';
+
+const RESOLVE_ROUTE = 'POST /admin/payments/payment-1/resolution';
+
+async function openPayment(status: UnresolvedPaymentRow['status']) {
+  const payment: UnresolvedPaymentRow = {
+    id: 'payment-1',
+    transactionLocalId: 'order-1',
+    amount: '75.00',
+    status,
+    lastFourDigits: '1111',
+    message: '',
+    createdAt: '2027-03-12T17:00:00Z',
+    userName: 'Dana Reyes',
+    customerId: '01-BAYVIEW',
+    customerName: 'Bayview Café',
+    transactionType: 'order',
+    orderNumber: '0001184',
+    authorizationNumber: '',
+    submissionState: null,
+  };
+  const app = await renderWithResponses({
+    'GET /admin/payments': buildResponse([payment]),
+    [RESOLVE_ROUTE]: buildResponse(payment),
+  });
+  await openAdministration(/^Card payments/);
+  return app;
+}
+
+test.each([
+  ['pending', 'Not charged', 'notCharged'],
+  ['approved', 'Mark as voided', 'voided'],
+] as const)('a payment that is %s is resolved with "%s"', async (status, label, outcome) => {
+  const { sentBodies } = await openPayment(status);
+
+  await pressButtons(label, label);
+
+  await screen.findAllByText('Payment updated');
+  expect(sentBodies[RESOLVE_ROUTE]).toEqual({ outcome });
+});
+
+test("an approval needs both of the processor's references", async () => {
+  await openPayment('pending');
+
+  await pressButtons('It was approved', 'Save');
+
+  expect(await screen.findAllByText('Fill in this field.')).toHaveLength(2);
+});

@@ -1,0 +1,104 @@
+import { pressButtons } from '@dev/testing/administration';
+import { renderApp } from '@dev/testing/renderApp';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { useSettings } from '@/stores/settings';
+
+const LOCK_TITLE = 'Orderlane is locked';
+
+let appStateListeners: Set<(state: AppStateStatus) => void>;
+
+beforeEach(() => {
+  appStateListeners = new Set();
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+async function launchApp(isAppLockEnabled: boolean, result: string) {
+  useSettings.setState({ isAppLockEnabled });
+  const authenticateOwner = jest.fn().mockResolvedValue(result);
+  await renderApp({ services: { authenticateOwner } });
+  return authenticateOwner;
+}
+
+async function launchUnlockedApp() {
+  const authenticateOwner = await launchApp(true, 'confirmed');
+  await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
+  authenticateOwner.mockResolvedValue('refused');
+}
+
+async function returnFromBackground(elapsedMs: number) {
+  const notifyListeners = (state: AppStateStatus) =>
+    act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+  await notifyListeners('background');
+  clock.mockReturnValue(elapsedMs);
+  await notifyListeners('active');
+  clock.mockRestore();
+}
+
+async function toggleAppLock() {
+  await pressButtons('Open settings');
+  const toggle = await screen.findByLabelText('App lock');
+  await act(async () => fireEvent(toggle, 'valueChange'));
+}
+
+test('a refused prompt at launch leaves the app locked until Unlock succeeds', async () => {
+  const authenticateOwner = await launchApp(true, 'refused');
+  await screen.findByText(LOCK_TITLE);
+  authenticateOwner.mockResolvedValue('confirmed');
+
+  await pressButtons('Unlock');
+
+  await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
+});
+
+test.each([
+  [59_999, false],
+  [60_000, true],
+  [-3_600_000, true],
+])('after %i ms in the background, locked is %s', async (elapsedMs, isLocked) => {
+  await launchUnlockedApp();
+
+  await returnFromBackground(elapsedMs);
+
+  expect(screen.queryByText(LOCK_TITLE) !== null).toBe(isLocked);
+});
+
+test("a device whose screen lock was removed stays locked, and offers the user's password", async () => {
+  await launchApp(true, 'unavailable');
+  await screen.findByText(/screen lock isn't available/);
+
+  await pressButtons('Sign out and use password');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
+
+test('the lock turns on after the owner confirms', async () => {
+  await launchApp(false, 'confirmed');
+
+  await toggleAppLock();
+
+  await waitFor(() => expect(useSettings.getState().isAppLockEnabled).toBe(true));
+});
+
+test('the lock does not turn on without a screen lock', async () => {
+  await launchApp(false, 'unavailable');
+
+  await toggleAppLock();
+
+  await screen.findByText("Set up a screen lock in your device's settings first.");
+  expect(useSettings.getState().isAppLockEnabled).toBe(false);
+});
+
+test('the lock does not turn off for someone who cannot pass it', async () => {
+  await launchUnlockedApp();
+
+  await toggleAppLock();
+
+  await waitFor(() => expect(screen.getByLabelText('App lock')).toBeEnabled());
+  expect(useSettings.getState().isAppLockEnabled).toBe(true);
+});
