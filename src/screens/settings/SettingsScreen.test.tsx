@@ -54,7 +54,7 @@ test('the default item list is chosen in a sheet', async () => {
 
 test("a user's own ship days replace the company's", async () => {
   await renderApp();
-  await pressButtons('Open settings', /^Ship date.*company default/);
+  await pressButtons('Open settings', 'In 1 day · company default');
 
   await fillField('Days ahead', '5');
   await pressButtons('Save');
