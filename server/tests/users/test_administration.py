@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import text
 
 from orderlane.errors import ApiError
 from orderlane.users.administration import change_user_access
@@ -29,6 +30,15 @@ async def post_user(client, headers, **overrides):
 async def put_user(client, headers, user, **overrides):
     body = build_access(**overrides)
     return await client.put(f"/admin/users/{user.id}", json=body, headers=headers)
+
+
+async def wait_until_blocked_or_done(blocking_session, task):
+    is_blocking = text(
+        "SELECT count(*) > 0 FROM pg_locks "
+        "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    while not task.done() and not await blocking_session.scalar(is_blocking):
+        pass
 
 
 async def test_a_created_user_signs_in_with_the_chosen_permissions(client, admin_headers):
@@ -121,9 +131,14 @@ async def test_two_administrators_cannot_demote_each_other_at_once(session, sess
     await change_user_access(session, admin, other_admin.id, demotion)
 
     async with session_factory() as other_session:
-        counter_demotion = change_user_access(other_session, other_admin, admin.id, demotion)
+        counter_demotion = asyncio.create_task(
+            change_user_access(other_session, other_admin, admin.id, demotion)
+        )
+        await wait_until_blocked_or_done(session, counter_demotion)
+        await session.commit()
+
         with pytest.raises(ApiError, match="last enabled administrator"):
-            await asyncio.gather(counter_demotion, session.commit())
+            await counter_demotion
 
 
 async def test_the_audit_log_records_the_changed_fields(client, session, admin_headers):
