@@ -9,11 +9,10 @@ import type {
   ManagedUserDetail,
   UserRow,
 } from '@/lib/api/generated';
-import type { DeviceServices } from '@/lib/device/services';
 
 import type { ApiResponse } from '../api/routes';
 import { buildSubmission, buildUser } from './factories';
-import { renderApp } from './renderApp';
+import { renderConnectedApp } from './renderConnectedApp';
 import { startTestApi } from './sync';
 
 export const ADMIN = buildUser({ id: 'admin-1', userName: 'admin', name: 'Morgan', role: 'admin' });
@@ -103,7 +102,7 @@ export function buildResponse(body: unknown): ApiResponse {
 /** Renders the app online. `responses`, by method and path, can be changed during the test. */
 export async function renderWithResponses(
   overrides: Record<string, ApiResponse> = {},
-  options: Parameters<typeof renderApp>[0] = {},
+  options: Parameters<typeof renderConnectedApp>[1] = {},
 ) {
   const responses: Record<string, ApiResponse> = {
     'GET /admin/erp-connection': buildResponse(ERP_REPORT),
@@ -123,19 +122,8 @@ export async function renderWithResponses(
     if (method !== 'GET') sentBodies[route] = JSON.parse(body.toString() || 'null');
     return responses[route] ?? handle();
   };
-  let setConnected: (isConnected: boolean) => void = () => undefined;
-  const subscribeToConnectivity: DeviceServices['subscribeToConnectivity'] = (listener) => {
-    setConnected = listener;
-    listener(true);
-    return () => undefined;
-  };
-  const app = await renderApp({
-    user: ADMIN,
-    ...options,
-    serverUrl: api.url,
-    services: { subscribeToConnectivity, ...options.services },
-  });
-  return { ...app, responses, sentBodies, setConnected };
+  const app = await renderConnectedApp(api, { user: ADMIN, ...options });
+  return { ...app, responses, sentBodies };
 }
 
 /** Presses each named button in turn. Of several with one name, the last is the topmost. */

@@ -7,7 +7,7 @@ import {
   pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 test('the overview counts what needs attention', async () => {
   const page = buildSubmissionPage({ state: 'hold' }, { state: 'hold' });
@@ -31,11 +31,11 @@ test('a server without an ERP connection opens its form at launch', async () => 
 
 test('offline, the overview says so and loads on reconnect', async () => {
   const { setConnected } = await renderWithResponses();
-  await act(async () => setConnected(false));
+  await setConnected(false);
   await openAdministration();
   await screen.findByText("You're offline");
 
-  await act(async () => setConnected(true));
+  await setConnected(true);
 
   expect(await screen.findByText('Connected')).toBeOnTheScreen();
 });

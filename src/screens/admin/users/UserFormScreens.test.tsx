@@ -6,7 +6,7 @@ import {
   pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 async function fillNewUser() {
   await openAdministration(/^Users/, 'New user');
@@ -45,7 +45,7 @@ test('going offline blocks saving and keeps the input', async () => {
   const { setConnected } = await renderWithResponses();
   await fillNewUser();
 
-  await act(async () => setConnected(false));
+  await setConnected(false);
 
   expect(screen.getByRole('button', { name: 'Create user' })).toBeDisabled();
   expect(screen.getByLabelText('User name')).toHaveDisplayValue('rosa');
