@@ -21,7 +21,6 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
   const authentication = useMutation({
     mutationFn: () => services.authenticateOwner(t('settings.appLock.unlockPrompt')),
-    onSuccess: (result) => result === 'confirmed' && onUnlock(),
   });
   const { mutate: requestUnlock } = authentication;
   const isUnavailable = authentication.data === 'unavailable' || authentication.isError;
@@ -30,6 +29,10 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
     Keyboard.dismiss();
     requestUnlock();
   }, [requestUnlock]);
+
+  useEffect(() => {
+    if (authentication.data === 'confirmed') onUnlock();
+  }, [authentication.data, onUnlock]);
 
   return (
     <ModalLayer isTopmost onRequestClose={() => BackHandler.exitApp()}>

@@ -70,7 +70,7 @@ export function SubmissionItem({ submission, onAction }: SubmissionItemProps) {
         hasDiagnostic && submission.errorText,
       )}
     >
-      <SubmissionActions title={title} actions={actions} onAction={onAction} />
+      <SubmissionActions key={submission.id} title={title} actions={actions} onAction={onAction} />
     </ExplainedRow>
   );
 }
