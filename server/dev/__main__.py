@@ -77,6 +77,8 @@ async def announce_start(sessions: SessionFactory, sage: SageStandIn, api_url: s
             f"  {login.role + ' login':19}{login.user_name} / {login.password}"
             for login in load_logins()
         ),
+        "For a phone: run `npm run dev:lan`, scan Expo's QR code with Expo Go, and sign in with",
+        "the IP address that Expo prints and the server's port.",
     ]
     print("\n".join(lines), flush=True)
 
