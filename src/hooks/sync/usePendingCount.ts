@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useServices } from '@/hooks/useServices';
 import { subscribeToPendingCount } from '@/lib/sync/pendingSocket';
 import { loadCursor } from '@/lib/sync/pull';
@@ -15,13 +14,12 @@ import { useOutbox } from './useOutbox';
 
 /** Keeps the badge's count current between syncs, and fetches results as they arrive. */
 export function usePendingCount(requestSync: RequestSync): void {
-  const { serverUrl } = useAccount();
+  const { serverUrl, database } = useAccount();
   const { openWebSocket } = useServices();
   const token = useSession((session) => session.token);
   const isIdle = useSyncStatus((status) => status.activeSyncCount === 0);
   const canReachServer = useCanReachServer();
   const { isAwaitingResults } = useOutbox();
-  const { data: cursor } = useLocalQuery(['cursor'], loadCursor);
 
   const handleCount = useEffectEvent(async (pendingCount: number) => {
     const hasRisen = pendingCount > useSyncStatus.getState().pendingCount;
@@ -32,8 +30,12 @@ export function usePendingCount(requestSync: RequestSync): void {
   });
 
   useEffect(() => {
-    if (!canReachServer || !isIdle || !token || !cursor) return;
+    if (!canReachServer || !isIdle || !token) return;
     const onCount = (count: number) => void handleCount(count);
-    return subscribeToPendingCount({ serverUrl, token, cursor, openWebSocket, onCount });
-  }, [canReachServer, isIdle, serverUrl, token, cursor, openWebSocket]);
+    // Read directly: right after a sync, a cached query still holds the previous cursor.
+    const subscription = loadCursor(database).then((cursor) =>
+      cursor ? subscribeToPendingCount({ serverUrl, token, cursor, openWebSocket, onCount }) : null,
+    );
+    return () => void subscription.then((unsubscribe) => unsubscribe?.());
+  }, [canReachServer, isIdle, serverUrl, token, database, openWebSocket]);
 }
