@@ -31,7 +31,7 @@ async function updateRandomRow(
   await deployment.sage.upsertRows(table, [{ ...row, ...values }]);
 }
 
-/** Each starts with a round. The ERP's faults are cleared when the round ends. */
+/** Each starts with a round, and the ERP's faults are cleared when the round ends. */
 export const FAULTS: Record<string, Disturbance> = {
   async killWorker({ deployment, random }) {
     await deployment.sage.setFaults(SLOW_CALL);

@@ -9,7 +9,12 @@ import { loadDraftItems } from '@/lib/db/draftDefaults';
 import { deletePendingCustomer, savePendingCustomer } from '@/lib/db/pendingCustomers';
 import { acceptPriceChanges } from '@/lib/db/priceAcceptance';
 import { pendingCustomers, type TransactionRecord, transactions } from '@/lib/db/schema';
-import { deleteTransaction, reopenTransaction, requeueTransaction } from '@/lib/db/transactions';
+import {
+  deleteTransaction,
+  findTransaction,
+  reopenTransaction,
+  requeueTransaction,
+} from '@/lib/db/transactions';
 
 import { submitDraft } from './drafts';
 import { type Actor, VALID_POSTAL_CODE } from './entryActions';
@@ -30,10 +35,15 @@ const editRecord: FollowUp = async ({ device, random, ledger }, { localId }) => 
   if (await submitDraft(database, draft)) ledger.recordSave(device, draft);
 };
 
-const acceptPrices: FollowUp = async ({ device, ledger }, record) => {
-  if (!(await acceptPriceChanges(device.database, record.localId))) return;
+const acceptPrices: FollowUp = async ({ device, ledger }, { localId }) => {
+  // One transaction, so that a pull cannot change the prices between showing and accepting them.
+  const record = await device.database.transaction(async (transaction) => {
+    const shownRecord = await findTransaction(transaction, localId);
+    return (await acceptPriceChanges(transaction, localId)) && shownRecord;
+  });
+  if (!record) return;
   const lines = applyPriceChanges(record.lines, record.priceChanges);
-  ledger.recordSave(device, applyDraftChanges(draftSchema.parse(record), { lines }));
+  ledger.recordSave(device, { ...draftSchema.parse(record), lines });
 };
 
 const deleteRecord: FollowUp = async ({ device, ledger }, { localId }) => {

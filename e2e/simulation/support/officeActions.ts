@@ -37,9 +37,14 @@ async function chooseResolution(
   return erpNumber ? { action: 'link', erpNumber } : { action: 'createNew' };
 }
 
-export async function resolveSubmissions(environment: Environment): Promise<void> {
+export async function resolveSubmissions(
+  environment: Environment,
+  states: AdminSubmission['state'][],
+): Promise<void> {
   const { office, random, ledger } = environment;
-  const submissions = (await office.listSubmissions()).filter(({ state }) => state !== 'queued');
+  const submissions = (await office.listSubmissions()).filter(({ state }) =>
+    states.includes(state),
+  );
   for (const submission of random.drawSample(submissions, RESOLUTIONS_PER_VISIT)) {
     const resolution = await chooseResolution(environment, submission);
     await office
@@ -72,5 +77,5 @@ export async function expireAttempts({ deployment }: Environment): Promise<void>
     WHERE state = 'queued' AND error_code = 'outcome_unknown' RETURNING id`);
   await deployment.queryRows(`
     UPDATE card_payments SET created_at = now() - interval '1 hour'
-    WHERE status = 'pending' AND NOT is_gateway_call_finished RETURNING id`);
+    WHERE status = 'pending' AND created_at < now() - interval '20 seconds' RETURNING id`);
 }

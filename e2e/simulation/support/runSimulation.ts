@@ -61,25 +61,31 @@ async function runUserSession(actor: Actor, transactionCount: number): Promise<v
   if (sync.status === 'fulfilled' && sync.value.error) ignoreRefusal(sync.value.error);
 }
 
-/** Runs the devices, one fault, two ERP edits and the administrator at the same time. */
+/** The faults take turns, so that even a short run has each of them. */
+async function applyDisturbances(environment: Environment, roundIndex: number): Promise<void> {
+  const faults = Object.entries(FAULTS);
+  const disturbances = [
+    ...faults.filter((_, index) => index === roundIndex % faults.length),
+    ...environment.random.drawSample(Object.entries(ERP_EDITS), 2),
+  ];
+  for (const [name, applyDisturbance] of disturbances) {
+    await applyDisturbance(environment);
+    environment.ledger.countEvent(name);
+  }
+}
+
+/** Runs the devices, the disturbances and the administrator at the same time. */
 async function runRound(
   environment: Environment,
   actors: Actor[],
   roundIndex: number,
   transactionCount: number,
 ): Promise<void> {
-  const faults = Object.entries(FAULTS);
-  const edits = Object.entries(ERP_EDITS);
-  const disturbances = [
-    ...faults.filter((_, index) => index === roundIndex % faults.length),
-    ...environment.random.drawSample(edits, 2),
-  ];
   await Promise.all([
     ...actors.map((actor) => runUserSession(actor, transactionCount)),
-    ...disturbances.map(([, disturb]) => disturb(environment)),
-    resolveSubmissions(environment).catch(ignoreRefusal),
+    applyDisturbances(environment, roundIndex),
+    resolveSubmissions(environment, ['hold', 'failed', 'review']).catch(ignoreRefusal),
   ]);
-  for (const [name] of disturbances) environment.ledger.countEvent(name);
   await environment.deployment.sage.setFaults({});
   await expireAttempts(environment);
   await resolvePayments(environment).catch(ignoreRefusal);

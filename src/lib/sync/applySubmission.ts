@@ -70,7 +70,15 @@ async function applySubmission(
     submission.kind === 'customer'
       ? await database.select().from(pendingCustomers).where(isRecord).get()
       : await database.select().from(transactions).where(isRecord).get();
-  if (!record || !isApplicable(record, submission)) return null;
+  if (!record) return null;
+  if (!isApplicable(record, submission)) {
+    // An older version is booked, and no pull repeats that. The queued one can no longer be
+    // edited, so it is pushed, and the answer says whether its content differs.
+    if (submission.state === 'synced' && record.state === 'queued') {
+      await database.update(table).set({ sentVersion: record.version }).where(isRecord);
+    }
+    return null;
+  }
   if (submission.state === 'cancelled' && record.isCancelled) {
     await database.delete(table).where(isRecord);
     return null;

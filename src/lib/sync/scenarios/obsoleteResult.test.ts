@@ -2,7 +2,7 @@ import { buildSubmission } from '@dev/testing/factories';
 import { createSyncFixture, loadStates, queueOrders } from '@dev/testing/sync';
 
 import type { SubmissionRow } from '@/lib/api/generated';
-import { findTransaction } from '@/lib/db/transactions';
+import { findTransaction, reopenTransaction } from '@/lib/db/transactions';
 
 const FAILURE = { state: 'failed', erpNumber: null, errorCode: 'erp_rejected' } as const;
 
@@ -65,4 +65,13 @@ test('a hold that the office booked is synced, and says that a later edit was no
     state: 'synced',
     errorCode: 'version_conflict',
   });
+});
+
+test('a queued edit of a hold that the office booked can no longer be reopened', async () => {
+  const { database, runSync } = await createSyncFixture([buildResultPage({ version: 1 })]);
+  await queueOrders(database, ['A'], { version: 2, sentVersion: 1 });
+
+  await runSync({ scope: 'transactions', isPullOnly: true });
+
+  expect(await reopenTransaction(database, 'A')).toBeNull();
 });
