@@ -2,8 +2,9 @@ import BetterSqlite from 'better-sqlite3';
 
 import type { SqliteConnection } from '@/lib/db/database';
 
-export function openNodeSqlite(filePath = ':memory:'): SqliteConnection {
-  const connection = new BetterSqlite(filePath);
+export function wrapConnection(connection: BetterSqlite.Database): SqliteConnection {
+  // expo-sqlite is compiled with this default.
+  connection.pragma('temp_store = MEMORY');
   return {
     async execute(sql, params) {
       const statement = connection.prepare<unknown[], unknown[]>(sql);
@@ -15,4 +16,8 @@ export function openNodeSqlite(filePath = ':memory:'): SqliteConnection {
       connection.close();
     },
   };
+}
+
+export function openNodeSqlite(filePath = ':memory:'): SqliteConnection {
+  return wrapConnection(new BetterSqlite(filePath));
 }

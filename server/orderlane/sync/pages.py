@@ -1,10 +1,14 @@
 """Reads one table's part of a page. PostgreSQL builds the JSON, twice as fast as Pydantic."""
 
+from functools import cache
 from typing import Any, NamedTuple
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Numeric, Text, cast, func, select
+from sqlalchemy import ColumnElement, Numeric, Select, Text, cast, func, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
 
+from orderlane.schemas import ApiModel
+from orderlane.sync.models import SyncedModel
 from orderlane.sync.snapshot import Snapshot
 from orderlane.sync.tables import SyncedTable
 
@@ -24,38 +28,36 @@ def convert_to_wire_column(column: ColumnElement[Any], name: str) -> ColumnEleme
     return value.label(to_camel(name))
 
 
+@cache
+def select_wire_rows(model: type[SyncedModel], schema: type[ApiModel]) -> Select[Any]:
+    """Select the rows of `model` in cursor order, with the fields of `schema` as one record."""
+    columns = (
+        convert_to_wire_column(model.__table__.c[name], name) for name in schema.model_fields
+    )
+    wire_row = select(*columns).correlate(model).lateral("wire_row")
+    return (
+        select(wire_row.table_valued().label("fields"), model.revision, model.id, model.is_deleted)
+        .select_from(model)
+        .join(wire_row, true())
+        .order_by(model.revision, model.id)
+    )
+
+
 async def read_table_page(snapshot: Snapshot, table: SyncedTable, limit: int) -> TablePage | None:
     """Return up to `limit` rows after the table's position, or None when there are none."""
     if not snapshot.has_changes(table):
         return None
-    model, field_names = table.model, table.schema.model_fields
-    column_names = dict.fromkeys([*field_names, "revision", "is_deleted"])
-    page = (
-        select(*(model.__table__.c[name] for name in column_names))
-        .where(*snapshot.build_conditions(table))
-        .order_by(model.revision, model.id)
-        .limit(limit)
-        .cte("page")
-    )
-    live_rows = (
-        select(*(convert_to_wire_column(page.c[name], name) for name in field_names))
-        .where(~page.c.is_deleted)
-        .subquery("live_rows")
-    )
-    last_row = (
-        select(page.c.revision, page.c.id)
-        .order_by(page.c.revision.desc(), page.c.id.desc())
-        .limit(1)
-        .subquery("last_row")
-    )
+    rows = select_wire_rows(table.model, table.schema).where(*snapshot.build_conditions(table))
+    page = rows.limit(limit).subquery("page").c
+    descending_ids = array_agg(aggregate_order_by(page.id, page.revision.desc(), page.id.desc()))
     result = await snapshot.session.execute(
         select(
-            select(cast(func.json_agg(live_rows.table_valued()), Text)).scalar_subquery(),
-            select(func.array_agg(page.c.id)).where(page.c.is_deleted).scalar_subquery(),
-            select(func.count()).select_from(page).scalar_subquery(),
-            last_row.c.revision,
-            last_row.c.id,
+            cast(func.array_to_json(func.array_agg(page.fields).filter(~page.is_deleted)), Text),
+            func.array_agg(page.id).filter(page.is_deleted),
+            func.count(),
+            func.max(page.revision),
+            descending_ids[1],
         )
     )
-    row = result.one_or_none()
-    return TablePage(*row) if row else None
+    table_page = TablePage(*result.one())
+    return table_page if table_page.row_count else None

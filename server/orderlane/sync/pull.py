@@ -60,7 +60,7 @@ def serialize_response(metadata: PullMetadata, rows_json: dict[str, str]) -> str
     """Return a `PullResponse` without parsing the JSON that PostgreSQL built."""
     changes = ",".join(f'"{name}":{rows}' for name, rows in rows_json.items())
     metadata_members = metadata.model_dump_json(by_alias=True).removeprefix("{")
-    return '{"changes":{' + changes + "}," + metadata_members
+    return f'{{"changes":{{{changes}}},{metadata_members}'
 
 
 async def pull_page(

@@ -45,7 +45,7 @@ async def load_scope_hashes(session: AsyncSession, user: User, database_id: UUID
     digests = await load_id_set_digests(session, user)
     scope_hashes = {}
     for table in SYNCED_TABLES:
-        parts = [str(database_id), user.id, *table.schema.model_fields]
+        parts = [str(database_id), user.id, *table.field_names]
         if table.filters:
             parts += sorted(user.permissions)
         for row_filter in table.filters:

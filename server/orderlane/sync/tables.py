@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from pydantic.alias_generators import to_camel
 
@@ -82,9 +83,13 @@ class SyncedTable:
     schema: type[ApiModel]
     filters: Sequence[RowFilter] = ()
 
-    @property
+    @cached_property
     def name(self) -> str:
         return to_camel(self.model.__tablename__)
+
+    @cached_property
+    def field_names(self) -> list[str]:
+        return list(self.schema.model_fields)
 
 
 def list_memo_filters(model: type[Memo | ExtraField]) -> list[RowFilter]:

@@ -15,10 +15,13 @@ interface ApiClientOptions {
 /** Longer than the 20 seconds for which the server holds a push. */
 const REQUEST_TIMEOUT_MS = 30_000;
 
-/** A captive portal answers any request with status 200 and an HTML page. */
+/**
+ * A captive portal answers any request with status 200 and an HTML page. A caller that asks for
+ * text validates it.
+ */
 function requireApiResponse(response: AxiosResponse): AxiosResponse {
-  const hasNoContent = response.status === 204;
-  if (hasNoContent || (typeof response.data === 'object' && response.data !== null))
+  const isUnparsed = response.status === 204 || response.config.responseType === 'text';
+  if (isUnparsed || (typeof response.data === 'object' && response.data !== null))
     return response;
   throw new AppError('server_unreachable', `The response to ${response.config.url} is not JSON.`);
 }

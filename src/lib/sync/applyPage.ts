@@ -1,6 +1,5 @@
 import { and, eq, lte } from 'drizzle-orm';
 
-import type { PullResponse } from '@/lib/api/generated';
 import type { Database } from '@/lib/db/database';
 import { syncState, transactions } from '@/lib/db/schema';
 
@@ -8,18 +7,18 @@ import { applySubmissions } from './applySubmission';
 import { deleteRows, upsertRows } from './bulkWrite';
 import type { RecordResult, SyncScope } from './report';
 import { finishReset, markRowsFresh, startReset } from './resets';
+import { selectStagedRows, type StagedPage } from './stagedPage';
 import { STORED_TABLE_NAMES, type StoredTableName, SYNCED_TABLES } from './tables';
 
 async function applyTableChanges(
   database: Database,
-  page: PullResponse,
+  page: StagedPage,
   tableName: StoredTableName,
 ): Promise<void> {
-  const rows = page.changes[tableName] ?? [];
   if (page.startedResets.includes(tableName)) await startReset(database, tableName);
-  if (rows.length > 0) {
-    await upsertRows(database, SYNCED_TABLES[tableName], rows);
-    await markRowsFresh(database, tableName, rows);
+  if (page.rowCounts[tableName]) {
+    await upsertRows(database, SYNCED_TABLES[tableName], selectStagedRows(tableName));
+    await markRowsFresh(database, tableName);
   }
   const deletedIds = [
     ...(page.deletions.find(({ table }) => table === tableName)?.ids ?? []),
@@ -39,7 +38,7 @@ async function markTransactionsPulled(database: Database, revision: number): Pro
 
 async function saveSyncState(
   database: Database,
-  { cursor, hasMore, pendingCount, erpRefreshedAt }: PullResponse,
+  { cursor, hasMore, pendingCount, erpRefreshedAt }: StagedPage,
   scope: SyncScope,
 ): Promise<void> {
   const now = new Date().toISOString();
@@ -59,12 +58,12 @@ async function saveSyncState(
 /** Commits the rows of `page` together with its cursor. */
 export function applyPage(
   database: Database,
-  page: PullResponse,
+  page: StagedPage,
   scope: SyncScope,
 ): Promise<RecordResult[]> {
   return database.transaction(async (transaction) => {
     for (const name of STORED_TABLE_NAMES) await applyTableChanges(transaction, page, name);
-    const results = await applySubmissions(transaction, page.changes.submissions ?? []);
+    const results = await applySubmissions(transaction, page.submissions);
     if (page.documentsRevision !== null) {
       await markTransactionsPulled(transaction, page.documentsRevision);
     }

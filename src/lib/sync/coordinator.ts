@@ -1,6 +1,6 @@
 import type { Account } from '@/lib/account';
 import { toAppError } from '@/lib/api/errors';
-import type { PullResponse, UserRow } from '@/lib/api/generated';
+import type { UserRow } from '@/lib/api/generated';
 
 import { applyPage } from './applyPage';
 import { pullPages } from './pull';
@@ -15,6 +15,7 @@ import {
   type SyncReport,
   type SyncScope,
 } from './report';
+import type { StagedPage } from './stagedPage';
 
 export interface SyncRequest {
   scope: SyncScope;
@@ -51,9 +52,9 @@ async function performSync(
     updateReport(addResults(report, results));
   }
 
-  async function handlePage(page: PullResponse) {
+  async function handlePage(page: StagedPage) {
     // Before the commit, so that a crash cannot leave the session older than the cursor.
-    page.changes.users?.forEach((user) => listener.onUserPulled(user));
+    page.users.forEach((user) => listener.onUserPulled(user));
     handleResults(await applyPage(account.database, page, scope));
     updateReport(addPage(report, page));
   }

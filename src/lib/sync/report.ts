@@ -1,7 +1,8 @@
 import type { TransactionType } from '@/domain/draft';
 import type { AppError } from '@/lib/api/errors';
-import type { ErrorCode, PullChangesData, PullResponse } from '@/lib/api/generated';
+import type { ErrorCode, PullChangesData } from '@/lib/api/generated';
 
+import type { StagedPage } from './stagedPage';
 import { STORED_TABLE_NAMES, type StoredTableName } from './tables';
 
 export type SyncScope = NonNullable<NonNullable<PullChangesData['query']>['scope']>;
@@ -51,11 +52,11 @@ export function addResults(report: SyncReport, results: RecordResult[]): SyncRep
   return { ...report, results: [...new Map(entries).values()] };
 }
 
-export function addPage(report: SyncReport, page: PullResponse): SyncReport {
+export function addPage(report: SyncReport, page: StagedPage): SyncReport {
   const rowCounts = { ...report.rowCounts };
   for (const name of STORED_TABLE_NAMES) {
     const deletedCount = page.deletions.find(({ table }) => table === name)?.ids.length ?? 0;
-    rowCounts[name] = (rowCounts[name] ?? 0) + (page.changes[name]?.length ?? 0) + deletedCount;
+    rowCounts[name] = (rowCounts[name] ?? 0) + (page.rowCounts[name] ?? 0) + deletedCount;
   }
   const { remainingCount, pendingCount } = page;
   return { ...report, rowCounts, remainingCount, pendingCount };
