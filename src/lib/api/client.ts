@@ -21,8 +21,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
  */
 function requireApiResponse(response: AxiosResponse): AxiosResponse {
   const isUnparsed = response.status === 204 || response.config.responseType === 'text';
-  if (isUnparsed || (typeof response.data === 'object' && response.data !== null))
-    return response;
+  if (isUnparsed || (typeof response.data === 'object' && response.data !== null)) return response;
   throw new AppError('server_unreachable', `The response to ${response.config.url} is not JSON.`);
 }
 

@@ -16,10 +16,7 @@ export async function startReset(database: Database, tableName: StoredTableName)
 }
 
 /** Removes the staged page's rows from the stale ones. */
-export async function markRowsFresh(
-  database: Database,
-  tableName: StoredTableName,
-): Promise<void> {
+export async function markRowsFresh(database: Database, tableName: StoredTableName): Promise<void> {
   const isInTable = eq(staleRows.tableName, tableName);
   if (!(await database.select().from(staleRows).where(isInTable).limit(1).get())) return;
   const ids = sql`(SELECT value ->> '$.id' FROM ${selectStagedRows(tableName)})`;

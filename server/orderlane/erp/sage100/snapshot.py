@@ -1,11 +1,12 @@
 """The rows of one read, joined in a temporary file so that memory does not grow with them."""
 
-import json
 import sqlite3
 from collections.abc import Iterable, Iterator
 from datetime import date
 from heapq import merge
 from itertools import groupby
+
+from pydantic_core import from_json, to_json
 
 from orderlane.erp.connection import ErpConfig
 from orderlane.erp.sage100.assumptions import OPTIONAL_TABLES
@@ -33,9 +34,9 @@ def get_key(table: str, record: Record) -> list[str]:
     return [record.get_text(column) for column in TABLE_KEYS[table]]
 
 
-def encode_record(table: str, record: Record) -> tuple[str, str, str | None, str]:
+def encode_record(table: str, record: Record) -> tuple[str, str, str | None, bytes]:
     customer = encode_key(map(record.get_text, CUSTOMER)) if table in INVOICE_TABLES else None
-    return table, encode_key(get_key(table, record)), customer, json.dumps(record)
+    return table, encode_key(get_key(table, record)), customer, to_json(record)
 
 
 class Snapshot:
@@ -82,7 +83,7 @@ class Snapshot:
             "SELECT record FROM records WHERE table_name = ? AND key BETWEEN ? AND ? ORDER BY key",
             (table, prefix, prefix + MAX_CHARACTER),
         )
-        return (Record(json.loads(record)) for (record,) in rows)
+        return (Record(from_json(record)) for (record,) in rows)
 
     def iterate_column(self, table: str, column: str) -> Iterator[str]:
         return (record.get_text(column) for record in self.iterate(table))
@@ -99,11 +100,11 @@ class Snapshot:
             " WHERE table_name = ? AND customer = ? ORDER BY key",
             (table, encode_key([division, number])),
         )
-        return (Record(json.loads(record)) for (record,) in rows)
+        return (Record(from_json(record)) for (record,) in rows)
 
     def find(self, table: str, *key: str) -> Record:
         """Return the row with `key`, or an empty record."""
         row = self.database.execute(
             "SELECT record FROM records WHERE table_name = ? AND key = ?", (table, encode_key(key))
         ).fetchone()
-        return Record(json.loads(row[0]) if row else {})
+        return Record(from_json(row[0]) if row else {})

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterable, Iterator
 from decimal import Decimal
+from functools import lru_cache
 
 from orderlane.decimals import round_decimal
 from orderlane.erp.datasets import InvalidRow, MirrorWarning, ReadResult
@@ -49,6 +50,7 @@ def find_local_id(snapshot: Snapshot, record: Record) -> str | None:
     return decode_idempotency_key(record.get_text(snapshot.config.idempotency_key_field))
 
 
+@lru_cache(maxsize=1024)
 def normalize_quantity(value: Decimal) -> Decimal:
     """Drop trailing zeros, whose count differs between SData and SQL."""
     return round_decimal(value, MAX_DECIMAL_PLACES).normalize() + 0
