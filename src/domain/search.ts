@@ -28,10 +28,15 @@ export function parseQuery(query: string): QueryWord[] {
 
 /** Applies the search index's rule to a `text` that is in memory. */
 export function matchesSearch(query: string, text: string): boolean {
-  const textWords = removeAccents(text).split(WORD_SEPARATOR).map(splitTokens);
+  const words = parseQuery(removeAccents(query));
+  const plainText = removeAccents(text);
+  // Most texts fail this check, which costs a fraction of splitting them into words.
+  const joinedTokens = splitTokens(plainText).join('');
+  if (!words.every(({ prefix }) => joinedTokens.includes(prefix))) return false;
+  const textWords = plainText.split(WORD_SEPARATOR).map(splitTokens);
   const textTokens = textWords.flatMap((tokens) => [...tokens, tokens.join('')]);
   const hasPrefix = (prefix: string) => textTokens.some((token) => token.startsWith(prefix));
-  return parseQuery(removeAccents(query)).every(
+  return words.every(
     ({ wholeTokens, prefix }) =>
       (wholeTokens.every((token) => textTokens.includes(token)) && hasPrefix(prefix)) ||
       hasPrefix(wholeTokens.join('') + prefix),

@@ -1,5 +1,7 @@
 export type TransactionState = 'draft' | 'queued' | 'hold' | 'syncing' | 'synced' | 'failed';
 
+export const UNSYNCED_STATES = ['draft', 'queued', 'syncing', 'hold', 'failed'] as const;
+
 interface PushState {
   state: TransactionState;
   version: number;

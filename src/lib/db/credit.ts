@@ -60,6 +60,7 @@ export async function loadCreditAccount(
       and(
         inArray(transactions.customerId, memberIds),
         inArray(state, COMMITTED_STATES),
+        eq(isPulled, false),
         eq(transactions.isCancelled, false),
         ne(transactions.localId, excludedLocalId),
       ),

@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, gt, min } from 'drizzle-orm';
 
 import { isEditable } from '@/domain/transactionStates';
 
@@ -83,10 +83,20 @@ export function deletePendingCustomer(
 
 /** The ERP has no table of price levels, so these are the ones that customers and rules use. */
 export async function listPriceLevels(database: Database): Promise<string[]> {
-  const rows = await database
-    .select({ level: priceRules.priceLevel })
-    .from(priceRules)
-    .where(ne(priceRules.priceLevel, ''))
-    .union(database.select({ level: customers.priceLevel }).from(customers));
-  return rows.flatMap(({ level }) => level || []).sort();
+  const levels = new Set<string>();
+  for (const table of [priceRules, customers]) {
+    // One index lookup for each level, where DISTINCT would read every row.
+    const findLevelAfter = async (level: string) =>
+      (
+        await database
+          .select({ level: min(table.priceLevel) })
+          .from(table)
+          .where(gt(table.priceLevel, level))
+          .get()
+      )?.level;
+    for (let level = await findLevelAfter(''); level; level = await findLevelAfter(level)) {
+      levels.add(level);
+    }
+  }
+  return [...levels].sort();
 }

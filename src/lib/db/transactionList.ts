@@ -1,26 +1,48 @@
-import { and, count, desc, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { COMMITTED_STATES } from '@/domain/credit';
 import { matchesSearch } from '@/domain/search';
-import type { TransactionState } from '@/domain/transactionStates';
+import { type TransactionState, UNSYNCED_STATES } from '@/domain/transactionStates';
 
 import type { Database } from './database';
-import { type TransactionRecord, transactions } from './schema';
+import { type TransactionRecord, transactions, URGENCY } from './schema';
 
 export type TransactionSummary = Omit<TransactionRecord, 'lines' | 'signature'>;
-export type TransactionFilter = keyof typeof FILTER_STATES;
+export type TransactionFilter = keyof typeof FILTER_CONDITIONS;
 
-const FILTER_STATES = {
-  all: ['draft', 'queued', 'syncing', 'hold', 'failed', 'synced'],
-  waiting: ['queued', 'syncing'],
-  hold: ['hold'],
-  failed: ['failed'],
-  draft: ['draft'],
-} satisfies Record<string, TransactionState[]>;
+const FILTER_CONDITIONS = {
+  all: undefined,
+  waiting: inArray(transactions.state, ['queued', 'syncing']),
+  hold: eq(transactions.state, 'hold'),
+  failed: eq(transactions.state, 'failed'),
+  draft: eq(transactions.state, 'draft'),
+};
 
 const { lines, signature, ...summaryColumns } = getTableColumns(transactions);
 const isListed = eq(transactions.isCancelled, false);
-const urgency = sql`CASE ${transactions.state} WHEN 'failed' THEN 0 WHEN 'hold' THEN 1 WHEN 'draft' THEN 2 ELSE 3 END`;
+const LIST_ORDER = [URGENCY, desc(transactions.savedAt)];
+
+/** Reads only the searched columns, and stops at the match that ends the page. */
+async function findMatchingIds(
+  database: Database,
+  condition: SQL | undefined,
+  searchText: string,
+  maxCount: number,
+): Promise<string[]> {
+  const { localId, customerName, customerId, erpNumber, po } = transactions;
+  const text = sql<string>`concat_ws(' ', ${customerName}, ${customerId}, ${erpNumber}, ltrim(${erpNumber}, '0'), ${po})`;
+  const rows = await database
+    .select({ localId, text })
+    .from(transactions)
+    .where(condition)
+    .orderBy(...LIST_ORDER);
+  const matchingIds: string[] = [];
+  for (const row of rows) {
+    if (matchingIds.length === maxCount) break;
+    if (matchesSearch(searchText, row.text)) matchingIds.push(row.localId);
+  }
+  return matchingIds;
+}
 
 /** Lists what needs attention first, and then the newest. */
 export async function listTransactions(
@@ -28,29 +50,24 @@ export async function listTransactions(
   { filter, searchText }: { filter: TransactionFilter; searchText: string },
   { limit, offset }: { limit: number; offset: number },
 ): Promise<TransactionSummary[]> {
-  const query = database
-    .select(summaryColumns)
-    .from(transactions)
-    .where(and(isListed, inArray(transactions.state, FILTER_STATES[filter])))
-    .orderBy(urgency, desc(transactions.savedAt));
-  if (searchText.trim() === '') return query.limit(limit).offset(offset);
+  const selectRows = (condition: SQL | undefined) =>
+    database
+      .select(summaryColumns)
+      .from(transactions)
+      .where(condition)
+      .orderBy(...LIST_ORDER);
+  const isInFilter = and(isListed, FILTER_CONDITIONS[filter]);
+  if (searchText.trim() === '') return selectRows(isInFilter).limit(limit).offset(offset);
 
-  const matches = (await query).filter(({ customerName, customerId, erpNumber, po }) =>
-    matchesSearch(
-      searchText,
-      [customerName, customerId, erpNumber, erpNumber?.replace(/^0+/, ''), po].join(' '),
-    ),
-  );
-  return matches.slice(offset, offset + limit);
+  const matchingIds = await findMatchingIds(database, isInFilter, searchText, offset + limit);
+  return selectRows(inArray(transactions.localId, matchingIds.slice(offset)));
 }
 
 export async function countUnsyncedTransactions(database: Database) {
   const rows = await database
     .select({ state: transactions.state, recordCount: count() })
     .from(transactions)
-    .where(
-      and(isListed, inArray(transactions.state, ['draft', 'queued', 'syncing', 'hold', 'failed'])),
-    )
+    .where(and(isListed, inArray(transactions.state, UNSYNCED_STATES)))
     .groupBy(transactions.state);
   const getCount = (state: TransactionState) =>
     rows.find((row) => row.state === state)?.recordCount ?? 0;
@@ -65,8 +82,10 @@ export async function countUnsyncedTransactions(database: Database) {
 /** Lists the queued and synced records that were saved at `instant` or later. */
 export function listCommittedSince(database: Database, instant: string) {
   const { type, savedAt, totals, bookedTotal } = transactions;
+  // The plus sign makes SQLite use the index on `savedAt`: most rows have a committed state.
+  const isCommitted = inArray(sql`+${transactions.state}`, COMMITTED_STATES);
   return database
     .select({ type, savedAt, totals, bookedTotal })
     .from(transactions)
-    .where(and(isListed, gte(savedAt, instant), inArray(transactions.state, COMMITTED_STATES)));
+    .where(and(isListed, gte(savedAt, instant), isCommitted));
 }

@@ -1,4 +1,6 @@
-import { ne } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
+
+import { UNSYNCED_STATES } from '@/domain/transactionStates';
 
 import type { Database } from './database';
 import { pendingCustomers, signatures, transactions } from './schema';
@@ -7,7 +9,7 @@ import { pendingCustomers, signatures, transactions } from './schema';
 export async function countUnsentWork(database: Database): Promise<number> {
   const counts = await Promise.all(
     [transactions, pendingCustomers, signatures].map((table) =>
-      database.$count(table, ne(table.state, 'synced')),
+      database.$count(table, inArray(table.state, UNSYNCED_STATES)),
     ),
   );
   return counts.reduce((total, count) => total + count);

@@ -95,6 +95,7 @@ CREATE TABLE `customers` (
 --> statement-breakpoint
 CREATE INDEX `customers_by_name` ON `customers` ("name" collate nocase);--> statement-breakpoint
 CREATE INDEX `customers_by_national_account_id` ON `customers` (`nationalAccountId`);--> statement-breakpoint
+CREATE INDEX `customers_by_price_level` ON `customers` (`priceLevel`);--> statement-breakpoint
 CREATE INDEX `customers_by_local_id` ON `customers` (`localId`) WHERE "customers"."localId" is not null;--> statement-breakpoint
 CREATE TABLE `purchase_history` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -155,9 +156,9 @@ CREATE TABLE `documents` (
 --> statement-breakpoint
 CREATE INDEX `documents_by_customer_id` ON `documents` (`customerId`);--> statement-breakpoint
 CREATE INDEX `documents_by_bill_to_customer_id` ON `documents` (`billToCustomerId`);--> statement-breakpoint
-CREATE INDEX `open_orders_by_date` ON `documents` (`date`,`number`) WHERE kind in ('order', 'quote');--> statement-breakpoint
-CREATE INDEX `open_invoices_by_due_date` ON `documents` (`dueDate`,`number`) WHERE kind in ('invoice', 'creditMemo') and status <> 'paid';--> statement-breakpoint
-CREATE INDEX `paid_invoices_by_date` ON `documents` (`date`,`number`) WHERE status = 'paid';--> statement-breakpoint
+CREATE INDEX `open_orders_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`) WHERE kind in ('order', 'quote');--> statement-breakpoint
+CREATE INDEX `open_invoices_by_due_date` ON `documents` (`dueDate`,`number`,`date`,`kind`,`status`,`total`,`balance`) WHERE kind in ('invoice', 'creditMemo') and status <> 'paid';--> statement-breakpoint
+CREATE INDEX `paid_invoices_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`) WHERE status = 'paid';--> statement-breakpoint
 CREATE TABLE `hotlist_changes` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`hotlistId` text NOT NULL,
@@ -228,6 +229,7 @@ CREATE TABLE `price_rules` (
 );
 --> statement-breakpoint
 CREATE INDEX `price_rules_by_item_code` ON `price_rules` (`itemCode`,`customerId`);--> statement-breakpoint
+CREATE INDEX `price_rules_by_price_level` ON `price_rules` (`priceLevel`) WHERE "price_rules"."priceLevel" is not null;--> statement-breakpoint
 CREATE TABLE `purchase_controls` (
 	`id` text PRIMARY KEY NOT NULL,
 	`customerId` text,
@@ -357,6 +359,9 @@ CREATE TABLE `signatures` (
 	`errorCode` text
 );
 --> statement-breakpoint
+CREATE INDEX `signatures_by_state` ON `signatures` (`state`);--> statement-breakpoint
+CREATE INDEX `signatures_by_order_number` ON `signatures` (`orderNumber`);--> statement-breakpoint
+CREATE INDEX `signatures_by_transaction_local_id` ON `signatures` (`transactionLocalId`);--> statement-breakpoint
 CREATE TABLE `transactions` (
 	`localId` text PRIMARY KEY NOT NULL,
 	`state` text NOT NULL,
@@ -400,4 +405,5 @@ CREATE TABLE `transactions` (
 --> statement-breakpoint
 CREATE INDEX `transactions_by_state` ON `transactions` (`state`,`isPulled`);--> statement-breakpoint
 CREATE INDEX `transactions_by_customer_id` ON `transactions` (`customerId`);--> statement-breakpoint
-CREATE INDEX `transactions_by_saved_at` ON `transactions` (`savedAt`);
+CREATE INDEX `transactions_by_saved_at` ON `transactions` (`savedAt`);--> statement-breakpoint
+CREATE INDEX `transactions_by_urgency` ON `transactions` (case state when 'failed' then 0 when 'hold' then 1 when 'draft' then 2 else 3 end,"savedAt" desc);

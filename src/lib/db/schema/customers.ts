@@ -31,6 +31,7 @@ export const customers = sqliteTable(
   (table) => [
     index('customers_by_name').on(sql`${table.name} collate nocase`),
     index('customers_by_national_account_id').on(table.nationalAccountId),
+    index('customers_by_price_level').on(table.priceLevel),
     index('customers_by_local_id')
       .on(table.localId)
       .where(sql`${table.localId} is not null`),

@@ -33,11 +33,21 @@ export const documents = sqliteTable(
     localId: text(),
     lines: text({ mode: 'json' }).$type<DocumentRow['lines']>().notNull(),
   },
-  (table) => [
-    index('documents_by_customer_id').on(table.customerId),
-    index('documents_by_bill_to_customer_id').on(table.billToCustomerId),
-    index('open_orders_by_date').on(table.date, table.number).where(IS_OPEN_ORDER),
-    index('open_invoices_by_due_date').on(table.dueDate, table.number).where(IS_OPEN_INVOICE),
-    index('paid_invoices_by_date').on(table.date, table.number).where(IS_PAID_INVOICE),
-  ],
+  ({ customerId, billToCustomerId, date, dueDate, number, kind, status, total, balance }) => {
+    // A list's filters and totals read only its index, and not the rows with their lines.
+    const filteredColumns = [kind, status, total, balance];
+    return [
+      index('documents_by_customer_id').on(customerId),
+      index('documents_by_bill_to_customer_id').on(billToCustomerId),
+      index('open_orders_by_date')
+        .on(date, number, dueDate, ...filteredColumns)
+        .where(IS_OPEN_ORDER),
+      index('open_invoices_by_due_date')
+        .on(dueDate, number, date, ...filteredColumns)
+        .where(IS_OPEN_INVOICE),
+      index('paid_invoices_by_date')
+        .on(date, number, dueDate, ...filteredColumns)
+        .where(IS_PAID_INVOICE),
+    ];
+  },
 );

@@ -68,7 +68,12 @@ export const priceRules = sqliteTable(
     startDate: text(),
     endDate: text(),
   },
-  (table) => [index('price_rules_by_item_code').on(table.itemCode, table.customerId)],
+  (table) => [
+    index('price_rules_by_item_code').on(table.itemCode, table.customerId),
+    index('price_rules_by_price_level')
+      .on(table.priceLevel)
+      .where(sql`${table.priceLevel} is not null`),
+  ],
 );
 
 export const priceLevelOverrides = sqliteTable(

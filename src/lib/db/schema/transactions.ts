@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Draft } from '@/domain/draft';
@@ -24,6 +25,9 @@ export const pushedRecordColumns = {
   sentAt: text(),
   syncedAt: text(),
 };
+
+/** Ranks what needs attention first. A query uses its index only by repeating it literally. */
+export const URGENCY = sql`case state when 'failed' then 0 when 'hold' then 1 when 'draft' then 2 else 3 end`;
 
 export const transactions = sqliteTable(
   'transactions',
@@ -62,22 +66,32 @@ export const transactions = sqliteTable(
     index('transactions_by_state').on(table.state, table.isPulled),
     index('transactions_by_customer_id').on(table.customerId),
     index('transactions_by_saved_at').on(table.savedAt),
+    index('transactions_by_urgency').on(URGENCY, sql`${table.savedAt} desc`),
   ],
 );
 
 /** Submitted signatures. Exactly one of `transactionLocalId` and `orderNumber` is set. */
-export const signatures = sqliteTable('signatures', {
-  id: text().primaryKey(),
-  customerId: text().notNull(),
-  transactionLocalId: text(),
-  orderNumber: text(),
-  signerName: text().notNull(),
-  signedAt: text().notNull(),
-  signedTotal: text().notNull(),
-  pngBase64: text().notNull(),
-  state: text().$type<'queued' | 'synced' | 'failed'>().notNull(),
-  errorCode: text().$type<SubmissionRow['errorCode']>(),
-});
+export const signatures = sqliteTable(
+  'signatures',
+  {
+    id: text().primaryKey(),
+    customerId: text().notNull(),
+    transactionLocalId: text(),
+    orderNumber: text(),
+    signerName: text().notNull(),
+    signedAt: text().notNull(),
+    signedTotal: text().notNull(),
+    pngBase64: text().notNull(),
+    state: text().$type<'queued' | 'synced' | 'failed'>().notNull(),
+    errorCode: text().$type<SubmissionRow['errorCode']>(),
+  },
+  (table) => [
+    // A scan of this table would read every image.
+    index('signatures_by_state').on(table.state),
+    index('signatures_by_order_number').on(table.orderNumber),
+    index('signatures_by_transaction_local_id').on(table.transactionLocalId),
+  ],
+);
 
 export type TransactionRecord = typeof transactions.$inferSelect;
 export type SignatureRecord = typeof signatures.$inferSelect;
