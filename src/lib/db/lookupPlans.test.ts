@@ -6,8 +6,12 @@ import { listCustomers } from './customerList';
 import { findCustomer } from './customers';
 import type { Database } from './database';
 import type { DocumentFilter } from './documentFilters';
-import { listDocuments } from './documents';
+import { listDocuments, summarizeDocuments } from './documents';
+import { listPriceLevels } from './pendingCustomers';
 import { fts5SearchIndex } from './search/fts5';
+import { findOrderSignature } from './signatures';
+import { listCommittedSince, listTransactions } from './transactionList';
+import { countUnsentWork } from './unsentWork';
 
 type Lookup = (database: Database) => Promise<unknown>;
 
@@ -45,6 +49,19 @@ test.each<[string, Lookup]>([
   ['paid_invoices_by_date', buildDocumentLookup('paid')],
   ['documents_by_customer_id', buildDocumentLookup('all', '01-BAYVIEW')],
   ['documents_by_customer_id', buildDocumentLookup('paid', '01-BAYVIEW')],
+  ['transactions_by_urgency', (database) => listTransactions(database, { filter: 'all', searchText: '' }, PAGE)],
+  ['transactions_by_saved_at', (database) => listCommittedSince(database, '2027-03-05')],
+  ['price_rules_by_price_level', listPriceLevels],
+  ['signatures_by_state', countUnsentWork],
+  ['signatures_by_order_number', (database) => findOrderSignature(database, '0001184', null)],
 ])('the index %s serves its lookup', async (indexName, runLookup) => {
   expect(await explainLookup(runLookup)).toContainEqual(expect.stringContaining(indexName));
+});
+
+test.each(['all', 'open', 'paid'] as const)('the totals of the filter %s read only an index', async (filter) => {
+  const query = { filter, searchText: '', today: '2027-03-12' };
+
+  const steps = await explainLookup((database) => summarizeDocuments(database, fts5SearchIndex, query));
+
+  expect(steps).toEqual([expect.stringContaining('COVERING INDEX')]);
 });

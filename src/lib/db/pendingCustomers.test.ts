@@ -1,10 +1,10 @@
 import { buildCustomerFields, buildPendingCustomer } from '@dev/testing/customerFactories';
 import { createTestDatabase } from '@dev/testing/database';
-import { buildTransaction } from '@dev/testing/factories';
+import { buildCustomer, buildTransaction } from '@dev/testing/factories';
 
 import type { Database } from './database';
-import { deletePendingCustomer, savePendingCustomer } from './pendingCustomers';
-import { pendingCustomers, transactions } from './schema';
+import { deletePendingCustomer, listPriceLevels, savePendingCustomer } from './pendingCustomers';
+import { customers, pendingCustomers, priceRules, transactions } from './schema';
 
 const REJECTED = { state: 'failed', sentVersion: 1, errorCode: 'erp_rejected' } as const;
 
@@ -74,4 +74,13 @@ test('a customer with an order cannot be deleted', async () => {
 
   expect(await deletePendingCustomer(database, 'local-1')).toBe('hasTransactions');
   expect(await listRecords()).toHaveLength(1);
+});
+
+test('the price levels are those of customers and of rules, each once', async () => {
+  const customerRows = ['3', '', '3', '1'].map((priceLevel, index) => buildCustomer({ id: `01-${index}`, priceLevel }));
+  await database.insert(customers).values(customerRows);
+  const rule = { scope: 'levelItem', method: 'fixed', value: '1', breakQty: '0' } as const;
+  await database.insert(priceRules).values(['2', null, '3'].map((priceLevel, index) => ({ ...rule, id: `${index}`, priceLevel })));
+
+  expect(await listPriceLevels(database)).toEqual(['1', '2', '3']);
 });

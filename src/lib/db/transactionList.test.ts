@@ -4,7 +4,7 @@ import { buildTransaction } from '@dev/testing/factories';
 import { transactions } from './schema';
 import { listTransactions, type TransactionFilter } from './transactionList';
 
-async function listIds(filter: TransactionFilter, searchText = '') {
+async function listIds(filter: TransactionFilter, searchText = '', page = { limit: 10, offset: 0 }) {
   const database = await createTestDatabase();
   await database
     .insert(transactions)
@@ -28,7 +28,7 @@ async function listIds(filter: TransactionFilter, searchText = '') {
       }),
       buildTransaction({ localId: 'cancelled', isCancelled: true }),
     ]);
-  const rows = await listTransactions(database, { filter, searchText }, { limit: 10, offset: 0 });
+  const rows = await listTransactions(database, { filter, searchText }, page);
   return rows.map((row) => row.localId);
 }
 
@@ -46,4 +46,8 @@ test.each([
   ['7741', 'failed'],
 ])('the search "%s" finds the %s record', async (searchText, expectedId) => {
   expect(await listIds('all', searchText)).toEqual([expectedId]);
+});
+
+test('a later page of a search continues after the earlier matches', async () => {
+  expect(await listIds('all', 'cafe', { limit: 1, offset: 1 })).toEqual(['synced']);
 });

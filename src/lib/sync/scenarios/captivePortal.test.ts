@@ -24,9 +24,14 @@ test.each([
   expect(await loadStates(database)).toEqual({ A: 'queued' });
 });
 
-test("JSON that is not the API's in answer to a pull is an unreachable server", async () => {
+test.each([
+  ["JSON that is not the API's", { login: true }],
+  ['an HTML page', '<h1>Wi-Fi</h1>'],
+  ['truncated JSON', '{"cursor":"1","changes":{"items":[{"id":'],
+  ['an empty body', ''],
+])('%s in answer to a pull is an unreachable server', async (_name, body) => {
   const { api, syncAll } = await createSyncFixture();
-  api.intercept = () => ({ status: 200, body: { login: true } });
+  api.intercept = () => ({ status: 200, body });
 
   expect((await syncAll()).error?.code).toBe('server_unreachable');
 });
