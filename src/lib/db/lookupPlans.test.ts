@@ -49,7 +49,10 @@ test.each<[string, Lookup]>([
   ['paid_invoices_by_date', buildDocumentLookup('paid')],
   ['documents_by_customer_id', buildDocumentLookup('all', '01-BAYVIEW')],
   ['documents_by_customer_id', buildDocumentLookup('paid', '01-BAYVIEW')],
-  ['transactions_by_urgency', (database) => listTransactions(database, { filter: 'all', searchText: '' }, PAGE)],
+  [
+    'transactions_by_urgency',
+    (database) => listTransactions(database, { filter: 'all', searchText: '' }, PAGE),
+  ],
   ['transactions_by_saved_at', (database) => listCommittedSince(database, '2027-03-05')],
   ['price_rules_by_price_level', listPriceLevels],
   ['signatures_by_state', countUnsentWork],
@@ -58,10 +61,15 @@ test.each<[string, Lookup]>([
   expect(await explainLookup(runLookup)).toContainEqual(expect.stringContaining(indexName));
 });
 
-test.each(['all', 'open', 'paid'] as const)('the totals of the filter %s read only an index', async (filter) => {
-  const query = { filter, searchText: '', today: '2027-03-12' };
+test.each(['all', 'open', 'paid'] as const)(
+  'the totals of the filter %s read only an index',
+  async (filter) => {
+    const query = { filter, searchText: '', today: '2027-03-12' };
 
-  const steps = await explainLookup((database) => summarizeDocuments(database, fts5SearchIndex, query));
+    const steps = await explainLookup((database) =>
+      summarizeDocuments(database, fts5SearchIndex, query),
+    );
 
-  expect(steps).toEqual([expect.stringContaining('COVERING INDEX')]);
-});
+    expect(steps).toEqual([expect.stringContaining('COVERING INDEX')]);
+  },
+);

@@ -77,10 +77,14 @@ test('a customer with an order cannot be deleted', async () => {
 });
 
 test('the price levels are those of customers and of rules, each once', async () => {
-  const customerRows = ['3', '', '3', '1'].map((priceLevel, index) => buildCustomer({ id: `01-${index}`, priceLevel }));
+  const customerRows = ['3', '', '3', '1'].map((priceLevel, index) =>
+    buildCustomer({ id: `01-${index}`, priceLevel }),
+  );
   await database.insert(customers).values(customerRows);
   const rule = { scope: 'levelItem', method: 'fixed', value: '1', breakQty: '0' } as const;
-  await database.insert(priceRules).values(['2', null, '3'].map((priceLevel, index) => ({ ...rule, id: `${index}`, priceLevel })));
+  await database
+    .insert(priceRules)
+    .values(['2', null, '3'].map((priceLevel, index) => ({ ...rule, id: `${index}`, priceLevel })));
 
   expect(await listPriceLevels(database)).toEqual(['1', '2', '3']);
 });

@@ -4,30 +4,32 @@ import { buildTransaction } from '@dev/testing/factories';
 import { transactions } from './schema';
 import { listTransactions, type TransactionFilter } from './transactionList';
 
-async function listIds(filter: TransactionFilter, searchText = '', page = { limit: 10, offset: 0 }) {
+async function listIds(
+  filter: TransactionFilter,
+  searchText = '',
+  page = { limit: 10, offset: 0 },
+) {
   const database = await createTestDatabase();
-  await database
-    .insert(transactions)
-    .values([
-      buildTransaction({
-        localId: 'synced',
-        state: 'synced',
-        erpNumber: '0001184',
-        savedAt: '2027-03-12T10:00:00Z',
-      }),
-      buildTransaction({
-        localId: 'queued',
-        customerName: 'Mercado Peña',
-        savedAt: '2027-03-12T11:00:00Z',
-      }),
-      buildTransaction({
-        localId: 'failed',
-        state: 'failed',
-        po: 'PO-7741',
-        savedAt: '2027-03-01T09:00:00Z',
-      }),
-      buildTransaction({ localId: 'cancelled', isCancelled: true }),
-    ]);
+  await database.insert(transactions).values([
+    buildTransaction({
+      localId: 'synced',
+      state: 'synced',
+      erpNumber: '0001184',
+      savedAt: '2027-03-12T10:00:00Z',
+    }),
+    buildTransaction({
+      localId: 'queued',
+      customerName: 'Mercado Peña',
+      savedAt: '2027-03-12T11:00:00Z',
+    }),
+    buildTransaction({
+      localId: 'failed',
+      state: 'failed',
+      po: 'PO-7741',
+      savedAt: '2027-03-01T09:00:00Z',
+    }),
+    buildTransaction({ localId: 'cancelled', isCancelled: true }),
+  ]);
   const rows = await listTransactions(database, { filter, searchText }, page);
   return rows.map((row) => row.localId);
 }

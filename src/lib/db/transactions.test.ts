@@ -119,16 +119,14 @@ test.each(['approved', 'pending'] as const)(
   'a record whose card payment is %s is not deleted',
   async (status) => {
     const database = await createDatabaseWith({ state: 'draft' });
-    await database
-      .insert(cardPayments)
-      .values({
-        id: 'p1',
-        transactionLocalId: localId,
-        amount: '10.00',
-        status,
-        lastFourDigits: '1111',
-        message: '',
-      });
+    await database.insert(cardPayments).values({
+      id: 'p1',
+      transactionLocalId: localId,
+      amount: '10.00',
+      status,
+      lastFourDigits: '1111',
+      message: '',
+    });
 
     await deleteTransaction(database, localId);
 
