@@ -49,7 +49,14 @@ export function buildPriceRule(overrides: Partial<PriceRuleRow>): PriceRuleRow {
 export function buildShipTo(overrides: Partial<ShipToRow> = {}): ShipToRow {
   const { id, name, address1, address2, city, state, zip, country, phone } = buildCustomer();
   return {
-    ...{ name, address1, address2, city, state, zip, country, phone },
+    name,
+    address1,
+    address2,
+    city,
+    state,
+    zip,
+    country,
+    phone,
     id: `${id}:MAIN`,
     customerId: id,
     code: 'MAIN',
@@ -114,7 +121,7 @@ export function buildOpenDocument(overrides: Partial<DocumentRow> = {}): Documen
 }
 
 /** Bayview Café, Chai at 20.00, and Vanilla Syrup at 8.00, 7.50 from 12 and 7.00 from 48. */
-export async function seedCatalog(database: Database): Promise<void> {
+export async function seedPricedCatalog(database: Database): Promise<void> {
   await database.insert(erpOptions).values(ERP_OPTIONS);
   await database.insert(warehouses).values([
     { id: '000', name: 'Portland' },
@@ -133,7 +140,7 @@ export async function seedCatalog(database: Database): Promise<void> {
 /** A seeded database and an empty draft store. */
 export async function createEditorContext(user = buildUser()): Promise<EditorContext> {
   const database = await createTestDatabase();
-  await seedCatalog(database);
+  await seedPricedCatalog(database);
   await restoreDraft('test');
   return { database, user };
 }

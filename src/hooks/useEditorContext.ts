@@ -1,7 +1,7 @@
 import { toast } from 'sonner-native';
 
 import { describeError } from '@/lib/describeError';
-import { describeRestriction } from '@/lib/describeRestriction';
+import { describeRestriction } from '@/lib/describeAvailability';
 import type { EditorContext } from '@/stores/editor/editQueue';
 import type { AddResult } from '@/stores/editor/lineEdits';
 

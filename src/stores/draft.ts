@@ -70,7 +70,7 @@ export function getDraft(): Draft | null {
   return useDraftStore.getState().draft;
 }
 
-/** Does not reprice: the customer, ship-to and quantities change through `draftEdits`. */
+/** Does not reprice: the customer, ship-to and quantities change through `stores/editor`. */
 export function updateDraft(changes: Partial<Draft>): void {
   const draft = getDraft();
   if (draft) setDraftContent({ draft: applyDraftChanges(draft, changes) });

@@ -1,5 +1,5 @@
 import { createTestDatabase } from '@dev/testing/database';
-import { seedCatalog } from '@dev/testing/editor';
+import { seedPricedCatalog } from '@dev/testing/editor';
 import { buildDraft, buildItem } from '@dev/testing/factories';
 
 import type { PastedChoice, PastedLine } from '@/domain/pastedOrder';
@@ -17,7 +17,7 @@ function formatLine(line: PastedLine): string {
 
 async function pasteText(text: string): Promise<string[]> {
   const database = await createTestDatabase();
-  await seedCatalog(database);
+  await seedPricedCatalog(database);
   await database
     .insert(items)
     .values([

@@ -1,5 +1,5 @@
 import { createTestDatabase } from '@dev/testing/database';
-import { buildOpenDocument, buildPurchase, seedCatalog } from '@dev/testing/editor';
+import { buildOpenDocument, buildPurchase, seedPricedCatalog } from '@dev/testing/editor';
 import { buildCustomer, buildLine, buildTransaction } from '@dev/testing/factories';
 
 import { listDueCustomers, listLastPurchases } from './reorderSuggestions';
@@ -9,7 +9,7 @@ const TODAY = '2027-03-12';
 
 async function createDatabase() {
   const database = await createTestDatabase();
-  await seedCatalog(database);
+  await seedPricedCatalog(database);
   await database.insert(purchaseHistory).values(buildPurchase());
   const loadDueState = async (today = TODAY) =>
     (await listLastPurchases(database, '01-BAYVIEW', today))[0]?.dueState;

@@ -33,13 +33,7 @@ async function loadOrderDates(database: Database, customerId: string) {
   const erpOrders = await database
     .select({ date: documents.date, lines: documents.lines })
     .from(documents)
-    .where(
-      and(
-        eq(documents.customerId, customerId),
-        ne(documents.kind, 'quote'),
-        ne(documents.kind, 'creditMemo'),
-      ),
-    );
+    .where(and(eq(documents.customerId, customerId), inArray(documents.kind, SALE_TYPES)));
   const localOrders = await database
     .select({ date: transactions.orderDate, lines: transactions.lines })
     .from(transactions)

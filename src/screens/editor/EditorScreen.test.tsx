@@ -1,5 +1,6 @@
 import { createTestCamera } from '@dev/testing/camera';
-import { buildPurchase, requireDraft, seedCatalog } from '@dev/testing/editor';
+import { pressButton } from '@dev/testing/catalog';
+import { buildPurchase, requireDraft, seedPricedCatalog } from '@dev/testing/editor';
 import { buildDraft, buildLine, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
@@ -21,16 +22,13 @@ const CHAI_LINE = buildLine({
   unitPrice: '20.00',
 });
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
 async function openEditor(
   overrides: Partial<Draft> = {},
   options: Parameters<typeof renderApp>[0] = {},
 ) {
   const app = await renderApp({
     async seedDatabase(database) {
-      await seedCatalog(database);
+      await seedPricedCatalog(database);
       await database.insert(itemAliases).values([
         { id: '1', itemCode: 'SYR-VAN', alias: '614141000036' },
         { id: '2', itemCode: 'TEA-CHAI', alias: '036000291452' },

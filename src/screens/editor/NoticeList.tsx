@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { DraftNotice } from '@/domain/draftNotices';
 import { useFormatters } from '@/hooks/useFormatters';
+import { describeShortStock } from '@/lib/describeAvailability';
 import { setDraftContent, useDraftStore } from '@/stores/draft';
 
 const COLLAPSED_COUNT = 5;
@@ -24,7 +25,8 @@ const ICONS: Record<DraftNotice['kind'], IconName> = {
 
 function NoticeRow({ notice }: { notice: DraftNotice }) {
   const { t } = useTranslation();
-  const { formatPrice, formatDate, formatNumber } = useFormatters();
+  const formatters = useFormatters();
+  const { formatPrice, formatDate, formatNumber } = formatters;
 
   function describeNotice(): string {
     switch (notice.kind) {
@@ -44,9 +46,7 @@ function NoticeRow({ notice }: { notice: DraftNotice }) {
           newDate: formatDate(notice.newDate),
         });
       case 'shortStock':
-        return notice.availableQty === '0'
-          ? t('editor.line.outOfStock')
-          : t('editor.line.shortStock', { qty: formatNumber(notice.availableQty) });
+        return describeShortStock(notice.availableQty, formatters);
       default:
         return t(`editor.notices.${notice.kind}`);
     }

@@ -14,7 +14,7 @@ import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useCanCreateTransaction } from '@/hooks/useCanCreateTransaction';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { loadItemDetails, type ItemDetails } from '@/lib/db/itemDetails';
-import { describeRestriction } from '@/lib/describeRestriction';
+import { describeRestriction } from '@/lib/describeAvailability';
 import { joinDetails } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/types';
 import { useDraft } from '@/stores/draft';

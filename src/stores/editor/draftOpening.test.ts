@@ -118,13 +118,11 @@ test('a draft with a card charge cannot be discarded', async () => {
   const { database } = await createEditorContext();
   await database.insert(transactions).values(buildTransaction({ state: 'draft' }));
   await database.insert(cardPayments).values({
-    ...{
-      id: '1',
-      transactionLocalId: localId,
-      amount: '48.00',
-      lastFourDigits: '1111',
-      message: '',
-    },
+    id: '1',
+    transactionLocalId: localId,
+    amount: '48.00',
+    lastFourDigits: '1111',
+    message: '',
     status: 'pending',
   });
   setDraftContent({ draft: buildDraft() });
@@ -139,8 +137,13 @@ test("a reorder uses today's prices and lists each change", async () => {
   await database.insert(items).values(buildItem({ id: 'SYR-HAZ', isInactive: true }));
   await database.insert(purchaseControls).values({ id: '1', customerId, itemCode: 'TEA-CHAI' });
   await database.insert(warehouseQuantities).values({
-    ...{ id: '1', itemCode: 'SYR-VAN', warehouse: '000' },
-    ...{ onHand: '11', onOrder: '0', committed: '2', backOrdered: '1' },
+    id: '1',
+    itemCode: 'SYR-VAN',
+    warehouse: '000',
+    onHand: '11',
+    onOrder: '0',
+    committed: '2',
+    backOrdered: '1',
   });
   const lines = ['SYR-VAN', 'SYR-HAZ', 'TEA-CHAI', 'DELETED'].map((itemCode) =>
     buildLine({ itemCode, qty: '12', unitPrice: '7.25', isPriceOverridden: true }),

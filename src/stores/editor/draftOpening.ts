@@ -95,7 +95,13 @@ export function openQuoteConversion(context: EditorContext, quote: DocumentRow):
     const lines = quote.lines
       .filter((line) => Big(line.qty).gt(0))
       .map(({ itemCode, description, unit, qty, unitPrice, warehouse }): DraftLine => ({
-        ...{ id: randomUUID(), itemCode, description, unit, qty, unitPrice, warehouse },
+        id: randomUUID(),
+        itemCode,
+        description,
+        unit,
+        qty,
+        unitPrice,
+        warehouse,
         itemType: saleItems.get(itemCode)?.type ?? 'regular',
         taxClass: saleItems.get(itemCode)?.taxClass ?? '',
         isPriceOverridden: false,

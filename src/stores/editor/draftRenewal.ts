@@ -1,6 +1,6 @@
 import { getToday } from '@/domain/dates';
 import { applyDraftChanges } from '@/domain/draftChanges';
-import { listRenewalNotices, renewDates, renewPrices } from '@/domain/draftRefresh';
+import { listRenewalNotices, renewDates, renewPrices } from '@/domain/draftRenewal';
 import { type DraftProblem, findDraftProblem } from '@/domain/draftValidation';
 import { listAllowedTypes } from '@/domain/transactionTypes';
 import { type Company, loadCompany } from '@/lib/db/company';

@@ -61,7 +61,8 @@ export function addItems(
           result.refusals.push({ description: item?.description ?? itemCode, restriction });
         if (restriction || !item) continue;
 
-        const index = mode === 'addLine' ? -1 : lines.findIndex((l) => l.itemCode === itemCode);
+        const index =
+          mode === 'addLine' ? -1 : lines.findIndex((line) => line.itemCode === itemCode);
         const existingLine = lines[index];
         const line = existingLine
           ? repriceLine(mergeQuantity(existingLine, qty, mode), item)

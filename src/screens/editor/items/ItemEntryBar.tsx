@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import type { Draft } from '@/domain/draft';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeRestriction } from '@/lib/describeRestriction';
+import { describeRestriction } from '@/lib/describeAvailability';
 import { addItems } from '@/stores/editor/lineEdits';
 
 import { DraftTotal } from '../DraftTotal';

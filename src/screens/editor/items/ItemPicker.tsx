@@ -25,7 +25,9 @@ interface ItemPickerProps extends ItemSearchProps {
 export function ItemPicker({ initialSource, isScreen, ...search }: ItemPickerProps) {
   const { t } = useTranslation();
   const sources = useItemSources();
-  const [source, setSource] = useState(sources.find((s) => s === initialSource) ?? sources[0]);
+  const [source, setSource] = useState(
+    sources.find((candidate) => candidate === initialSource) ?? sources[0],
+  );
   const { draft, query, onQueryChange } = search;
 
   function showSource(nextSource: ItemSource) {

@@ -27,7 +27,9 @@ export const ItemQuantityRow = memo(function ItemQuantityRow({
   const { database } = useAccount();
   const { formatPrice } = useFormatters();
   const { changeQuantity } = useLineActions();
-  const line = useDraftStore(({ draft }) => draft?.lines.find((l) => l.itemCode === item.id));
+  const line = useDraftStore(({ draft }) =>
+    draft?.lines.find(({ itemCode }) => itemCode === item.id),
+  );
   const isCreditMemo = useDraftStore(({ draft }) => draft?.type === 'creditMemo');
   const name = item.description || item.id;
   const unitPrice = line?.unitPrice ?? findPriceTier(item.tiers, '1').unitPrice;

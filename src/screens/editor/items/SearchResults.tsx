@@ -12,7 +12,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useCompany } from '@/hooks/useCompany';
 import { reportEditError, reportRefusals } from '@/hooks/useEditorContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeRestriction } from '@/lib/describeRestriction';
+import { describeRestriction } from '@/lib/describeAvailability';
 import { joinDetails } from '@/lib/formatters';
 import { requestConfirmation } from '@/stores/confirmation';
 import { addItems } from '@/stores/editor/lineEdits';

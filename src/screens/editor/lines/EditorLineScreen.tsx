@@ -11,7 +11,7 @@ import type { Draft, DraftLine } from '@/domain/draft';
 import { getRestriction } from '@/domain/draftLines';
 import { usePermission } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeRestriction } from '@/lib/describeRestriction';
+import { describeRestriction } from '@/lib/describeAvailability';
 import { joinDetails } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/types';
 import { useDraft, useDraftStore } from '@/stores/draft';

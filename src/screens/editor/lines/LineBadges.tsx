@@ -6,12 +6,14 @@ import type { DraftLine, TransactionType } from '@/domain/draft';
 import { findShortStock, getRestriction } from '@/domain/draftLines';
 import { findNextBreak, findPriceTier } from '@/domain/pricing';
 import { useFormatters } from '@/hooks/useFormatters';
+import { describeShortStock } from '@/lib/describeAvailability';
 import { describePriceSource } from '@/lib/describePrice';
 import { useDraftStore } from '@/stores/draft';
 
 export function LineBadges({ line, type }: { line: DraftLine; type: TransactionType }) {
   const { t } = useTranslation();
-  const { formatNumber, formatPrice } = useFormatters();
+  const formatters = useFormatters();
+  const { formatNumber, formatPrice } = formatters;
   const item = useDraftStore((state) => state.saleItems.get(line.itemCode));
   const restriction = getRestriction(item);
   const availableQty = findShortStock(line, item, type);
@@ -34,14 +36,7 @@ export function LineBadges({ line, type }: { line: DraftLine; type: TransactionT
         />
       )}
       {availableQty && (
-        <Badge
-          tone="warning"
-          label={
-            availableQty === '0'
-              ? t('editor.line.outOfStock')
-              : t('editor.line.shortStock', { qty: formatNumber(availableQty) })
-          }
-        />
+        <Badge tone="warning" label={describeShortStock(availableQty, formatters)} />
       )}
       {line.dropShip && <Badge label={t('editor.line.dropShip')} />}
       {line.itemType !== 'regular' && <Badge label={t(`editor.itemTypes.${line.itemType}`)} />}

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { QuantityStepper } from '@/components/ui/QuantityStepper';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { calculateExtension } from '@/domain/decimals';
 import type { DraftLine, TransactionType } from '@/domain/draft';
 import { useFormatters } from '@/hooks/useFormatters';
+import { createStyles } from '@/hooks/useTheme';
 import { joinDetails } from '@/lib/formatters';
 
 import { LineBadges } from './LineBadges';
@@ -25,16 +25,18 @@ export const LineRow = memo(function LineRow({
   type: TransactionType;
 }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { formatMoney, formatPrice } = useFormatters();
   const { changeQuantity } = useLineActions();
   return (
     <View>
       {/* The button lies under the content, since a button cannot contain the stepper's own. */}
-      <Touchable
+      <Pressable
+        role="button"
         aria-label={t('editor.line.edit', { name: line.description })}
         onPress={() => navigation.navigate('EditorLine', { lineId: line.id })}
-        style={StyleSheet.absoluteFill}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
       <Column gap="xs" style={styles.content}>
         <Row gap="md" align="flex-start" style={styles.inert}>
@@ -67,7 +69,8 @@ export const LineRow = memo(function LineRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+  pressed: { backgroundColor: colors.surfaceMuted },
   content: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
@@ -75,4 +78,4 @@ const styles = StyleSheet.create({
   },
   transparent: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
-});
+}));

@@ -11,7 +11,7 @@ import type { PastedChoice, PastedLine } from '@/domain/pastedOrder';
 import { findPriceTier } from '@/domain/pricing';
 import { useDecimalInput } from '@/hooks/useDecimalInput';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeRestriction } from '@/lib/describeRestriction';
+import { describeRestriction } from '@/lib/describeAvailability';
 import { joinDetails } from '@/lib/formatters';
 
 interface PastedLineRowProps {
