@@ -81,6 +81,7 @@ test('editor lists and reorder', async ({ app, t, capture }) => {
   await app.tapButton(t('home.tiles.openInvoices'));
   await app.getRow('Bayview Café').click();
   await app.tapButton(t('documents.reorder'));
+  await expect(app.getButton(t('editor.review'))).toBeVisible();
   await capture('editor-reorder');
 
   await app.page.reload();
@@ -88,5 +89,6 @@ test('editor lists and reorder', async ({ app, t, capture }) => {
   await app.page.getByRole('radio', { name: t('documents.filters.quotes') }).click();
   await app.getRow('Bayview Café').click();
   await app.tapButton(t('documents.convertQuote'));
+  await expect(app.getButton(t('editor.review'))).toBeVisible();
   await capture('editor-quote-conversion');
 });

@@ -50,12 +50,16 @@ export function useTransactionStarter() {
   const isOpening = useRef(false);
   const { database, user } = context;
 
-  async function showEditor(opening: Opening | null, source?: ItemSource) {
+  function showEditor(opening: Opening | null, source?: ItemSource) {
     const name = opening?.storedDraft?.customerName;
     if (name) toast.info(t('editor.start.previousDraftSaved', { name }));
-    await renewDraft(context);
     navigation.navigate('Editor', { source }, { pop: true });
     if (source && !isTablet) navigation.navigate('EditorItems', { source });
+  }
+
+  async function resumeDraft(opening: Opening | null = null) {
+    await renewDraft(context);
+    showEditor(opening);
   }
 
   async function chooseCustomer(): Promise<string | null> {
@@ -74,7 +78,9 @@ export function useTransactionStarter() {
   async function startTransaction(options: StartOptions) {
     const { type, items, source } = options;
     let opening: Opening | null = null;
-    if (!items || !(await canJoinOpenDraft(options))) {
+    if (items && (await canJoinOpenDraft(options))) {
+      await renewDraft(context);
+    } else {
       const customerId = options.customerId ?? (await chooseCustomer());
       if (!customerId) return;
       opening = await openNewDraft(context, { customerId, type });
@@ -83,14 +89,14 @@ export function useTransactionStarter() {
     const defaultSource = items
       ? undefined
       : DEFAULT_SOURCES[useSettings.getState().itemListDefault];
-    await showEditor(opening, source ?? defaultSource);
+    showEditor(opening, source ?? defaultSource);
   }
 
   async function editTransaction({ localId, state }: SavedRecord) {
     const opening = await openSavedTransaction(context, localId);
     if (!opening) return void toast.error(t('editor.start.alreadySent'));
     if (state !== 'draft') toast.info(t('editor.start.reopened'));
-    await showEditor(opening);
+    await resumeDraft(opening);
   }
 
   async function convertQuote(quote: DocumentRow) {
@@ -98,8 +104,8 @@ export function useTransactionStarter() {
     if (conversion?.state === 'draft') return editTransaction(conversion);
     if (conversion)
       return navigation.navigate('TransactionDetail', { localId: conversion.localId });
-    const isOpen = getDraft()?.quoteNumber === quote.number;
-    await showEditor(isOpen ? null : await openQuoteConversion(context, quote));
+    if (getDraft()?.quoteNumber === quote.number) return resumeDraft();
+    showEditor(await openQuoteConversion(context, quote));
   }
 
   // A double tap would otherwise open two drafts and save the first.
@@ -112,7 +118,7 @@ export function useTransactionStarter() {
 
   return {
     startTransaction: (options: StartOptions = {}) => runOnce(() => startTransaction(options)),
-    resumeTransaction: () => runOnce(() => showEditor(null)),
+    resumeTransaction: () => runOnce(resumeDraft),
     editTransaction: (record: SavedRecord) => runOnce(() => editTransaction(record)),
     /** Takes a document or a transaction record as it is. */
     reorderLines: (source: ReorderSource) =>

@@ -1,5 +1,4 @@
 import { createTestCamera } from '@dev/testing/camera';
-import { pressButton } from '@dev/testing/catalog';
 import { buildPurchase, requireDraft, seedPricedCatalog } from '@dev/testing/editor';
 import { buildDraft, buildLine, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
@@ -21,6 +20,9 @@ const CHAI_LINE = buildLine({
   description: 'Chai',
   unitPrice: '20.00',
 });
+
+const pressButton = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
 
 async function openEditor(
   overrides: Partial<Draft> = {},

@@ -6,6 +6,7 @@ import { type Draft, type DraftLine, draftSchema, type TransactionType } from '@
 import { MAX_LINE_COUNT } from '@/domain/draftLines';
 import type { DraftNotice } from '@/domain/draftNotices';
 import { buildReorder, type PastLine } from '@/domain/reorder';
+import type { SaleItems } from '@/domain/saleItem';
 import { listAllowedTypes } from '@/domain/transactionTypes';
 import { AppError } from '@/lib/api/errors';
 import type { DocumentRow } from '@/lib/api/generated';
@@ -63,12 +64,13 @@ async function createDraft(
 async function replaceDraft(
   { database }: EditorContext,
   draft: Draft,
+  saleItems: SaleItems = new Map(),
   notices: DraftNotice[] = [],
 ): Promise<Opening> {
   if (draft.lines.length > MAX_LINE_COUNT)
     throw new AppError('too_many_lines', `${draft.lines.length} lines exceed ${MAX_LINE_COUNT}.`);
   const storedDraft = await storeOpenDraft(database);
-  setDraftContent({ draft, notices, saleItems: new Map() });
+  setDraftContent({ draft, notices, saleItems });
   return { storedDraft };
 }
 
@@ -82,7 +84,7 @@ export function openReorder(context: EditorContext, source: ReorderSource): Prom
     const draft = await createDraft(context, { customerId, shipToCode, type: 'order' });
     const saleItems = await loadDraftItems(context.database, draft, source.lines);
     const { lines, notices } = buildReorder(source.lines, saleItems, draft, randomUUID);
-    return replaceDraft(context, { ...draft, lines }, notices);
+    return replaceDraft(context, { ...draft, lines }, saleItems, notices);
   });
 }
 

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import { ListRow } from '@/components/ui/ListRow';
 import { QuantityStepper } from '@/components/ui/QuantityStepper';
 import { findPriceTier } from '@/domain/pricing';
 import type { SaleItem } from '@/domain/saleItem';
@@ -14,6 +13,7 @@ import { useDraftStore } from '@/stores/draft';
 import { addItems, removeLines } from '@/stores/editor/lineEdits';
 
 import { useLineActions } from '../lines/useLineActions';
+import { QuantityRow } from '../QuantityRow';
 
 /** An item in a list to choose from. Its stepper is the quantity of the item's first line. */
 export const ItemQuantityRow = memo(function ItemQuantityRow({
@@ -45,7 +45,7 @@ export const ItemQuantityRow = memo(function ItemQuantityRow({
   }
 
   return (
-    <ListRow
+    <QuantityRow
       title={name}
       subtitle={subtitle ?? joinDetails(item.id, formatPrice(unitPrice))}
       trailing={

@@ -10,6 +10,7 @@ import { spacing } from '@/constants/theme';
 import { calculateExtension } from '@/domain/decimals';
 import type { DraftLine, TransactionType } from '@/domain/draft';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStyles } from '@/hooks/useTheme';
 import { joinDetails } from '@/lib/formatters';
 
@@ -29,6 +30,8 @@ export const LineRow = memo(function LineRow({
   const navigation = useNavigation();
   const { formatMoney, formatPrice } = useFormatters();
   const { changeQuantity } = useLineActions();
+  const isNarrow = useIsNarrow();
+  const badges = <LineBadges line={line} type={type} />;
   return (
     <View>
       {/* The button lies under the content, since a button cannot contain the stepper's own. */}
@@ -54,7 +57,7 @@ export const LineRow = memo(function LineRow({
             <Text variant="caption" color="textSecondary" isNumeric>
               {joinDetails(line.itemCode, formatPrice(line.unitPrice))}
             </Text>
-            <LineBadges line={line} type={type} />
+            {!isNarrow && badges}
           </Column>
           <QuantityStepper
             key={line.id}
@@ -64,6 +67,7 @@ export const LineRow = memo(function LineRow({
             onChange={(qty) => changeQuantity(line, qty)}
           />
         </Row>
+        {isNarrow && <View style={styles.inert}>{badges}</View>}
       </Column>
     </View>
   );

@@ -5,7 +5,6 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { ListRow } from '@/components/ui/ListRow';
 import { QuantityStepper } from '@/components/ui/QuantityStepper';
 import { CardList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
@@ -17,6 +16,7 @@ import { getDraft } from '@/stores/draft';
 
 import { DoneFooter } from '../DoneFooter';
 import { DraftGuard } from '../DraftGuard';
+import { QuantityRow } from '../QuantityRow';
 import { useLineActions } from './useLineActions';
 
 interface QuickEntryRowProps {
@@ -42,7 +42,7 @@ const QuickEntryRow = memo(function QuickEntryRow({
   const { formatMoney, formatPrice } = useFormatters();
   const { changeQuantity } = useLineActions();
   return (
-    <ListRow
+    <QuantityRow
       title={line.description}
       subtitle={t('editor.quickEntry.amounts', {
         price: formatPrice(line.unitPrice),
