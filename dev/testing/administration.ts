@@ -14,6 +14,7 @@ import type { ApiResponse } from '../api/routes';
 import { buildSubmission, buildUser } from './factories';
 import { renderConnectedApp } from './renderConnectedApp';
 import { startTestApi } from './sync';
+import { pressButton } from './userActions';
 
 export const ADMIN = buildUser({ id: 'admin-1', userName: 'admin', name: 'Morgan', role: 'admin' });
 
@@ -126,12 +127,8 @@ export async function renderWithResponses(
   return { ...app, responses, sentBodies };
 }
 
-/** Presses each named button in turn. Of several with one name, the last is the topmost. */
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    const [button] = (await screen.findAllByRole('button', { name })).reverse();
-    if (button) await userEvent.press(button);
-  }
+  for (const name of names) await pressButton(name);
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

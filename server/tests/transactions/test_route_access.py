@@ -49,6 +49,7 @@ EXPECTED_OUTCOMES = {
     "recalculate_transaction": Outcomes(EXPIRED, OK, DENIED, OUT_OF_SCOPE),
     "create_card_token": Outcomes(EXPIRED, OK, DENIED, OK),
     "charge_card": Outcomes(EXPIRED, OK, DENIED, OUT_OF_SCOPE),
+    "check_card_payment": Outcomes(EXPIRED, OK, DENIED, "version_conflict"),
     "upload_signature": Outcomes(EXPIRED, OK, OK, OUT_OF_SCOPE),
     "download_signature": Outcomes(EXPIRED, OK, OK, "not_found"),
     "list_users": ADMIN_ONLY,
@@ -100,6 +101,10 @@ async def build_request(operation_id, url, token_owner, rep):
             return {"json": {"cardNumber": APPROVED_CARD, "expiryMonth": 12, "expiryYear": 2099}}
         case "charge_card":
             return {"json": await build_charge(token_owner, invoice, amount="10.00")}
+        case "check_card_payment":
+            charge = await build_charge(rep, invoice, amount="10.00")
+            await rep.post("/payments/card", {**charge, "idempotencyKey": url.split("/")[-2]})
+            return {"json": {"transactionLocalId": invoice["localId"]}}
         case "upload_signature":
             return SIGNATURE_FORM
         case "download_signature":
