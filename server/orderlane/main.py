@@ -1,5 +1,6 @@
 """The FastAPI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -49,6 +50,7 @@ ROUTERS = [
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(app.state.settings.database_url)
     app.state.session_factory = create_session_factory(engine)
+    app.state.pending_count_lock = asyncio.Lock()
     async with run_revision_listener(app.state.settings.database_url) as revision_listener:
         app.state.revision_listener = revision_listener
         yield

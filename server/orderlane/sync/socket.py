@@ -17,6 +17,7 @@ from orderlane.sync.tables import SYNCED_TABLES
 SUBSCRIPTION_TIMEOUT_SECONDS = 10
 # The token is checked, and the count sent again, at least this often.
 HEARTBEAT_INTERVAL_SECONDS = 30
+COUNT_PAUSE_SECONDS = 0.03
 CLOSE_CODE_SESSION_EXPIRED = 4401
 
 router = APIRouter()
@@ -24,11 +25,14 @@ router = APIRouter()
 
 async def count_pending_changes(websocket: WebSocket, subscription: Subscription) -> int:
     state = websocket.app.state
-    # A pooled connection is held only for this count, never while the socket is idle.
-    async with state.session_factory() as session:
-        user = await authenticate_token(session, state.settings, subscription.token)
-        snapshot = await open_snapshot(session, user, decode_cursor(subscription.cursor))
-        return await snapshot.count_changes(SYNCED_TABLES)
+    # One revision wakes every socket. They take turns, with a pause, so that together they hold
+    # one pooled connection and leave most of the process's time to pulls and pushes.
+    async with state.pending_count_lock:
+        await asyncio.sleep(COUNT_PAUSE_SECONDS)
+        async with state.session_factory() as session:
+            user = await authenticate_token(session, state.settings, subscription.token)
+            snapshot = await open_snapshot(session, user, decode_cursor(subscription.cursor))
+            return await snapshot.count_changes(SYNCED_TABLES)
 
 
 async def send_pending_counts(websocket: WebSocket, subscription: Subscription) -> None:
