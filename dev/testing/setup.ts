@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { toast } from 'sonner-native';
 
 // Only libraries' native halves are mocked, with the mocks that they ship where they have one.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -43,3 +44,5 @@ setUpTests();
 notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => AsyncStorage.clear());
+// Toasts and their timers belong to the module, so they would outlive their test.
+afterEach(() => act(() => void toast.dismiss()));
