@@ -22,6 +22,7 @@ from orderlane.request_limit import RequestLimitMiddleware
 from orderlane.request_text import reject_invalid_text
 from orderlane.signatures.router import router as signatures_router
 from orderlane.sync.listener import run_revision_listener
+from orderlane.sync.read_ahead import ReadAheadCache
 from orderlane.sync.router import router as sync_router
 from orderlane.sync.socket import router as socket_router
 from orderlane.transactions.admin_router import router as submissions_router
@@ -51,9 +52,11 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(app.state.settings.database_url)
     app.state.session_factory = create_session_factory(engine)
     app.state.pending_count_lock = asyncio.Lock()
+    app.state.read_ahead_cache = ReadAheadCache(app.state.session_factory)
     async with run_revision_listener(app.state.settings.database_url) as revision_listener:
         app.state.revision_listener = revision_listener
         yield
+    await app.state.read_ahead_cache.close()
     await engine.dispose()
 
 

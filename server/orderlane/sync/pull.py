@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from typing import NamedTuple
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,16 +13,23 @@ from orderlane.sync.pages import read_table_page
 from orderlane.sync.schemas import PullMetadata, PullScope, TableDeletions
 from orderlane.sync.snapshot import Snapshot, open_snapshot
 from orderlane.sync.tables import DOCUMENTS, SYNCED_TABLES, TRANSACTION_TABLES, SyncedTable
-from orderlane.users.models import User
 
 
 @dataclass
 class Page:
     row_count: int = 0
+    is_full: bool = False
     rows_json: dict[str, str] = field(default_factory=dict)
     deletions: list[TableDeletions] = field(default_factory=list)
     started_resets: list[str] = field(default_factory=list)
     finished_resets: list[str] = field(default_factory=list)
+
+
+class SerializedPage(NamedTuple):
+    """`body` is the JSON of the `PullResponse`."""
+
+    metadata: PullMetadata
+    body: bytes
 
 
 async def fill_page(snapshot: Snapshot, tables: Sequence[SyncedTable], page_size: int) -> Page:
@@ -31,13 +39,15 @@ async def fill_page(snapshot: Snapshot, tables: Sequence[SyncedTable], page_size
         position = snapshot.get_position(table)
         if table.name not in snapshot.positions:
             page.started_resets.append(table.name)
-        if table_page := await read_table_page(snapshot, table, page_size - page.row_count):
+        limit = min(page_size - page.row_count, table.max_page_row_count or page_size)
+        if table_page := await read_table_page(snapshot, table, limit):
             page.row_count += table_page.row_count
             if table_page.rows_json:
                 page.rows_json[table.name] = table_page.rows_json
             if table_page.deleted_ids:
                 page.deletions.append(TableDeletions(table=table.name, ids=table_page.deleted_ids))
-            if page.row_count == page_size:
+            if table_page.row_count == limit:
+                page.is_full = True
                 snapshot.positions[table.name] = position._replace(
                     revision=table_page.last_revision, row_id=table_page.last_row_id
                 )
@@ -64,14 +74,14 @@ def serialize_response(metadata: PullMetadata, rows_json: dict[str, str]) -> str
 
 
 async def pull_page(
-    session: AsyncSession, user: User, cursor: Cursor, scope: PullScope, page_size: int
-) -> str:
-    """Return the JSON of the `PullResponse` that follows `cursor`."""
-    snapshot = await open_snapshot(session, user, cursor)
+    session: AsyncSession, user_id: str, cursor: Cursor, scope: PullScope, page_size: int
+) -> SerializedPage:
+    """Return the page that follows `cursor`."""
+    snapshot = await open_snapshot(session, user_id, cursor)
     tables = TRANSACTION_TABLES if scope == "transactions" else SYNCED_TABLES
     page = await fill_page(snapshot, tables, page_size)
-    has_more = page.row_count == page_size
-    remaining_count = cursor.remaining_count - page_size if has_more else 0
+    has_more = page.is_full
+    remaining_count = cursor.remaining_count - page.row_count if has_more else 0
     if has_more and remaining_count <= 0:
         remaining_count = await snapshot.count_changes(tables)
     metadata = PullMetadata(
@@ -85,6 +95,6 @@ async def pull_page(
         documents_revision=get_documents_revision(snapshot),
         erp_refreshed_at=await session.scalar(select(MirrorStatus.last_refresh_at)),
     )
-    # The pooled connection is released before a slow device downloads the page.
+    # Unlike a rollback, a commit keeps psycopg's prepared statements.
     await session.commit()
-    return serialize_response(metadata, page.rows_json)
+    return SerializedPage(metadata, serialize_response(metadata, page.rows_json).encode())

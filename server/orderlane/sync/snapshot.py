@@ -72,12 +72,12 @@ class Snapshot:
         return sum((await self.session.execute(select(*counts))).one()) if counts else 0
 
 
-async def open_snapshot(session: AsyncSession, user: User, cursor: Cursor) -> Snapshot:
+async def open_snapshot(session: AsyncSession, user_id: str, cursor: Cursor) -> Snapshot:
     """End the current transaction of `session` and begin a REPEATABLE READ one."""
     await session.commit()
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     await session.execute(CONFIGURE_PLANNER)
-    await session.refresh(user)
+    user = await session.get_one(User, user_id, populate_existing=True)
     database_id, revision, *table_revisions = (await session.execute(SELECT_REVISIONS)).one()
     scope_hashes = await load_scope_hashes(session, user, database_id)
     is_ahead = any(position.revision > revision for position in cursor.positions.values())

@@ -31,7 +31,7 @@ async def count_pending_changes(websocket: WebSocket, subscription: Subscription
         await asyncio.sleep(COUNT_PAUSE_SECONDS)
         async with state.session_factory() as session:
             user = await authenticate_token(session, state.settings, subscription.token)
-            snapshot = await open_snapshot(session, user, decode_cursor(subscription.cursor))
+            snapshot = await open_snapshot(session, user.id, decode_cursor(subscription.cursor))
             return await snapshot.count_changes(SYNCED_TABLES)
 
 

@@ -74,14 +74,20 @@ from orderlane.transactions.schemas import SubmissionRow
 from orderlane.users.models import User
 from orderlane.users.schemas import UserRow
 
+WIDE_ROWS_PER_PAGE = 1000
+
 
 @dataclass(frozen=True)
 class SyncedTable:
-    """A user receives the `schema` columns of the rows that pass all `filters`."""
+    """A user receives the `schema` columns of the rows that pass all `filters`.
+
+    `max_page_row_count` bounds the bytes of a page, and so a device's memory, where rows are wide.
+    """
 
     model: type[SyncedModel]
     schema: type[ApiModel]
     filters: Sequence[RowFilter] = ()
+    max_page_row_count: int | None = None
 
     @cached_property
     def name(self) -> str:
@@ -101,7 +107,10 @@ def list_memo_filters(model: type[Memo | ExtraField]) -> list[RowFilter]:
 
 
 DOCUMENTS = SyncedTable(
-    Document, DocumentRow, [filter_by_document_kind(), filter_by_customer(Document.customer_id)]
+    Document,
+    DocumentRow,
+    [filter_by_document_kind(), filter_by_customer(Document.customer_id)],
+    WIDE_ROWS_PER_PAGE,
 )
 
 # The tables of Quick transaction sync: those that a push changes. Submissions follow the balances
@@ -137,6 +146,7 @@ SYNCED_TABLES = [
         CustomerSales,
         CustomerSalesRow,
         [filter_by_permission("view_balances"), filter_by_customer(CustomerSales.id)],
+        WIDE_ROWS_PER_PAGE,
     ),
     SyncedTable(Item, ItemRow, [filter_by_item(Item.id)]),
     SyncedTable(

@@ -94,6 +94,20 @@ async def test_field_scenario_7_a_deleted_rule_and_a_completed_order_leave(sessi
     ]
 
 
+async def test_a_page_holds_at_most_1000_documents(session, create_device):
+    device = await create_device()
+    await device.pull_all_pages()
+    await save_rows(session, Document, [f"D{number}" for number in range(2500)])
+
+    pages = [await device.pull_page() for _ in range(3)]
+
+    assert [(len(page["changes"]["documents"]), page["remainingCount"]) for page in pages] == [
+        (1000, 1500),
+        (1000, 500),
+        (500, 0),
+    ]
+
+
 async def test_a_first_pull_skips_tombstones(session, create_device):
     await save_row(session, Item, "A")
     await delete_row(session, Item, "A")

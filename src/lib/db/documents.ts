@@ -15,21 +15,21 @@ export type DocumentDetails = NonNullable<Awaited<ReturnType<typeof findDocument
 const { lines: _lines, ...headerColumns } = getTableColumns(documents);
 const { kind, status, date, dueDate, number, total, balance } = headerColumns;
 
-/** Unpaid invoices are listed by due date, to be collected; everything else newest first. */
+/** Unpaid invoices and late orders are listed by due date; everything else newest first. */
 export function listDocuments(
   database: Database,
   searchIndex: SearchIndex,
   query: DocumentQuery,
   { limit, offset }: { limit: number; offset: number },
 ) {
-  const isUnpaid = query.filter === 'open' || query.filter === 'overdue';
+  const isByDueDate = ['open', 'overdue', 'late'].includes(query.filter);
   const customerName = sql<string>`coalesce(
     (select name from customers where customers.id = documents.customerId), documents.customerId)`;
   return database
     .select({ ...headerColumns, customerName })
     .from(documents)
     .where(matchDocuments(database, searchIndex, query))
-    .orderBy(...(isUnpaid ? [dueDate, number] : [desc(date), desc(number)]))
+    .orderBy(...(isByDueDate ? [dueDate, number] : [desc(date), desc(number)]))
     .limit(limit)
     .offset(offset);
 }

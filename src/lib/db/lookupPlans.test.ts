@@ -45,6 +45,7 @@ test.each<[string, Lookup]>([
   ['customers_by_local_id', (database) => findCustomer(database, '01-BAYVIEW')],
   ['contacts_by_name', (database) => listContacts(database, fts5SearchIndex, '', PAGE)],
   ['open_orders_by_date', buildDocumentLookup('all')],
+  ['open_orders_by_due_date', buildDocumentLookup('late')],
   ['open_invoices_by_due_date', buildDocumentLookup('open')],
   ['paid_invoices_by_date', buildDocumentLookup('paid')],
   ['documents_by_customer_id', buildDocumentLookup('all', '01-BAYVIEW')],

@@ -157,6 +157,7 @@ CREATE TABLE `documents` (
 CREATE INDEX `documents_by_customer_id` ON `documents` (`customerId`);--> statement-breakpoint
 CREATE INDEX `documents_by_bill_to_customer_id` ON `documents` (`billToCustomerId`);--> statement-breakpoint
 CREATE INDEX `open_orders_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`) WHERE kind in ('order', 'quote');--> statement-breakpoint
+CREATE INDEX `open_orders_by_due_date` ON `documents` (`dueDate`,`number`,`date`,`kind`,`status`,`total`,`balance`) WHERE kind in ('order', 'quote');--> statement-breakpoint
 CREATE INDEX `open_invoices_by_due_date` ON `documents` (`dueDate`,`number`,`date`,`kind`,`status`,`total`,`balance`) WHERE kind in ('invoice', 'creditMemo') and status <> 'paid';--> statement-breakpoint
 CREATE INDEX `paid_invoices_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`) WHERE status = 'paid';--> statement-breakpoint
 CREATE TABLE `hotlist_changes` (
@@ -404,6 +405,6 @@ CREATE TABLE `transactions` (
 );
 --> statement-breakpoint
 CREATE INDEX `transactions_by_state` ON `transactions` (`state`,`isPulled`);--> statement-breakpoint
-CREATE INDEX `transactions_by_customer_id` ON `transactions` (`customerId`);--> statement-breakpoint
+CREATE INDEX `transactions_by_customer_id` ON `transactions` (`customerId`,`isPulled`);--> statement-breakpoint
 CREATE INDEX `transactions_by_saved_at` ON `transactions` (`savedAt`);--> statement-breakpoint
 CREATE INDEX `transactions_by_urgency` ON `transactions` (case state when 'failed' then 0 when 'hold' then 1 when 'draft' then 2 else 3 end,"savedAt" desc);

@@ -42,6 +42,9 @@ export const documents = sqliteTable(
       index('open_orders_by_date')
         .on(date, number, dueDate, ...filteredColumns)
         .where(IS_OPEN_ORDER),
+      index('open_orders_by_due_date')
+        .on(dueDate, number, date, ...filteredColumns)
+        .where(IS_OPEN_ORDER),
       index('open_invoices_by_due_date')
         .on(dueDate, number, date, ...filteredColumns)
         .where(IS_OPEN_INVOICE),

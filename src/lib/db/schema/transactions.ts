@@ -64,7 +64,7 @@ export const transactions = sqliteTable(
   },
   (table) => [
     index('transactions_by_state').on(table.state, table.isPulled),
-    index('transactions_by_customer_id').on(table.customerId),
+    index('transactions_by_customer_id').on(table.customerId, table.isPulled),
     index('transactions_by_saved_at').on(table.savedAt),
     index('transactions_by_urgency').on(URGENCY, sql`${table.savedAt} desc`),
   ],
