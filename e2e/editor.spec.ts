@@ -126,10 +126,10 @@ test('a tablet shows items beside lines, and rotating loses nothing', async ({ a
 
   await app.tapButton('Add all due');
   await expect(app.getText('COF-ESP-5 · $43.20')).toBeVisible();
-  await app.getField('Code, alias or description').fill('chai concentrate');
+  await app.getField('Code, alias or name').fill('chai concentrate');
   await app.page.setViewportSize({ width: height, height: width });
 
-  await expect(app.getField('Code, alias or description')).toHaveValue('chai concentrate');
+  await expect(app.getField('Code, alias or name')).toHaveValue('chai concentrate');
   await app.getRow('TEA-CHAI-6').click();
   await app.page.setViewportSize({ width, height });
   await expect(app.getText('5 lines · estimate')).toBeVisible();

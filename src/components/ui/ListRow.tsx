@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { type ColorName, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -24,9 +25,6 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-/** On a narrower screen, or with larger text, a row with a value gives its tile's room to the title. */
-const MIN_WIDTH_FOR_TILE_AND_VALUE = 340;
-
 export function ListRow({
   title,
   titleColor,
@@ -40,8 +38,8 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isCrowded = Boolean(value) && width / fontScale < MIN_WIDTH_FOR_TILE_AND_VALUE;
+  // A narrow row drops its tile to keep the title and the value readable.
+  const isCrowded = useIsNarrow() && Boolean(value);
   const content = (
     <>
       {!isCrowded && leading}

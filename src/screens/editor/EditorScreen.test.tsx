@@ -2,6 +2,7 @@ import { createTestCamera } from '@dev/testing/camera';
 import { buildPurchase, requireDraft, seedPricedCatalog } from '@dev/testing/editor';
 import { buildDraft, buildLine, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { getToday } from '@/domain/dates';
@@ -20,9 +21,6 @@ const CHAI_LINE = buildLine({
   description: 'Chai',
   unitPrice: '20.00',
 });
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function openEditor(
   overrides: Partial<Draft> = {},
