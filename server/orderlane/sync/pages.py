@@ -1,11 +1,12 @@
 """Reads one table's part of a page. PostgreSQL builds the JSON, twice as fast as Pydantic."""
 
+from collections.abc import Sequence
 from functools import cache
 from typing import Any, NamedTuple
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, Numeric, Select, Text, cast, func, select, true
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from orderlane.schemas import ApiModel
 from orderlane.sync.models import SyncedModel
@@ -17,7 +18,7 @@ class TablePage(NamedTuple):
     """`row_count` includes tombstones. `rows_json` is None when there is no live row."""
 
     rows_json: str | None
-    deleted_ids: list[str] | None
+    deleted_ids: Sequence[str] | None
     row_count: int
     last_revision: int
     last_row_id: str
@@ -29,7 +30,9 @@ def convert_to_wire_column(column: ColumnElement[Any], name: str) -> ColumnEleme
 
 
 @cache
-def select_wire_rows(model: type[SyncedModel], schema: type[ApiModel]) -> Select[Any]:
+def select_wire_rows(
+    model: type[SyncedModel], schema: type[ApiModel]
+) -> Select[Any, int, str, bool]:
     """Select the rows of `model` in cursor order, with the fields of `schema` as one record."""
     columns = (
         convert_to_wire_column(model.__table__.c[name], name) for name in schema.model_fields
@@ -49,7 +52,9 @@ async def read_table_page(snapshot: Snapshot, table: SyncedTable, limit: int) ->
         return None
     rows = select_wire_rows(table.model, table.schema).where(*snapshot.build_conditions(table))
     page = rows.limit(limit).subquery("page").c
-    descending_ids = array_agg(aggregate_order_by(page.id, page.revision.desc(), page.id.desc()))
+    descending_ids = func.array_agg(
+        aggregate_order_by(page.id, page.revision.desc(), page.id.desc())
+    )
     result = await snapshot.session.execute(
         select(
             cast(func.array_to_json(func.array_agg(page.fields).filter(~page.is_deleted)), Text),

@@ -45,7 +45,9 @@ async def fill_page(snapshot: Snapshot, tables: Sequence[SyncedTable], page_size
             if table_page.rows_json:
                 page.rows_json[table.name] = table_page.rows_json
             if table_page.deleted_ids:
-                page.deletions.append(TableDeletions(table=table.name, ids=table_page.deleted_ids))
+                page.deletions.append(
+                    TableDeletions(table=table.name, ids=list(table_page.deleted_ids))
+                )
             if table_page.row_count == limit:
                 page.is_full = True
                 snapshot.positions[table.name] = position._replace(
