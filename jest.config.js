@@ -1,5 +1,3 @@
-const preset = require('jest-expo/jest-preset');
-
 const SOURCE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -14,19 +12,26 @@ const SOURCE_PACKAGES = [
   'internmap',
 ];
 
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts', '<rootDir>/dev/testing/failOnConsole.ts'],
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`],
+  };
+}
+
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: [
-    '<rootDir>/dev/testing/unmountAfterEach.ts',
-    '<rootDir>/dev/testing/setup.ts',
+  // Tests that render (.tsx) run on both platforms, and tests of logic (.ts) run once.
+  projects: [
+    createProject('ios', ['**/*.test.ts', '**/*.test.tsx', '!**/*.android.test.tsx']),
+    createProject('android', ['**/*.test.tsx', '!**/*.ios.test.tsx']),
   ],
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  transform: {
-    '\\.mjs$': 'babel-jest',
-    '\\.wav$': Object.values(preset.transform).find((entry) => /asset/i.test(entry)),
-  },
-  transformIgnorePatterns: [`/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`],
-  testTimeout: 60_000,
+  // With a cold cache, a file's first test also transforms the modules that load lazily.
+  testTimeout: 120_000,
 };

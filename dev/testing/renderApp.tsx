@@ -50,6 +50,9 @@ export async function renderApp(options: RenderOptions = {}) {
     window: { width: options.windowWidth ?? 390, height: 844, scale: 2, fontScale: 1 },
   });
 
+  // The whole app runs on real timers and sockets, whose updates no `act` scope can contain.
+  // React documents this flag for such end-to-end tests.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await renderAsync(<App services={services} />);
   await screen.findAllByRole('tab');
   return { database, services };

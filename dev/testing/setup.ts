@@ -1,8 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 
@@ -40,9 +40,14 @@ jest.mock('expo-crypto', () => {
 });
 
 setUpTests();
-// Queries deliver their results from a timer, which is outside the test's own `act`.
-notifyManager.setNotifyFunction((notify) => act(notify));
-configure({ asyncUtilTimeout: 10_000 });
+// An unmounted query keeps a five-minute garbage collection timer, which must not hold the process.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => AsyncStorage.clear());
 // Toasts and their timers belong to the module, so they would outlive their test.
 afterEach(() => act(() => void toast.dismiss()));
