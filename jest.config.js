@@ -19,7 +19,10 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts', '<rootDir>/dev/testing/failOnConsole.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/setup.ts',
+      '<rootDir>/dev/testing/failOnConsole.ts',
+    ],
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`],

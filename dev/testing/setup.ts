@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 
@@ -38,6 +39,14 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 setUpTests();
 // An unmounted query keeps a five-minute garbage collection timer, which must not hold the process.
