@@ -1,0 +1,33 @@
+import { execFileSync } from 'node:child_process';
+
+import english from '@/locales/en/native.json';
+import spanish from '@/locales/es/native.json';
+
+// The Info.plist and the Android manifest after every config plugin has run.
+const { ios, android } = JSON.parse(
+  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { encoding: 'utf8' }),
+)._internal.modResults;
+
+test('each iOS permission has its text in English and Spanish', () => {
+  const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+
+  expect(Object.fromEntries(texts)).toEqual(english.ios);
+  expect(Object.keys(spanish.ios)).toEqual(Object.keys(english.ios));
+});
+
+test('the Android manifest requests only permissions that the app uses', () => {
+  const permissions: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission'];
+
+  const names = permissions
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
+
+  expect(names.sort()).toEqual([
+    'CAMERA',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+  ]);
+});
