@@ -50,7 +50,7 @@ async function openAccount(
     getToken: () => (isSignedIn() ? (useSession.getState().token ?? undefined) : undefined),
     onSessionExpired: () => isSignedIn() && expireSession(),
   });
-  return { account: { key, serverUrl, database, searchIndex, client }, connection };
+  return { key, serverUrl, database, searchIndex, client };
 }
 
 /** Returns a null `account` until its database is migrated, and closes it on unmount. */
@@ -62,10 +62,10 @@ export function useOpenAccount(serverUrl: string, userId: string) {
 
   useEffect(() => {
     const opening = openAccount(services, queryClient, serverUrl, userId);
-    opening.then((opened) => setAccount(opened.account), setError);
+    opening.then(setAccount, setError);
     return () => {
       queryClient.clear();
-      opening.then(({ connection }) => connection.close(), setError);
+      opening.then(({ database }) => database.close(), setError);
     };
   }, [services, queryClient, serverUrl, userId]);
 

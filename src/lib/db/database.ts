@@ -20,7 +20,10 @@ const WRITE_STATEMENT = /^\s*(insert|update|delete)/i;
  * One connection has no isolation, so statements and whole transactions take turns in a queue. A
  * transaction's callback must use its own argument: the outer database waits for it to end.
  */
-export function createDatabase(connection: SqliteConnection, onCommit?: () => void): Database {
+export function createDatabase(
+  connection: SqliteConnection,
+  onCommit?: () => void,
+): Database & Pick<SqliteConnection, 'close'> {
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -46,5 +49,6 @@ export function createDatabase(connection: SqliteConnection, onCommit?: () => vo
     onCommit?.();
     return result;
   };
-  return database;
+  // Closing during a statement fails, and leaves an open transaction's lock on the file.
+  return Object.assign(database, { close: () => enqueueTask(() => connection.close()) });
 }
