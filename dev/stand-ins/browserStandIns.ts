@@ -27,6 +27,11 @@ export const browserStandIns = {
     deleteItemAsync: async (key) => localStorage.removeItem(key),
   },
 
+  // Appearance
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+  },
+
   // Network
   subscribeToConnectivity,
 

@@ -19,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 export function useStartup(): boolean {
   const services = useServices();
   const { language } = useLocale();
+  const theme = useSettings((settings) => settings.theme);
   const [isReady, setIsReady] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
@@ -38,6 +39,10 @@ export function useStartup(): boolean {
   useEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
+
+  useEffect(() => {
+    services.setColorScheme(theme === 'device' ? 'unspecified' : theme);
+  }, [services, theme]);
 
   if (error) throw error;
   return isReady;

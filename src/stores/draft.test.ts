@@ -97,3 +97,20 @@ test("a pending customer's ERP id replaces its local id and keeps the signature"
 
   expect(requireDraft()).toMatchObject({ customerId: '01-NEW', signature: SIGNATURE });
 });
+
+test("a signed draft of 2,000 repriced lines fits the 2 MB row of Android's AsyncStorage", async () => {
+  const item = { itemCode: 'C'.repeat(30), description: 'ñ'.repeat(30) };
+  const line = buildLine({ ...item, id: buildDraft().localId });
+  const notice = { ...item, kind: 'price', oldPrice: '1000.0000', newPrice: '1001.0000' } as const;
+  const pngBase64 = Buffer.alloc(512 * 1024).toString('base64');
+  await openDraft({
+    lines: Array.from({ length: 2000 }, () => line),
+    signature: SIGNATURE && { ...SIGNATURE, pngBase64 },
+  });
+
+  setDraftContent({ notices: Array.from({ length: 2000 }, () => notice) });
+
+  const json = await AsyncStorage.getItem('draft-dana');
+  expect(Buffer.byteLength(json ?? '')).toBeGreaterThan(1024 * 1024);
+  expect(Buffer.byteLength(json ?? '')).toBeLessThan(2 * 1024 * 1024);
+});

@@ -46,7 +46,12 @@ export const usePasswordPrompt = create(() => ({ isOpen: false }));
 
 export async function restoreSession({ secureStorage }: DeviceServices): Promise<void> {
   await useSession.persist.rehydrate();
-  useSession.setState({ token: await secureStorage.getItemAsync(TOKEN_KEY) });
+  // Android's keystore can fail to decrypt at every launch. The app then asks for the password.
+  const token = await secureStorage.getItemAsync(TOKEN_KEY).catch((error: unknown) => {
+    console.warn('The session token is unreadable and is treated as expired.', error);
+    return null;
+  });
+  useSession.setState({ token });
 }
 
 export async function signIn(

@@ -1,4 +1,4 @@
-import * as SecureStore from 'expo-secure-store';
+import { Appearance } from 'react-native';
 
 import { fts5SearchIndex } from '@/lib/db/search/fts5';
 
@@ -9,6 +9,7 @@ import { openCalendarEventForm } from './calendar';
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { printer } from './printer';
+import { secureStorage } from './secureStorage';
 import type { DeviceServices } from './services';
 import { SignaturePad } from './SignaturePad';
 import { openSqlite } from './sqlite';
@@ -16,7 +17,10 @@ import { openSqlite } from './sqlite';
 export const deviceServices: DeviceServices = {
   // Storage
   openSqlite,
-  secureStorage: SecureStore,
+  secureStorage,
+
+  // Appearance
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
 
   // Network
   httpAdapter: 'xhr',

@@ -59,6 +59,10 @@ export interface DeviceServices {
   openSqlite(fileName: string): Promise<SqliteConnection>;
   secureStorage: SecureStorage;
 
+  // Appearance
+  /** Sets the theme of the system's own controls: the keyboard, pickers and sheets. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
+
   // Network
   httpAdapter: CreateAxiosDefaults['adapter'];
   /** Calls `listener` with the current state and each change; returns the unsubscribe function. */
