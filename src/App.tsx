@@ -2,19 +2,16 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-  SafeAreaView,
-} from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AccountProvider } from '@/components/AccountProvider';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { SideInsetView } from '@/components/ui/SideInsetView';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { ServicesContext } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
-import { useColors, useThemeName } from '@/hooks/useTheme';
+import { useThemeName } from '@/hooks/useTheme';
 import type { DeviceServices } from '@/lib/device/services';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { AppLockGuard } from '@/screens/app-lock/AppLockGuard';
@@ -33,13 +30,13 @@ function SessionGuard({ children }: { children: ReactNode }) {
       {children}
       <AppLockGuard>
         <PasswordPrompt />
+        <ToastHost />
       </AppLockGuard>
     </AccountProvider>
   );
 }
 
 export function App({ services }: { services: DeviceServices }) {
-  const backgroundColor = useColors().surface;
   const statusBarStyle = useThemeName() === 'dark' ? 'light' : 'dark';
   return (
     <ServicesContext value={services}>
@@ -47,15 +44,14 @@ export function App({ services }: { services: DeviceServices }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar style={statusBarStyle} />
-            <SafeAreaView edges={['left', 'right']} style={{ flex: 1, backgroundColor }}>
+            <SideInsetView>
               <ErrorBoundary>
                 <SessionGuard>
                   <RootNavigator />
                 </SessionGuard>
               </ErrorBoundary>
-            </SafeAreaView>
+            </SideInsetView>
             <ConfirmationDialog />
-            <ToastHost />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

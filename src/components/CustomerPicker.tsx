@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
 import { useCompany } from '@/hooks/useCompany';
 import { useCustomerList } from '@/hooks/useCustomerList';
@@ -10,9 +9,11 @@ import { CustomerRow } from './CustomerRow';
 import { EmptyState, NoMatchesState } from './ui/EmptyState';
 import { Header } from './ui/Header';
 import { IconButton } from './ui/IconButton';
+import { ModalLayer } from './ui/ModalLayer';
 import { RecordList } from './ui/RecordList';
 import { Screen } from './ui/Screen';
 import { SearchField } from './ui/SearchField';
+import { SideInsetView } from './ui/SideInsetView';
 
 interface CustomerPickerProps {
   selectedId?: string;
@@ -54,26 +55,23 @@ export function CustomerPicker({ selectedId, onSelect, onClose }: CustomerPicker
     />
   );
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <Screen header={header}>
-        <RecordList
-          query={query}
-          getKey={(customer) => customer.id}
-          emptyState={emptyState}
-          renderRow={(customer) => (
-            <CustomerRow
-              customer={customer}
-              isSelected={customer.id === selectedId}
-              onPress={customer.status === 'active' ? () => onSelect(customer) : undefined}
-            />
-          )}
-        />
-      </Screen>
-    </Modal>
+    <ModalLayer onRequestClose={onClose}>
+      <SideInsetView>
+        <Screen header={header}>
+          <RecordList
+            query={query}
+            getKey={(customer) => customer.id}
+            emptyState={emptyState}
+            renderRow={(customer) => (
+              <CustomerRow
+                customer={customer}
+                isSelected={customer.id === selectedId}
+                onPress={customer.status === 'active' ? () => onSelect(customer) : undefined}
+              />
+            )}
+          />
+        </Screen>
+      </SideInsetView>
+    </ModalLayer>
   );
 }

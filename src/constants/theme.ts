@@ -96,6 +96,7 @@ export const sizes = {
   sheetWidth: 560,
   listPaneWidth: 380,
   tabletWidth: 768,
+  regularHeight: 480,
 };
 export const MOTION_DURATION_MS = 240;
 

@@ -1,4 +1,5 @@
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -27,6 +28,8 @@ export interface ListQuery<Row> {
   error: Error | null;
   /** True while `rows` may still be those of the previous key or commit. */
   isFetching?: boolean;
+  /** Changes with the search text and the filters, and not with a commit. */
+  keyHash?: string;
   refetch: () => unknown;
   loadNextPage?: () => void;
 }
@@ -65,5 +68,5 @@ export function useLocalList<Row>(
   function loadNextPage() {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
-  return { rows, error, isFetching, refetch, loadNextPage };
+  return { rows, error, isFetching, keyHash: hashKey(key), refetch, loadNextPage };
 }

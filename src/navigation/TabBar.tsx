@@ -78,6 +78,7 @@ const useStyles = createStyles((colors) => ({
     borderRightWidth: 1,
   },
   tab: { minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 3 },
-  barTab: { flex: 1 },
+  // Each tab grows from the width of its label, so that the longest label keeps a margin at 320 dp.
+  barTab: { flexGrow: 1, paddingHorizontal: spacing.sm },
   railTab: { alignSelf: 'stretch' },
 }));

@@ -18,7 +18,7 @@ import { Viewfinder } from './Viewfinder';
 export interface BarcodeScannerProps {
   /** `single` closes at the first item; `continuous` stays open until Done. */
   mode: 'single' | 'continuous';
-  /** Toasts are hidden behind the scanner, so return feedback instead. */
+  /** On Android toasts are hidden behind the scanner, so return feedback instead. */
   onItemScanned: ScanHandler;
   /** Shown under the feedback, such as a running total. */
   summary?: ReactNode;

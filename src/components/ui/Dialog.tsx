@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { radii, spacing } from '@/constants/theme';
+import { useKeyboardScroll } from '@/hooks/useKeyboardScroll';
 import { createStyles } from '@/hooks/useTheme';
 
 import { ModalLayer } from './ModalLayer';
@@ -12,19 +13,23 @@ import { Text } from './Text';
 interface DialogProps {
   title: string;
   message?: string;
-  /** For a dialog that can open while another dialog or a sheet is showing. */
-  isTopmost?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A centred dialog that stays above the keyboard. It is open while it is rendered. */
-export function Dialog({ title, message, isTopmost, onClose, children }: DialogProps) {
+export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  useKeyboardScroll(() => scrollRef.current);
   return (
-    <ModalLayer isTopmost={isTopmost} onRequestClose={onClose}>
+    <ModalLayer onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.centered}
+        >
           <Column gap="lg" style={styles.dialog}>
             <Column gap="sm">
               <Text role="heading" variant="heading">

@@ -1,27 +1,47 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { Column } from './Stack';
+
 interface ModalLayerProps {
-  /** Covers any other open layer. iOS presents one modal at a time, so this uses its window. */
-  isTopmost?: boolean;
-  /** Android's back button. */
+  /** Android's back button, and VoiceOver's escape gesture. */
   onRequestClose: () => void;
   children: ReactNode;
 }
 
-/** A transparent layer over the whole screen. It is open while it is rendered. */
-export function ModalLayer({ isTopmost, onRequestClose, children }: ModalLayerProps) {
-  if (isTopmost && Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+/**
+ * On iOS a `Modal` is a view controller, which is not presented while another one is open or
+ * closing. Window overlays stack, and leave the system's print and share sheets free to open.
+ */
+function WindowLayer({ onRequestClose, children }: ModalLayerProps) {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      <Column grows collapsable={false} onAccessibilityEscape={onRequestClose}>
+        {children}
+      </Column>
+    </FullWindowOverlay>
+  );
+}
+
+/** A transparent layer over the whole screen and any earlier layer, open while it is rendered. */
+export function ModalLayer({ onRequestClose, children }: ModalLayerProps) {
+  // The layer covers the tab bar, so its content must clear the bottom safe area itself.
+  const content = (
+    <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
+  );
+  if (Platform.OS === 'ios')
+    return <WindowLayer onRequestClose={onRequestClose}>{content}</WindowLayer>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      {children}
+      {content}
     </Modal>
   );
 }

@@ -89,6 +89,9 @@ export function QuantityStepper({
         aria-label={t('common.quantity.label', { name })}
         inputMode="decimal"
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t(
+          inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done',
+        )}
         selectTextOnFocus
         maxFontSizeMultiplier={1.3}
         value={text}

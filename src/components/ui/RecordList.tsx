@@ -1,8 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { useKeyboardScroll } from '@/hooks/useKeyboardScroll';
 import type { ListQuery } from '@/hooks/useLocalQuery';
 import { createStyles } from '@/hooks/useTheme';
 
@@ -17,8 +25,10 @@ interface CardListProps<Row> extends Pick<
   FlashListProps<Row>,
   'refreshing' | 'onRefresh' | 'onEndReached'
 > {
-  ref?: Ref<FlashListRef<Row>>;
+  ref?: RefObject<FlashListRef<Row> | null>;
   rows: Row[];
+  /** The list scrolls to its top whenever this changes. */
+  scrollResetKey?: string;
   getKey: (row: Row) => string;
   renderRow: (row: Row, index: number) => ReactNode;
   /** Starts a new card, under this label, wherever the label changes. */
@@ -29,7 +39,9 @@ interface CardListProps<Row> extends Pick<
 
 /** A virtualized list whose rows form one card for each section. */
 export function CardList<Row>({
+  ref,
   rows,
+  scrollResetKey,
   getKey,
   renderRow,
   getSectionTitle,
@@ -39,6 +51,10 @@ export function CardList<Row>({
 }: CardListProps<Row>) {
   const styles = useStyles();
   const { paddingTop, paddingBottom, ...columnStyle } = useContentStyle();
+  const ownRef = useRef<FlashListRef<Row>>(null);
+  const listRef = ref ?? ownRef;
+  useKeyboardScroll(() => listRef.current?.getNativeScrollRef());
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [listRef, scrollResetKey]);
 
   function renderItem({ item, index }: { item: Row; index: number }) {
     const title = getSectionTitle?.(item);
@@ -69,6 +85,7 @@ export function CardList<Row>({
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={rows}
       keyExtractor={getKey}
       renderItem={renderItem}
@@ -94,7 +111,23 @@ export function CardList<Row>({
   );
 }
 
-interface RecordListProps<Row> extends Omit<CardListProps<Row>, 'rows' | 'onEndReached'> {
+/** Empty rows may be outdated during a fetch, so this keeps what it showed before the fetch. */
+function SettledEmptyState({
+  isFetching,
+  children,
+}: {
+  isFetching?: boolean;
+  children: ReactElement;
+}) {
+  const [settledState, setSettledState] = useState<ReactElement>(<Skeleton />);
+  if (!isFetching && settledState !== children) setSettledState(children);
+  return settledState;
+}
+
+interface RecordListProps<Row> extends Omit<
+  CardListProps<Row>,
+  'rows' | 'scrollResetKey' | 'onEndReached'
+> {
   query: ListQuery<Row>;
   emptyState: ReactElement;
 }
@@ -103,8 +136,16 @@ interface RecordListProps<Row> extends Omit<CardListProps<Row>, 'rows' | 'onEndR
 export function RecordList<Row>({ query, emptyState, ...listProps }: RecordListProps<Row>) {
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (!query.rows) return <Skeleton />;
-  if (query.rows.length === 0) return emptyState;
-  return <CardList {...listProps} rows={query.rows} onEndReached={query.loadNextPage} />;
+  if (query.rows.length === 0)
+    return <SettledEmptyState isFetching={query.isFetching}>{emptyState}</SettledEmptyState>;
+  return (
+    <CardList
+      {...listProps}
+      rows={query.rows}
+      scrollResetKey={query.keyHash}
+      onEndReached={query.loadNextPage}
+    />
+  );
 }
 
 const useStyles = createStyles((colors) => ({

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useRef } from 'react';
 import { type RefreshControlProps, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { useKeyboardScroll } from '@/hooks/useKeyboardScroll';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Column } from './Stack';
@@ -61,8 +62,11 @@ interface ScrollContentProps {
 
 export function ScrollContent({ children, refreshControl, isWide }: ScrollContentProps) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  useKeyboardScroll(() => scrollRef.current);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[useContentStyle(), styles.cards, isWide && styles.wide]}

@@ -42,6 +42,10 @@ export function TextField({
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}
           autoCorrect={isPassword ? false : undefined}
+          // An iOS number pad has no return key. This label adds a button for it above the pad.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done',
+          )}
           maxFontSizeMultiplier={2}
           placeholderTextColor={useColors().textSecondary}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}

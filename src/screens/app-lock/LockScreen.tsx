@@ -35,7 +35,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   }, [authentication.data, onUnlock]);
 
   return (
-    <ModalLayer isTopmost onRequestClose={() => BackHandler.exitApp()}>
+    <ModalLayer onRequestClose={() => BackHandler.exitApp()}>
       <StatusBar style="light" />
       <HeroGradient style={StyleSheet.absoluteFill}>
         <ScrollView contentContainerStyle={[styles.page, { paddingBottom }]}>

@@ -15,6 +15,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactHeight } from '@/hooks/useIsTablet';
 import { useServices } from '@/hooks/useServices';
 import { createStyles, useColors } from '@/hooks/useTheme';
 import { queueOrderSignature } from '@/lib/db/signatures';
@@ -30,6 +31,7 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isCompactHeight = useIsCompactHeight();
   const { database } = useAccount();
   const { SignaturePad } = useServices();
   const { formatMoney } = useFormatters();
@@ -101,27 +103,33 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
     >
       <Column grows gap="lg" style={styles.content}>
         {saving.error && <Banner tone="danger" message={t('checkout.saveFailed')} />}
-        <TextField
-          label={t('checkout.signature.signer')}
-          value={signerName}
-          onChangeText={setSignerName}
-          error={isSubmitted ? nameError : null}
-          autoCapitalize="words"
-          autoCorrect={false}
-          maxLength={100}
-          returnKeyType="done"
-        />
-        <Field
-          canShrink
-          label={t('checkout.signature.signHere')}
-          hint={t('checkout.signature.agreement', { amount: formatMoney(total) })}
-          error={isSubmitted ? drawingError : null}
-        >
-          <View aria-label={t('checkout.signature.signHere')} style={styles.pad}>
-            <SignaturePad key={padKey} inkColor={colors.ink} onChange={setPngBase64} />
-            <View style={styles.baseline} />
+        <Column grows gap="lg" style={isCompactHeight && styles.sideBySide}>
+          <View style={isCompactHeight && styles.nameColumn}>
+            <TextField
+              label={t('checkout.signature.signer')}
+              value={signerName}
+              onChangeText={setSignerName}
+              error={isSubmitted ? nameError : null}
+              autoCapitalize="words"
+              autoCorrect={false}
+              maxLength={100}
+              returnKeyType="done"
+            />
           </View>
-        </Field>
+          <Column grows>
+            <Field
+              canShrink
+              label={t('checkout.signature.signHere')}
+              hint={t('checkout.signature.agreement', { amount: formatMoney(total) })}
+              error={isSubmitted ? drawingError : null}
+            >
+              <View aria-label={t('checkout.signature.signHere')} style={styles.pad}>
+                <SignaturePad key={padKey} inkColor={colors.ink} onChange={setPngBase64} />
+                <View style={styles.baseline} />
+              </View>
+            </Field>
+          </Column>
+        </Column>
       </Column>
     </Screen>
   );
@@ -135,6 +143,8 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.lg,
     overflow: 'hidden',
   },
+  sideBySide: { flexDirection: 'row' },
+  nameColumn: { width: '32%' },
   pad: {
     height: 260,
     flexShrink: 1,

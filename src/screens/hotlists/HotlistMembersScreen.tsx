@@ -8,12 +8,10 @@ import { Header } from '@/components/ui/Header';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useAccount } from '@/hooks/useAccount';
 import { useHotlistActions } from '@/hooks/useHotlists';
 import { useLocalList, useLocalQuery } from '@/hooks/useLocalQuery';
-import { useScrollReset } from '@/hooks/useScrollReset';
-import { searchHotlistCandidates, type HotlistMember } from '@/lib/db/hotlistMembers';
+import { searchHotlistCandidates } from '@/lib/db/hotlistMembers';
 import { findHotlist } from '@/lib/db/hotlists';
 import { joinDetails } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/types';
@@ -34,7 +32,6 @@ export function HotlistMembersScreen({ navigation, route }: ScreenProps<'Hotlist
   const query = useLocalList(['hotlistCandidates', kind, searchText], (database, page) =>
     searchHotlistCandidates(database, searchIndex, { kind, searchText }, page),
   );
-  const listRef = useScrollReset<HotlistMember>(searchText);
   const memberIds = new Set(hotlist?.memberIds);
 
   const header = (
@@ -70,10 +67,9 @@ export function HotlistMembersScreen({ navigation, route }: ScreenProps<'Hotlist
         <MissingHotlistState />
       ) : (
         <RecordList
-          ref={listRef}
           query={query}
           getKey={({ id }) => id}
-          emptyState={query.isFetching && !searchText ? <Skeleton /> : emptyState}
+          emptyState={emptyState}
           renderRow={(member) => (
             <MembershipRow
               title={member.name}

@@ -11,18 +11,16 @@ import { EmptyState, NoMatchesState } from '@/components/ui/EmptyState';
 import { PageHeader } from '@/components/ui/Header';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { usePermission } from '@/hooks/useAccount';
 import { useCompany } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useScrollReset } from '@/hooks/useScrollReset';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import { findPricingCustomer } from '@/lib/db/itemDetails';
 
 import { PricingCustomerButton } from './PricingCustomerButton';
-import { useItemList, type PricedItem } from './useItemList';
+import { useItemList } from './useItemList';
 import { usePricingTarget } from './usePricingTarget';
 
 interface ItemListProps {
@@ -46,11 +44,10 @@ function useScannerFocus() {
   return { fieldRef, rememberScan };
 }
 
-function NoItemsState({ isFetching }: { isFetching?: boolean }) {
+function NoItemsState() {
   const { t } = useTranslation();
   const { syncAll } = useSyncActions();
   const canViewAllItems = usePermission('view_all_items');
-  if (isFetching) return <Skeleton />;
   return (
     <EmptyState
       icon="cube-outline"
@@ -68,7 +65,6 @@ export function ItemList({ selectedCode, onOpenItem }: ItemListProps) {
   const { refreshProps } = useSyncActions();
   const { fieldRef, rememberScan } = useScannerFocus();
   const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset<PricedItem>(searchText);
   const choice = usePricingTarget();
   const query = useItemList(searchText, choice.target);
   const { data: customer } = useLocalQuery(['pricingCustomer', choice.target], (database) =>
@@ -106,13 +102,12 @@ export function ItemList({ selectedCode, onOpenItem }: ItemListProps) {
   const noDataState = searchText ? (
     <NoMatchesState onClear={() => setSearchText('')} />
   ) : (
-    <NoItemsState isFetching={query.isFetching} />
+    <NoItemsState />
   );
   return (
     <Screen header={header}>
       <RecordList
         {...refreshProps}
-        ref={listRef}
         query={query}
         getKey={({ item }) => item.id}
         emptyState={hasSynced ? noDataState : <NeverSyncedState />}

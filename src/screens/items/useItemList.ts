@@ -5,7 +5,7 @@ import type { ItemRow } from '@/lib/api/generated';
 import { loadItemPrices, type PricingTarget } from '@/lib/db/itemDetails';
 import { searchItems } from '@/lib/db/items';
 
-export interface PricedItem {
+interface PricedItem {
   item: ItemRow;
   unitPrice: string;
   isBlocked: boolean;

@@ -30,7 +30,6 @@ function PasswordDialog() {
 
   return (
     <Dialog
-      isTopmost
       title={t('signIn.prompt.title')}
       message={t('signIn.prompt.message', { userName })}
       onClose={closePrompt}
