@@ -4,6 +4,7 @@ import { pressButton } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as MailComposer from 'expo-mail-composer';
+import { Platform } from 'react-native';
 
 import { customers } from '@/lib/db/schema';
 
@@ -54,7 +55,11 @@ test('Map opens the whole address', async () => {
   await pressButton('Map');
 
   expect(Linking.openURL).toHaveBeenCalledWith(
-    'https://maps.apple.com/?address=410%20Marine%20Drive%2C%20Astoria%2C%20OR%2097103%2C%20USA&q=Bayview%20Caf%C3%A9',
+    Platform.select({
+      ios: 'https://maps.apple.com/?address=410%20Marine%20Drive%2C%20Astoria%2C%20OR%2097103%2C%20USA&q=Bayview%20Caf%C3%A9',
+      android:
+        'geo:0,0?q=410%20Marine%20Drive%2C%20Astoria%2C%20OR%2097103%2C%20USA(Bayview%20Caf%C3%A9)',
+    }),
   );
 });
 
