@@ -23,6 +23,7 @@ type FollowUp = (actor: Actor, record: TransactionRecord) => Promise<unknown>;
 
 /** A user looks at the top of the Transactions list. */
 const VISIBLE_RECORD_COUNT = 20;
+const DELETION_CONFIRMED_PERCENT = 40;
 
 const editRecord: FollowUp = async ({ device, random, ledger }, { localId }) => {
   const { database } = device;
@@ -74,6 +75,7 @@ export async function followUpTransaction(actor: Actor): Promise<void> {
   const editableRecords = records.filter((record) => listActions(record).length > 0);
   for (const record of random.drawSample(editableRecords, 1)) {
     const action = random.drawElement(listActions(record));
+    if (action === 'delete' && !random.drawBoolean(DELETION_CONFIRMED_PERCENT)) continue;
     await FOLLOW_UPS[action](actor, record);
     ledger.countEvent(action);
   }

@@ -20,17 +20,17 @@ class RevisionListener:
     def __init__(self, database_url: str) -> None:
         url = make_url(database_url).set(drivername="postgresql")
         self._connection_string = url.render_as_string(hide_password=False)
-        self._events: set[asyncio.Event] = set()
+        self._events: dict[asyncio.Event, set[str] | None] = {}
 
     @contextmanager
-    def subscribe(self) -> Iterator[asyncio.Event]:
-        """Yield an event that is set whenever any process commits a revision."""
+    def subscribe(self, submission_ids: set[str] | None = None) -> Iterator[asyncio.Event]:
+        """Yield an event that any process's revision sets, or only one of `submission_ids`."""
         event = asyncio.Event()
-        self._events.add(event)
+        self._events[event] = submission_ids
         try:
             yield event
         finally:
-            self._events.remove(event)
+            del self._events[event]
 
     async def listen_forever(self) -> None:
         while True:
@@ -46,13 +46,15 @@ class RevisionListener:
         ) as connection:
             await connection.execute(f"LISTEN {REVISION_CHANNEL}")
             # Revisions that committed while no connection was listening sent no notification.
-            self._notify_subscribers()
-            async for _ in connection.notifies():
-                self._notify_subscribers()
+            for event in self._events:
+                event.set()
+            async for notification in connection.notifies():
+                self._notify_subscribers(notification.payload)
 
-    def _notify_subscribers(self) -> None:
-        for event in self._events:
-            event.set()
+    def _notify_subscribers(self, submission_id: str) -> None:
+        for event, submission_ids in self._events.items():
+            if submission_ids is None or submission_id in submission_ids:
+                event.set()
 
 
 @asynccontextmanager

@@ -13,17 +13,18 @@ from orderlane.sync.models import SyncedModel, SyncState
 REVISION_CHANNEL = "orderlane_revision"
 
 
-async def allocate_revision(session: AsyncSession) -> int:
+async def allocate_revision(session: AsyncSession, submission_id: str = "") -> int:
     """Increment the revision and lock its row until `session` commits.
 
     Call this before writing or locking a synced row, and commit without an ERP call in between:
     every other writer waits for that commit, which is what makes revisions commit in order.
+    The commit notifies listeners, with `submission_id` when the revision answers a submission.
     """
     with session.no_autoflush:
         result = await session.execute(
             update(SyncState).values(revision=SyncState.revision + 1).returning(SyncState.revision)
         )
-        await session.execute(select(func.pg_notify(REVISION_CHANNEL, "")))
+        await session.execute(select(func.pg_notify(REVISION_CHANNEL, submission_id)))
     return result.scalar_one()
 
 

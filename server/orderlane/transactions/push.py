@@ -92,7 +92,7 @@ async def wait_for_results(
     if not queued_ids:
         return results
     deadline = asyncio.get_running_loop().time() + timeout_seconds
-    with listener.subscribe() as revision_event, suppress(TimeoutError):
+    with listener.subscribe(set(queued_ids)) as revision_event, suppress(TimeoutError):
         while await has_unanswered_submission(session, queued_ids):
             async with asyncio.timeout_at(deadline):
                 await asyncio.sleep(MIN_QUERY_INTERVAL_SECONDS)

@@ -17,7 +17,7 @@ async def set_submission_state(
     error: ApiError | None = None,
 ) -> None:
     """Record `state` and its reason under a new revision, which wakes workers and pushes."""
-    submission.revision = await allocate_revision(session)
+    submission.revision = await allocate_revision(session, submission.id)
     submission.state = state
     submission.retry_at = None
     submission.error_code = error.body.code if error else None
