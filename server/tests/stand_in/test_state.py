@@ -45,3 +45,18 @@ def test_the_control_api_sets_a_fault(sage):
     httpx.put(f"{sage.url}/control/faults", json={"isDown": True})
 
     assert httpx.get(sage.build_erp_config().web_services_url).status_code == 503
+
+
+def test_a_csv_file_loads_without_its_blank_rows_and_padding(tmp_path):
+    (tmp_path / "CI_Item.csv").write_text("ItemCode , ItemCodeDesc,\n,,\n NW-1, Chai ,\n  \n")
+
+    items = load_csv_company(tmp_path).find_rows("CI_Item")
+
+    assert items == [{"ItemCode": "NW-1", "ItemCodeDesc": "Chai"}]
+
+
+def test_a_csv_file_with_an_unknown_column_is_refused_by_name(tmp_path):
+    (tmp_path / "CI_Item.csv").write_text("ItemCode;ItemCodeDesc\nNW-1;Chai\n")
+
+    with pytest.raises(SystemExit, match=r"CI_Item\.csv is not .* 'ItemCode;ItemCodeDesc'"):
+        load_csv_company(tmp_path)
