@@ -1,6 +1,9 @@
-"""The server's one rounding function."""
+"""The server's one rounding function, and its decimal constants."""
 
 from decimal import ROUND_HALF_UP, Decimal
+
+MAX_DECIMAL_PLACES = 6
+ZERO_AMOUNT = Decimal("0.00")
 
 
 def round_decimal(value: Decimal, decimal_places: int = 2) -> Decimal:

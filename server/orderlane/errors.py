@@ -1,5 +1,6 @@
 """One error type and one response body for every failure."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -15,6 +16,8 @@ ERROR_CODES_BY_STATUS = {
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
 }
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorBody(ApiModel):
@@ -39,9 +42,16 @@ class ApiError(Exception):
         return JSONResponse(self.body.model_dump(mode="json"), self.status)
 
 
+class NotFoundError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND, message)
+
+
 def install_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        if error.status >= HTTPStatus.INTERNAL_SERVER_ERROR:
+            logger.warning("%s failed: %s", request.scope["route"].name, error)
         return error.build_response()
 
     @app.exception_handler(RequestValidationError)

@@ -4,11 +4,11 @@ import re
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import AfterValidator, BeforeValidator
+from pydantic import AfterValidator, BeforeValidator, Field
 
+from orderlane.decimals import MAX_DECIMAL_PLACES
 from orderlane.schemas import DecimalString
 
-MAX_DECIMAL_PLACES = 6
 MAX_MAGNITUDE = Decimal(10) ** 12
 
 LINE_BREAK = re.compile("\r\n|[\r\v\f\x85\u2028\u2029]")
@@ -37,4 +37,6 @@ def validate_decimal_range(value: Decimal) -> Decimal:
 
 MultilineText = Annotated[str, BeforeValidator(normalize_multiline_text)]
 SingleLineText = Annotated[str, BeforeValidator(normalize_single_line_text)]
+# An id that PostgreSQL cannot index would fail a whole push.
+RecordId = Annotated[str, Field(max_length=100), BeforeValidator(normalize_single_line_text)]
 BoundedDecimal = Annotated[DecimalString, AfterValidator(validate_decimal_range)]

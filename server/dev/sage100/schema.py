@@ -98,6 +98,7 @@ SAGE_TABLES = {
     "SY_SalesTaxSchedule": "TaxSchedule; TaxScheduleDesc",
     "SY_SalesTaxScheduleDetail": "TaxSchedule TaxCode;",
     "SY_SalesTaxCodeDetail": "TaxCode TaxClass; SalesTaxable TaxRate",
+    "GL_FiscalYearDetail": "FiscalYear FiscalPeriod; PeriodEndDate",
     "CI_Options": "; NumberOfDecimalPlacesInPrice",
     "AR_Options": "; AgeInvoicesBy CurrentFiscalYr CurrentPeriod",
     "SO_Options": "; EnablePurchaseControl SelectItemsBasedOn ControlPurchasesBasedOn",

@@ -1,6 +1,5 @@
 """The signed-in devices of users."""
 
-from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func, select
@@ -10,16 +9,15 @@ from orderlane.audit.service import record_audit_event
 from orderlane.auth.models import AuthSession
 from orderlane.auth.schemas import DeviceSession
 from orderlane.auth.tokens import TOKEN_LIFETIME
-from orderlane.error_codes import ErrorCode
-from orderlane.errors import ApiError
-from orderlane.sync.revisions import REVISION_CHANNEL
+from orderlane.errors import NotFoundError
+from orderlane.sync.revisions import notify_listeners
 from orderlane.users.models import User
 
 
 async def delete_sessions(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     await session.execute(delete(AuthSession).where(*conditions))
-    # Each open WebSocket checks its token when this channel is notified.
-    await session.execute(select(func.pg_notify(REVISION_CHANNEL, "")))
+    # Each open WebSocket checks its token when it is notified.
+    await notify_listeners(session)
 
 
 async def load_device_sessions(
@@ -50,9 +48,7 @@ async def revoke_device_session(session: AsyncSession, admin: User, session_id: 
         )
     ).one_or_none()
     if revoked is None:
-        raise ApiError(
-            HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND, f"No session has the id {session_id}."
-        )
+        raise NotFoundError(f"No session has the id {session_id}.")
     await delete_sessions(session, AuthSession.id == session_id)
     record_audit_event(
         session, admin, "session_revoked", revoked.user_name, {"deviceName": revoked.device_name}

@@ -9,13 +9,14 @@ from math import ceil
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from orderlane.advisory_locks import build_lock_key
 from orderlane.auth.models import FailedAttempt
 from orderlane.config import Settings
 from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
 
-WINDOW = timedelta(minutes=15)
-# The tight limit is per user name and address, so one stranger cannot lock a user out.
+FAILURE_WINDOW = timedelta(minutes=15)
+# The lowest limit is per user name and address, so guesses from one address cannot lock a user out.
 MAX_FAILURES_PER_USER_AND_ADDRESS = 5
 MAX_FAILURES_PER_USER = 30
 MAX_FAILURES_PER_ADDRESS = 50
@@ -40,9 +41,7 @@ async def begin_attempt(
     The advisory lock lasts until `session` commits, so concurrent guesses are counted one by one.
     """
     key = AttemptKey(hash_user_name(settings, user_name), client_address)
-    await session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(key.user_name_hash, 0)))
-    )
+    await session.execute(select(func.pg_advisory_xact_lock(build_lock_key(key.user_name_hash))))
     is_same_user = FailedAttempt.user_name_hash == key.user_name_hash
     is_same_address = FailedAttempt.client_address == key.client_address
     limits = [
@@ -58,8 +57,8 @@ async def begin_attempt(
             .offset(max_failures - 1)
             .limit(1)
         )
-        if age is not None and age < WINDOW:
-            minutes = ceil((WINDOW - age) / timedelta(minutes=1))
+        if age is not None and age < FAILURE_WINDOW:
+            minutes = ceil((FAILURE_WINDOW - age) / timedelta(minutes=1))
             raise ApiError(
                 HTTPStatus.TOO_MANY_REQUESTS,
                 ErrorCode.TOO_MANY_ATTEMPTS,
@@ -71,7 +70,7 @@ async def begin_attempt(
 
 async def record_failure(session: AsyncSession, key: AttemptKey) -> None:
     await session.execute(
-        delete(FailedAttempt).where(FailedAttempt.created_at < func.now() - WINDOW)
+        delete(FailedAttempt).where(FailedAttempt.created_at < func.now() - FAILURE_WINDOW)
     )
     session.add(FailedAttempt(user_name_hash=key.user_name_hash, client_address=key.client_address))
 

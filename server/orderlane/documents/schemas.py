@@ -8,6 +8,13 @@ from orderlane.schemas import ApiModel, DecimalString
 DocumentKind = Literal["order", "quote", "invoice", "creditMemo"]
 DocumentStatus = Literal["new", "open", "hold", "backOrder", "unposted", "paid"]
 
+ORDER_KINDS: tuple[DocumentKind, ...] = ("order", "quote")
+INVOICE_KINDS: tuple[DocumentKind, ...] = ("invoice", "creditMemo")
+
+
+def build_document_id(customer_id: str, kind: DocumentKind, number: str) -> str:
+    return f"{customer_id}:{kind}:{number}"
+
 
 class DocumentLine(ApiModel):
     item_code: str

@@ -7,10 +7,17 @@ from orderlane.errors import ApiError
 
 
 class ErpUnavailableError(ApiError):
-    """The ERP gave no usable answer, so the outcome of a write is unknown."""
+    """The ERP gave no usable answer, so the outcome of a write is unknown.
 
-    def __init__(self, message: str) -> None:
-        super().__init__(HTTPStatus.BAD_GATEWAY, ErrorCode.ERP_UNAVAILABLE, message)
+    `cause` can name the ERP's host or login. `str(error)` returns it, for the log and for an
+    administrator, and the error body omits it.
+    """
+
+    def __init__(self, cause: str) -> None:
+        super().__init__(
+            HTTPStatus.BAD_GATEWAY, ErrorCode.ERP_UNAVAILABLE, "The ERP gave no usable answer."
+        )
+        self.args = (cause,)
 
 
 class ErpRejectedError(ApiError):

@@ -28,6 +28,10 @@ class ErpReader(Protocol):
         """
         ...
 
+    async def read_order_invoices(self, order_number: str) -> list[DocumentRow]:
+        """Return the posted invoices that bill the order."""
+        ...
+
     async def read_customer(self, customer_id: str) -> CustomerRow | None: ...
 
     async def check_tables(self) -> list[MirrorWarning]:

@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from orderlane.field_types import SingleLineText
+from orderlane.field_types import RecordId, SingleLineText
 from orderlane.schemas import ApiModel
 
 HotlistKind = Literal["customer", "item", "contact"]
@@ -19,7 +19,7 @@ class HotlistRow(ApiModel):
 class HotlistChange(ApiModel):
     """`create` reads `kind` and `name`; `rename`, `name`; `add` and `remove`, `member_id`."""
 
-    hotlist_id: SingleLineText
+    hotlist_id: RecordId
     operation: Literal["create", "rename", "delete", "add", "remove"]
     kind: HotlistKind | None
     name: SingleLineText | None

@@ -6,6 +6,7 @@ from decimal import Decimal
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from orderlane.decimals import ZERO_AMOUNT
 from orderlane.erp.client_types import CardCharge
 from orderlane.error_codes import ErrorCode
 from orderlane.payments.models import CardPayment
@@ -31,7 +32,7 @@ async def load_active_payments(session: AsyncSession, local_id: str) -> Sequence
 
 
 def sum_payments(payments: Sequence[CardPayment]) -> Decimal:
-    return sum((payment.amount for payment in payments), Decimal("0.00"))
+    return sum((payment.amount for payment in payments), ZERO_AMOUNT)
 
 
 def build_lock_error(payments: Sequence[CardPayment]) -> SubmissionError:

@@ -1,5 +1,6 @@
 """A card charge, which is committed as `pending` before the gateway call and never repeated."""
 
+import logging
 from http import HTTPStatus
 
 from sqlalchemy import and_, or_, select
@@ -29,6 +30,8 @@ from orderlane.transactions.models import Submission
 from orderlane.transactions.reservations import reserve_order_number
 from orderlane.transactions.schemas import PushedTransaction
 from orderlane.users.models import User
+
+logger = logging.getLogger(__name__)
 
 
 async def process_card_payment(
@@ -143,7 +146,8 @@ async def authorize_payment(
     except ErpRejectedError as error:
         status, payment.message = "declined", str(error)
     except ErpUnavailableError as error:
-        status, payment.message = "pending", str(error)
+        logger.warning("The result of card payment %s is unknown: %s", payment.id, error)
+        status, payment.message = "pending", error.body.message
     else:
         status = "approved" if authorization.is_approved else "declined"
         payment.message = authorization.message

@@ -1,13 +1,11 @@
 """What became of a card charge whose reply the device never received."""
 
 from decimal import Decimal
-from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from orderlane.error_codes import ErrorCode
-from orderlane.errors import ApiError
+from orderlane.errors import NotFoundError
 from orderlane.payments.models import CardPayment
 from orderlane.sync.revisions import allocate_revision
 from orderlane.users.models import User
@@ -32,7 +30,5 @@ async def find_or_void_attempt(
         )
         session.add(payment)
     elif payment.user_id != user.id:
-        raise ApiError(
-            HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND, f"The user has no payment {payment_id}."
-        )
+        raise NotFoundError(f"The user has no payment {payment_id}.")
     return payment

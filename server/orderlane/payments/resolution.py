@@ -50,7 +50,7 @@ async def load_unresolved_payments(session: AsyncSession) -> list[UnresolvedPaym
     return [UnresolvedPaymentRow.model_validate(row) for row in rows]
 
 
-async def apply_resolution(
+async def apply_payment_resolution(
     session: AsyncSession, admin: User, payment_id: str, resolution: PaymentResolution
 ) -> CardPayment:
     revision = await allocate_revision(session)

@@ -10,7 +10,7 @@ from orderlane.dependencies import AppSettings
 from orderlane.payments.card_tokens import issue_card_token
 from orderlane.payments.charging import process_card_payment
 from orderlane.payments.inquiry import find_or_void_attempt
-from orderlane.payments.resolution import apply_resolution, load_unresolved_payments
+from orderlane.payments.resolution import apply_payment_resolution, load_unresolved_payments
 from orderlane.payments.schemas import (
     CardPaymentCheck,
     CardPaymentRequest,
@@ -60,7 +60,7 @@ async def check_card_payment(
 
 @router.get("/admin/payments")
 async def list_unresolved_payments(
-    session: DatabaseSession, _admin: CurrentAdmin
+    session: DatabaseSession, _: CurrentAdmin
 ) -> list[UnresolvedPaymentRow]:
     return await load_unresolved_payments(session)
 
@@ -69,6 +69,6 @@ async def list_unresolved_payments(
 async def resolve_payment(
     payment_id: UUID, resolution: PaymentResolution, session: DatabaseSession, admin: CurrentAdmin
 ) -> CardPaymentRow:
-    payment = await apply_resolution(session, admin, str(payment_id), resolution)
+    payment = await apply_payment_resolution(session, admin, str(payment_id), resolution)
     await session.commit()
     return CardPaymentRow.model_validate(payment)

@@ -1,16 +1,24 @@
 """Card payments."""
 
+import re
 from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, SecretStr, model_validator
+from pydantic import AfterValidator, Field, SecretStr, model_validator
 
 from orderlane.field_types import BoundedDecimal, SingleLineText
 from orderlane.schemas import ApiModel, DecimalString
 from orderlane.transactions.schemas import PushedTransaction, SubmissionState, TransactionType
 
 CardPaymentStatus = Literal["pending", "approved", "declined", "voided"]
+
+
+def normalize_security_code(security_code: SecretStr) -> SecretStr:
+    digits = security_code.get_secret_value().strip()
+    if not re.fullmatch("[0-9]{3,4}", digits):
+        raise ValueError("the security code is not 3 or 4 digits")
+    return SecretStr(digits)
 
 
 class CardPaymentRow(ApiModel):
@@ -45,7 +53,7 @@ class CardPaymentRequest(ApiModel):
     idempotency_key: UUID
     amount: Annotated[BoundedDecimal, Field(gt=0, decimal_places=2)]
     card_token: str
-    security_code: SecretStr = Field(min_length=3, max_length=4)
+    security_code: Annotated[SecretStr, AfterValidator(normalize_security_code)]
     cardholder_name: SingleLineText = Field(default="", max_length=100)
     postal_code: SingleLineText = Field(default="", max_length=10)
     transaction: PushedTransaction

@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.error_codes import ErrorCode
-from orderlane.errors import ApiError
+from orderlane.errors import ApiError, NotFoundError
 from orderlane.signatures.images import (
     build_image_path,
     read_image,
@@ -86,7 +86,5 @@ async def load_signature_image(
         )
     )
     if visible_id is None:
-        raise ApiError(
-            HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND, f"Signature {signature_id} does not exist."
-        )
+        raise NotFoundError(f"Signature {signature_id} does not exist.")
     return await read_image(build_image_path(directory, signature_id))

@@ -7,6 +7,7 @@ from typing import Literal
 from sqlalchemy import ColumnElement, or_
 
 from orderlane.documents.models import Document
+from orderlane.documents.schemas import ORDER_KINDS
 from orderlane.users import access
 from orderlane.users.access import IdColumn
 from orderlane.users.models import User
@@ -53,7 +54,7 @@ def filter_by_item(item_code: IdColumn) -> RowFilter:
 
 
 def filter_by_document_kind() -> RowFilter:
-    is_order = Document.kind.in_(["order", "quote"])
+    is_order = Document.kind.in_(ORDER_KINDS)
     return RowFilter(
         lambda user: or_(
             access.build_permission_filter(user, "view_orders") & is_order,

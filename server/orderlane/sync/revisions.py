@@ -13,6 +13,11 @@ from orderlane.sync.models import SyncedModel, SyncState
 REVISION_CHANNEL = "orderlane_revision"
 
 
+async def notify_listeners(session: AsyncSession, submission_id: str = "") -> None:
+    """On commit, wake every socket and worker, and the push that waits for `submission_id`."""
+    await session.execute(select(func.pg_notify(REVISION_CHANNEL, submission_id)))
+
+
 async def allocate_revision(session: AsyncSession, submission_id: str = "") -> int:
     """Increment the revision and lock its row until `session` commits.
 
@@ -24,7 +29,7 @@ async def allocate_revision(session: AsyncSession, submission_id: str = "") -> i
         result = await session.execute(
             update(SyncState).values(revision=SyncState.revision + 1).returning(SyncState.revision)
         )
-        await session.execute(select(func.pg_notify(REVISION_CHANNEL, submission_id)))
+        await notify_listeners(session, submission_id)
     return result.scalar_one()
 
 

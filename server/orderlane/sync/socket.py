@@ -25,7 +25,7 @@ router = APIRouter()
 
 async def count_pending_changes(websocket: WebSocket, subscription: Subscription) -> int:
     state = websocket.app.state
-    # One revision wakes every socket. They take turns, with a pause, so that together they hold
+    # One revision wakes every socket. They run serially, with a pause, so that together they hold
     # one pooled connection and leave most of the process's time to pulls and pushes.
     async with state.pending_count_lock:
         await asyncio.sleep(COUNT_PAUSE_SECONDS)

@@ -29,7 +29,9 @@ def list_allowed_actions(submission: Submission) -> list[SubmissionAction]:
         case "hold":
             return ["release", "retry", "cancel"]
         case "failed":
-            return ["retry", "cancel"] if submission.payload else ["cancel"]
+            # A retry of a refused cancellation would book a record that its user deleted.
+            is_bookable = submission.payload and not submission.payload["isCancelled"]
+            return ["retry", "cancel"] if is_bookable else ["cancel"]
         case "queued":
             # The ERP may hold an attempted submission, so it is cancelled only from review.
             return ["retry"] if submission.attempted_at else ["retry", "cancel"]

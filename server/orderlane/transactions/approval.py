@@ -7,10 +7,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.company.service import load_company_settings
+from orderlane.documents.schemas import INVOICE_KINDS
 from orderlane.erp.client import ErpClient
 from orderlane.error_codes import ErrorCode
 from orderlane.reference.models import ErpOptions
-from orderlane.transactions.content_checks import authorize_content
+from orderlane.transactions.content_checks import authorize_content, limit_pricing_date
 from orderlane.transactions.credit_approval import require_credit
 from orderlane.transactions.errors import PriceChangedError, SubmissionError
 from orderlane.transactions.quote_checks import authorize_quote_conversion, verify_quote
@@ -18,7 +19,6 @@ from orderlane.transactions.schemas import PriceChange, PushedTransaction
 from orderlane.users.access import has_permission, require_permission
 from orderlane.users.models import User
 
-INVOICE_TYPES = ("invoice", "creditMemo")
 PAYABLE_TYPES = ("order", "invoice")
 
 
@@ -94,7 +94,7 @@ async def require_company_rules(
                 f"The line of item {line.item_code!r} has no warehouse.",
                 {"itemCode": line.item_code},
             )
-    if transaction.type in INVOICE_TYPES and not await session.scalar(
+    if transaction.type in INVOICE_KINDS and not await session.scalar(
         select(ErpOptions.can_create_invoices)
     ):
         raise SubmissionError(
@@ -108,7 +108,8 @@ async def verify_prices(erp: ErpClient, user: User, transaction: PushedTransacti
     lines = [
         line.model_copy(update={"is_price_overridden": is_price_kept}) for line in transaction.lines
     ]
-    preview = await erp.preview_transaction(transaction.model_copy(update={"lines": lines}))
+    content = limit_pricing_date(user, transaction.model_copy(update={"lines": lines}))
+    preview = await erp.preview_transaction(content)
     price_changes = [
         PriceChange(
             line_index=index, item_code=line.item_code, old_price=line.unit_price, new_price=price

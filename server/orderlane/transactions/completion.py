@@ -4,14 +4,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.customers.models import Customer
 from orderlane.documents.models import Document
-from orderlane.documents.schemas import DocumentRow
+from orderlane.documents.schemas import ORDER_KINDS, DocumentRow, build_document_id
 from orderlane.erp.client_types import ErpRecord
 from orderlane.erp.connection import ErpConfig
 from orderlane.erp.errors import ErpUnavailableError
-from orderlane.erp.reader import open_erp_reader
+from orderlane.erp.reader import ErpReader, open_erp_reader
 from orderlane.mail.outbox import queue_confirmation
 from orderlane.sync.revisions import delete_rows, upsert_rows
 from orderlane.transactions.models import Submission
+from orderlane.transactions.schemas import PushedTransaction
 from orderlane.transactions.transitions import set_submission_state
 
 
@@ -21,19 +22,55 @@ async def complete_submission(
     """Read `record` from the ERP and only then take the revision lock. The caller commits."""
     async with open_erp_reader(config) as reader:
         if record.kind == "customer":
-            customer = await reader.read_customer(record.number)
-            if customer is None:
-                raise ErpUnavailableError(f"The new customer {record.number!r} is not readable.")
-            await mark_synced(session, submission, record)
-            await upsert_rows(session, Customer, [customer], submission.revision)
-        else:
-            document = await reader.read_document(record.kind, record.number)
-            await mark_synced(session, submission, record)
-            # An order that the office has already completed is no longer a document.
-            submission.booked_total = abs(document.total) if document else submission.approved_total
-            if document:
-                await mirror_document(session, document, submission.revision)
-                await queue_confirmation(session, submission, document.id)
+            await complete_customer(session, reader, submission, record)
+            return
+        document = await reader.read_document(record.kind, record.number)
+        is_completed_order = document is None and record.kind in ORDER_KINDS
+        if is_completed_order:
+            document = await rebuild_completed_order(reader, submission, record.number)
+    await mark_synced(session, submission, record)
+    submission.booked_total = abs(document.total) if document else submission.approved_total
+    if document:
+        await mirror_document(session, document, submission.revision, is_completed_order)
+        await queue_confirmation(session, submission, document.id)
+
+
+async def complete_customer(
+    session: AsyncSession, reader: ErpReader, submission: Submission, record: ErpRecord
+) -> None:
+    customer = await reader.read_customer(record.number)
+    if customer is None:
+        raise ErpUnavailableError(f"The new customer {record.number!r} is not readable.")
+    await mark_synced(session, submission, record)
+    await upsert_rows(session, Customer, [customer], submission.revision)
+
+
+async def rebuild_completed_order(
+    reader: ErpReader, submission: Submission, number: str
+) -> DocumentRow | None:
+    """The ERP keeps a completed order's lines only in its invoices, and a deleted one has none."""
+    invoices = await reader.read_order_invoices(number)
+    if not invoices:
+        return None
+    transaction = PushedTransaction.model_validate(submission.payload)
+    amounts = {
+        name: sum(getattr(invoice, name) for invoice in invoices)
+        for name in ("subtotal", "discount", "tax", "freight", "total")
+    }
+    return invoices[0].model_copy(
+        update={
+            **amounts,
+            "id": build_document_id(invoices[0].customer_id, "order", number),
+            "kind": "order",
+            "number": number,
+            "order_number": None,
+            "date": transaction.order_date,
+            "due_date": transaction.ship_date,
+            "po": transaction.po,
+            "ship_to_code": transaction.ship_to_code,
+            "lines": [line for invoice in invoices for line in invoice.lines],
+        }
+    )
 
 
 async def mark_synced(session: AsyncSession, submission: Submission, record: ErpRecord) -> None:
@@ -42,8 +79,13 @@ async def mark_synced(session: AsyncSession, submission: Submission, record: Erp
     submission.customer_id = record.customer_id
 
 
-async def mirror_document(session: AsyncSession, document: DocumentRow, revision: int) -> None:
+async def mirror_document(
+    session: AsyncSession, document: DocumentRow, revision: int, is_completed_order: bool
+) -> None:
+    """A completed order is stored as a tombstone, from which its confirmation is written."""
     await upsert_rows(session, Document, [document], revision)
+    if is_completed_order:
+        await delete_rows(session, Document, [document.id], revision)
     if document.kind == "order":
-        quote_id = f"{document.customer_id}:quote:{document.number}"
+        quote_id = build_document_id(document.customer_id, "quote", document.number)
         await delete_rows(session, Document, [quote_id], revision)

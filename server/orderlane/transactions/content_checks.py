@@ -1,5 +1,6 @@
 """The access rules that a recalculation and a push share."""
 
+from datetime import date, timedelta
 from typing import TypeVar
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,6 +22,8 @@ CREATE_PERMISSIONS: dict[TransactionType, Permission] = {
     "invoice": "create_invoice",
     "creditMemo": "create_credit_memo",
 }
+MAX_PRICING_DATE_AGE = timedelta(days=7)
+TIME_ZONE_MARGIN = timedelta(days=1)
 
 
 async def authorize_content(
@@ -53,3 +56,18 @@ def apply_standard_terms(
         )
         for line in content.lines
     ]
+
+
+def limit_pricing_date(user: User, content: Content) -> Content:
+    """Return `content` for a preview, which the ERP prices by its order date.
+
+    Without `override_price`, a device's wrong or altered clock must not select a past or future
+    promotion. The booked document keeps its own date.
+    """
+    today = date.today()
+    is_plausible = today - MAX_PRICING_DATE_AGE <= content.order_date <= today + TIME_ZONE_MARGIN
+    if is_plausible or has_permission(user, "override_price"):
+        return content
+    return content.model_copy(
+        update={"order_date": today, "ship_date": max(today, content.ship_date)}
+    )

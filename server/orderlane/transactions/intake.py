@@ -75,7 +75,7 @@ async def repeat_submission(
 
 async def has_same_content(session: AsyncSession, stored: Submission, record: ParsedRecord) -> bool:
     if record.envelope.is_cancelled:
-        return stored.state == "cancelled"
+        return stored.state == "cancelled" or bool(stored.payload.get("isCancelled"))
     stored_content, pushed_content = (
         extract_content(stored.payload),
         extract_content(record.payload),

@@ -1,5 +1,7 @@
 """Ends a review by naming the ERP record that a submission created."""
 
+import re
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -7,19 +9,20 @@ from orderlane.config import Settings
 from orderlane.erp.client import open_erp_client
 from orderlane.erp.client_types import ErpRecord
 from orderlane.erp.connection import require_erp_config
+from orderlane.erp.ids import split_id
 from orderlane.error_codes import ErrorCode
 from orderlane.transactions.attempts import get_record_kind
 from orderlane.transactions.completion import complete_submission
 from orderlane.transactions.errors import SubmissionError
 from orderlane.transactions.models import Submission
 
-DOCUMENT_NUMBER_LENGTH = 7
+NUMBER_LENGTH = 7
 
 
 async def link_submission(
     session: AsyncSession, settings: Settings, submission: Submission, typed_number: str
 ) -> None:
-    number = normalize_erp_number(typed_number)
+    number = normalize_erp_number(submission, typed_number)
     config = await require_erp_config(session, settings)
     async with open_erp_client(config) as erp:
         record = await erp.find_record(get_record_kind(submission), number) if number else None
@@ -38,10 +41,19 @@ async def link_submission(
     await complete_submission(session, config, submission, record)
 
 
-def normalize_erp_number(typed_number: str) -> str:
-    """The ERP stores numbers in upper case, and pads a numeric one with zeros."""
+def normalize_erp_number(submission: Submission, typed_number: str) -> str:
+    """A customer's number without a division takes that of its salesperson, as in a create."""
     number = typed_number.lstrip("# ").upper()
-    return number.zfill(DOCUMENT_NUMBER_LENGTH) if number.isdecimal() else number
+    if submission.kind != "customer":
+        return pad_number(number)
+    has_division = re.match(r"\d\d-", number)
+    division, _ = split_id(number if has_division else submission.payload["salespersonCode"])
+    return f"{division}-{pad_number(number.removeprefix(f'{division}-'))}"
+
+
+def pad_number(number: str) -> str:
+    """The ERP pads a numeric number with zeros."""
+    return number.zfill(NUMBER_LENGTH) if number.isdecimal() else number
 
 
 def is_possible_match(submission: Submission, record: ErpRecord) -> bool:

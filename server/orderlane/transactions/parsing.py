@@ -31,7 +31,7 @@ class ParsedRecord:
     error: SubmissionError | None
 
 
-def parse_record(kind: SubmissionKind, raw_record: object) -> ParsedRecord:
+def parse_pushed_record(kind: SubmissionKind, raw_record: object) -> ParsedRecord:
     """Raise `ValidationError` only when the record's id, version or flags are not valid."""
     envelope = PushedRecord.model_validate(raw_record)
     try:

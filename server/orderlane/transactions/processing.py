@@ -13,6 +13,7 @@ from orderlane.advisory_locks import open_locked_session
 from orderlane.config import Settings
 from orderlane.erp.client import open_erp_client
 from orderlane.erp.connection import require_erp_config
+from orderlane.erp.errors import ErpCredentialsRequiredError, ErpUnavailableError
 from orderlane.erp.mirror.status import request_price_scan
 from orderlane.error_codes import ErrorCode
 from orderlane.errors import ApiError
@@ -31,6 +32,7 @@ from orderlane.transactions.transaction_booking import book_transaction
 from orderlane.transactions.transitions import set_submission_state
 from orderlane.users.models import User
 
+MIN_BACKOFF_SECONDS = 1
 MAX_BACKOFF_SECONDS = 60
 
 logger = logging.getLogger(__name__)
@@ -117,11 +119,13 @@ async def record_error(session: AsyncSession, submission: Submission, error: Api
     if SubmissionRow.model_validate(submission).model_dump(exclude={"revision"}) == previous_result:
         # A retry with the same outcome gives the device nothing to pull.
         submission.revision = previous_revision
+    if isinstance(error, ErpUnavailableError):
+        logger.warning("Submission %s stays queued: %s", submission.id, error)
     if isinstance(error, PriceChangedError):
         await request_price_scan(session)
     if state == "queued":
-        backoff = timedelta(seconds=min(2**submission.retry_count, MAX_BACKOFF_SECONDS))
-        submission.retry_at = func.now() + backoff
+        backoff_seconds = min(MIN_BACKOFF_SECONDS * 2**submission.retry_count, MAX_BACKOFF_SECONDS)
+        submission.retry_at = func.now() + timedelta(seconds=backoff_seconds)
         submission.retry_count += 1
     await session.commit()
 
@@ -131,7 +135,7 @@ def select_error_state(submission: Submission, error: ApiError) -> SubmissionSta
     if isinstance(error, OutcomeUnknownError):
         return "review"
     is_temporary = (
-        isinstance(error, DependencyPendingError)
+        isinstance(error, DependencyPendingError | ErpCredentialsRequiredError)
         or error.status >= HTTPStatus.INTERNAL_SERVER_ERROR
     )
     if is_temporary or submission.attempted_at is not None:

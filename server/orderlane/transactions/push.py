@@ -17,7 +17,11 @@ from orderlane.sync.listener import RevisionListener
 from orderlane.sync.revisions import allocate_revision
 from orderlane.transactions.intake import build_unstored_result, store_record
 from orderlane.transactions.models import Submission
-from orderlane.transactions.parsing import ParsedRecord, convert_validation_error, parse_record
+from orderlane.transactions.parsing import (
+    ParsedRecord,
+    convert_validation_error,
+    parse_pushed_record,
+)
 from orderlane.transactions.schemas import (
     MAX_RECORD_COUNT,
     PushRequest,
@@ -65,7 +69,7 @@ def require_record_limit(request: PushRequest) -> None:
 
 def parse_or_reject(kind: SubmissionKind, raw_record: object) -> ParsedRecord | SubmissionRow:
     try:
-        return parse_record(kind, raw_record)
+        return parse_pushed_record(kind, raw_record)
     except ValidationError as error:
         return build_unstored_result(kind, "", 0, convert_validation_error(error))
 

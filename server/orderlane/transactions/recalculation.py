@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from orderlane.config import Settings
 from orderlane.erp.client import open_erp_client
 from orderlane.erp.connection import require_erp_config
-from orderlane.transactions.content_checks import authorize_content
+from orderlane.transactions.content_checks import authorize_content, limit_pricing_date
 from orderlane.transactions.schemas import Recalculation, TransactionContent
 from orderlane.users.models import User
 
@@ -18,4 +18,4 @@ async def preview_draft(
     # The commit returns the connection to the pool for the time of the ERP call.
     await session.commit()
     async with open_erp_client(config) as erp:
-        return await erp.preview_transaction(content)
+        return await erp.preview_transaction(limit_pricing_date(user, content))

@@ -10,7 +10,7 @@ from orderlane.audit.actions import AuditAction
 from orderlane.audit.service import record_audit_event
 from orderlane.config import Settings
 from orderlane.error_codes import ErrorCode
-from orderlane.errors import ApiError
+from orderlane.errors import ApiError, NotFoundError
 from orderlane.payments.attachment import build_lock_error, load_active_payments
 from orderlane.sync.revisions import allocate_revision
 from orderlane.transactions.admin_queries import list_allowed_actions
@@ -69,11 +69,7 @@ async def lock_submission(
         await allocate_revision(session)
     submission = await session.get(Submission, submission_id)
     if submission is None:
-        raise ApiError(
-            HTTPStatus.NOT_FOUND,
-            ErrorCode.NOT_FOUND,
-            f"No submission has the id {submission_id!r}.",
-        )
+        raise NotFoundError(f"No submission has the id {submission_id!r}.")
     is_current = is_locked and submission.version == resolution.version
     if not is_current or resolution.action not in list_allowed_actions(submission):
         raise ApiError(

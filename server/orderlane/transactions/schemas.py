@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import Field, WrapValidator
 
 from orderlane.error_codes import ErrorCode
-from orderlane.field_types import BoundedDecimal, MultilineText, SingleLineText
+from orderlane.field_types import BoundedDecimal, MultilineText, RecordId, SingleLineText
 from orderlane.hotlists.schemas import HotlistChange
 from orderlane.schemas import ApiModel, DecimalString
 
@@ -39,7 +39,7 @@ class TransactionContent(ApiModel):
     """`customer_id` is an ERP customer's id or a pushed customer's `local_id`."""
 
     type: TransactionType
-    customer_id: SingleLineText
+    customer_id: RecordId
     ship_to_code: SingleLineText
     salesperson_code: SingleLineText
     warehouse: SingleLineText

@@ -6,6 +6,7 @@ from functools import partial
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.company.service import load_company_settings
+from orderlane.documents.schemas import INVOICE_KINDS
 from orderlane.erp.client import ErpClient
 from orderlane.erp.client_types import ErpRecord, NewDocument
 from orderlane.erp.errors import ErpRejectedError
@@ -15,7 +16,7 @@ from orderlane.payments.attachment import (
     load_settled_payments,
     require_compatible_transaction,
 )
-from orderlane.transactions.approval import INVOICE_TYPES, approve_transaction
+from orderlane.transactions.approval import approve_transaction
 from orderlane.transactions.attempts import (
     begin_attempt,
     create_under_number,
@@ -45,7 +46,7 @@ async def book_transaction(
         await approve_submission(session, erp, user, submission)
     document = await load_approved_document(session, submission)
     transaction = document.transaction
-    if transaction.type in INVOICE_TYPES:
+    if transaction.type in INVOICE_KINDS:
         number = await create_invoice_once(session, erp, submission, document)
     else:
         number = await reserve_order_number(session, erp, submission.id)

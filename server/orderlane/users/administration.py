@@ -79,12 +79,12 @@ async def change_user_access(
     session: AsyncSession, admin: User, user_id: str, access: UserAccess
 ) -> User:
     user = await lock_user(session, user_id)
-    before = UserAccess.model_validate(user)
+    previous_access = UserAccess.model_validate(user)
     apply_access(user, access)
     await require_enabled_admin(session)
     if user.is_disabled:
         await delete_sessions(session, AuthSession.user_id == user.id)
-    changes = describe_changes(before, UserAccess.model_validate(user))
+    changes = describe_changes(previous_access, UserAccess.model_validate(user))
     if changes.pop("isDisabled", None):
         action: AuditAction = "user_disabled" if user.is_disabled else "user_enabled"
         record_audit_event(session, admin, action, user.user_name)

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.error_codes import ErrorCode
-from orderlane.errors import ApiError
+from orderlane.errors import ApiError, NotFoundError
 from orderlane.sync.revisions import allocate_revision
 from orderlane.users.models import User
 from orderlane.users.permissions import DEFAULT_PERMISSIONS, Role
@@ -21,9 +21,7 @@ def normalize_user_name(user_name: str) -> str:
 async def require_user(session: AsyncSession, user_id: str) -> User:
     user = await session.get(User, user_id, populate_existing=True)
     if user is None:
-        raise ApiError(
-            HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND, f"No user has the id {user_id!r}."
-        )
+        raise NotFoundError(f"No user has the id {user_id!r}.")
     return user
 
 

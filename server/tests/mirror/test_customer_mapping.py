@@ -137,6 +137,31 @@ async def test_lists_24_months_with_zero_for_those_without_sales(company, read_r
     )
 
 
+@pytest.mark.parametrize(
+    ("fiscal_year", "first_period_end"),
+    [
+        (2027, "2026-07-31"),
+        (2026, "2026-07-31"),
+        (2027, "2026-08-01"),
+    ],
+    ids=["named for its end", "named for its start", "periods of whole weeks"],
+)
+async def test_the_fiscal_calendar_gives_a_period_its_month(
+    company, read_rows, fiscal_year, first_period_end
+):
+    company.upsert_row(
+        "GL_FiscalYearDetail",
+        FiscalYear=fiscal_year,
+        FiscalPeriod="01",
+        PeriodEndDate=first_period_end,
+    )
+    add_sales(company, fiscal_year, 2, 5)
+
+    [(months,)] = await read_rows(Dataset.HISTORY, CustomerSalesRow, "months")
+
+    assert [row["month"] for row in months if row["amount"] == "5.00"] == ["2026-08"]
+
+
 async def test_suggests_the_median_quantity_and_interval(company, read_rows):
     for day, qty in [("01-01", 4), ("01-08", 40), ("01-15", 6), ("03-01", 4), ("03-09", 5)]:
         add_history(company, day, qty, InvoiceDate=f"2027-{day}")

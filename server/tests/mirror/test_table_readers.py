@@ -140,10 +140,11 @@ async def test_connection_check_warns_of_a_missing_optional_table(sage, build_co
     assert [(row.code, row.table) for row in warnings] == [("missing_table", "IM_ItemMemo")]
 
 
-async def test_connection_check_fails_without_a_required_table(sage, build_config):
-    sage.faults.missing_tables = ["CI_Item"]
+@pytest.mark.parametrize("table", ["CI_Item", "SO_SalesOrderHistoryHeader"])
+async def test_connection_check_fails_without_a_required_table(sage, build_config, table):
+    sage.faults.missing_tables = [table]
 
-    with pytest.raises(MissingTableError, match="CI_Item"):
+    with pytest.raises(MissingTableError, match=table):
         await check_erp_connection(build_config())
 
 

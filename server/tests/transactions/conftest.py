@@ -6,9 +6,16 @@ import pytest
 from orderlane.company.schemas import CompanySettingsFields
 from orderlane.company.service import save_company_settings
 from orderlane.erp.mirror.job import refresh_mirror
+from orderlane.transactions import processing
 from orderlane.transactions.worker import run_submission_worker
 from tests.accounts import create_auth_headers, create_user
 from tests.transactions.device import Device
+
+
+@pytest.fixture(autouse=True)
+def lengthen_backoff(monkeypatch):
+    """A push ends a backoff, so the test decides when a retry runs, however slow the machine."""
+    monkeypatch.setattr(processing, "MIN_BACKOFF_SECONDS", processing.MAX_BACKOFF_SECONDS)
 
 
 @pytest.fixture

@@ -148,3 +148,21 @@ async def test_the_administrator_sees_pending_and_unbooked_payments_only(rep, ad
         ("Cedar Ridge Lodge", "approved"),
         ("Alder Grove Market", "pending"),
     ]
+
+
+async def test_a_repeated_cancellation_returns_its_stored_refusal(rep):
+    order = build_order_of_150()
+    await charge_card(rep, order)
+    await rep.push_transaction(order, isCancelled=True)
+
+    result = await rep.push_transaction(order, isCancelled=True)
+
+    assert (result["state"], result["errorCode"]) == ("failed", "locked_by_payment")
+
+
+async def test_an_administrator_cannot_book_a_refused_cancellation(rep, admin):
+    order = build_order_of_150()
+    await charge_card(rep, order)
+    result = await rep.push_transaction(order, isCancelled=True)
+
+    assert get_error(await admin.resolve(result, "retry")) == (409, "submission_changed")

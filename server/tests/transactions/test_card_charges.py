@@ -145,3 +145,14 @@ async def test_a_card_number_appears_in_no_table_log_or_error_body(rep, sage, se
     assert [response.status_code for response in responses] == [200, 422, 422, 422, 422, 502]
     texts = [*rows, caplog.text, *(response.text for response in responses)]
     assert [text for text in texts if APPROVED_CARD in text] == []
+
+
+@pytest.mark.parametrize(
+    ("security_code", "expected_status"), [(" 737 ", 200), ("73", 422), ("7\x013", 422)]
+)
+async def test_a_security_code_is_three_or_four_digits(rep, security_code, expected_status):
+    charge = await build_charge(rep, build_order_of_150())
+
+    response = await rep.post("/payments/card", {**charge, "securityCode": security_code})
+
+    assert response.status_code == expected_status

@@ -158,3 +158,18 @@ async def test_an_undeliverable_email_is_in_the_audit_log(rep, session, deliver_
 
     event = await session.scalar(select(AuditEvent).filter_by(action="confirmation_failed"))
     assert (event.subject, event.details["recipient"]) == ("0020012", "hana")
+
+
+async def test_an_order_completed_before_its_booking_is_recorded_is_confirmed(
+    rep, sage, deliver_mail
+):
+    order = build_order()
+    sage.faults.dropped_replies = ["CreateSalesOrder"]
+    await rep.push_transaction(order)
+    complete_order(sage.company, "0020012")
+    await rep.push_transaction(order)
+
+    [mail] = await deliver_mail()
+
+    assert mail["subject"] == "Order 0020012 for Alder Grove Market"
+    assert {"  1 \u00d7 $50.00 = $50.00", "Total: $50.00"} <= set(mail["text"].splitlines())

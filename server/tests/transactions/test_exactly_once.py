@@ -6,6 +6,7 @@ from pydantic import SecretStr
 from sqlalchemy import delete, update
 
 from dev.sage100.posting import complete_order, post_invoice
+from orderlane.documents.models import Document
 from orderlane.erp.connection import save_erp_config
 from orderlane.erp.mirror.job import refresh_mirror
 from orderlane.sync.reset import reset_sync
@@ -264,3 +265,32 @@ async def test_a_retry_with_the_same_outcome_keeps_the_revision(worker, rep, sag
     result = await rep.push_transaction(order)
 
     assert result["revision"] == first_result["revision"]
+
+
+async def test_a_changed_secret_key_fails_no_order(worker, rep, session, settings, erp_config):
+    old_settings = settings.model_copy(update={"secret_key": SecretStr("o" * 32)})
+    await save_erp_config(session, old_settings, erp_config)
+    await session.commit()
+
+    result = await rep.push_transaction(build_transaction())
+
+    assert get_outcome(result) == ("queued", "erp_credentials_required")
+
+
+async def test_the_cause_of_an_outage_is_logged_and_not_sent_to_the_user(worker, rep, sage, caplog):
+    sage.faults.is_down = True
+
+    result = await rep.push_transaction(build_transaction())
+
+    assert result["errorText"] == "The ERP gave no usable answer."
+    assert "503" in caplog.text
+
+
+async def test_a_completed_order_is_not_an_open_document(lose_reply, push_again, sage, session):
+    order = build_transaction()
+    await lose_reply(order)
+    complete_order(sage.company, "0020012")
+
+    await push_again(order)
+
+    assert (await session.get(Document, "01-ALDER:order:0020012")).is_deleted

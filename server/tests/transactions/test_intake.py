@@ -37,6 +37,7 @@ async def test_a_record_without_a_result_is_answered_queued(rep):
         ({"freight": "0e-999999999"}, "freight"),
         ({"lines": []}, "lines"),
         ({"po": "x" * 31}, "po"),
+        ({"customerId": "x" * 101}, "customerId"),
         ({"shipDate": "2027-02-30"}, "shipDate"),
         ({"localId": "not-a-uuid"}, "localId"),
         ({"version": 2**31}, "version"),

@@ -1,5 +1,6 @@
 import pytest
 
+from orderlane.erp.sage100.soap_contract import parse_contract
 from tests.transactions.records import build_line, build_transaction
 
 pytestmark = pytest.mark.usefixtures("mirror")
@@ -57,3 +58,12 @@ async def test_a_recalculation_reports_an_erp_that_is_down(rep, sage):
     response = await rep.recalculate(build_transaction())
 
     assert (response.status_code, response.json()["code"]) == (502, "erp_unavailable")
+
+
+async def test_an_outage_does_not_reveal_the_erps_address(portal, sage):
+    parse_contract.cache_clear()
+    sage.faults.is_down = True
+
+    response = await portal.recalculate(build_transaction(customerId="01-BAYVIEW"))
+
+    assert response.json()["message"] == "The ERP gave no usable answer."

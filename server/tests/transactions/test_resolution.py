@@ -167,3 +167,17 @@ async def test_a_rep_cannot_release_a_hold(rep):
     response = await rep.resolve(result, "release")
 
     assert response.status_code == 403
+
+
+@pytest.mark.parametrize("typed_number", ["01-0001001", "01-1001", "1001"])
+async def test_a_link_accepts_a_customers_number_as_typed(rep, admin, sage, typed_number):
+    customer = build_customer()
+    sage.faults.dropped_replies = ["CreateCustomer"]
+    await rep.push_customer(customer)
+    sage.company.upsert_row("AR_Customer", ARDivisionNo="01", CustomerNo="0001001", Comment="")
+
+    response = await admin.resolve(
+        await rep.push_customer(customer), "link", erpNumber=typed_number
+    )
+
+    assert response.json()["customerId"] == "01-0001001"

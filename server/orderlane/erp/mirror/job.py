@@ -14,6 +14,7 @@ from orderlane.advisory_locks import open_locked_session
 from orderlane.config import Settings
 from orderlane.customers.models import CustomerBalance
 from orderlane.documents.models import Document
+from orderlane.documents.schemas import INVOICE_KINDS
 from orderlane.erp.connection import ErpConfig, find_erp_config
 from orderlane.erp.datasets import Dataset, MirrorWarning, ReadRequest
 from orderlane.erp.errors import ErpCredentialsRequiredError, ErpUnavailableError
@@ -53,7 +54,7 @@ async def build_read_request(
     invoices = await session.execute(
         select(Document.number, func.sum(case((Document.status == "open", Document.balance))))
         .where(
-            Document.kind.in_(["invoice", "creditMemo"]),
+            Document.kind.in_(INVOICE_KINDS),
             Document.status != "paid",
             ~Document.is_deleted,
         )

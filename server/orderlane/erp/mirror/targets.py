@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, false, select, true
 from orderlane.customers import models as customer_models
 from orderlane.customers import schemas as customer_rows
 from orderlane.documents.models import Document
-from orderlane.documents.schemas import DocumentRow
+from orderlane.documents.schemas import INVOICE_KINDS, DocumentRow
 from orderlane.erp.datasets import Dataset
 from orderlane.erp.mirror.staging import get_staged_table
 from orderlane.items import models as item_models
@@ -32,7 +32,7 @@ class Target:
 
 STAGED_ITEM_CODES = select(get_staged_table(item_models.Item).c.id)
 STAGED_CUSTOMER_IDS = select(get_staged_table(customer_models.Customer).c.id)
-IS_POSTED_INVOICE = Document.kind.in_(["invoice", "creditMemo"]) & (Document.status != "unposted")
+IS_POSTED_INVOICE = Document.kind.in_(INVOICE_KINDS) & (Document.status != "unposted")
 
 TARGETS: dict[Dataset, list[Target]] = {
     Dataset.REFERENCE: [

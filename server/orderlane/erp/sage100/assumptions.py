@@ -4,6 +4,7 @@
 OPTIONAL_TABLES = frozenset(
     {
         "IM_ItemMemo",
+        "GL_FiscalYearDetail",
         "AR_PriceLevelByCustPriceCode",
         "SO_PurchaseCtrlByCustByItem",
         "SO_PurchaseCtrlByCustByProdLn",
@@ -26,11 +27,11 @@ CONTROL_BY_STATE_CODE = "S"
 # and stock are stored per standard unit.
 SALES_UNIT_FACTOR_COLUMN = "SalesUMConvFctr"
 
-# Fiscal periods are calendar months, and period 1 of a fiscal year is this month of that year.
-FISCAL_YEAR_FIRST_MONTH = 1
+# The GL_FiscalYearDetail column with a period's last day. A fiscal period is about one month.
+PERIOD_END_COLUMN = "PeriodEndDate"
 
 # MasFault codes with these prefixes, other than WS_AlreadyExists, describe the service or the
-# logon. They are no verdict on the record, which stays queued.
+# logon. They do not reject the record, which stays queued.
 SERVICE_FAULT_PREFIXES = ("WS_", "SY_")
 
 # PreAuthorizeCreditCard's ApprovalIndicator for an approval.

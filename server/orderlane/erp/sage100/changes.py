@@ -4,6 +4,7 @@ from collections.abc import Iterable, Mapping
 from decimal import Decimal
 
 from orderlane.erp.datasets import ReadRequest
+from orderlane.erp.ids import split_id
 from orderlane.erp.sage100.mapping.common import get_amount, get_customer_key
 from orderlane.erp.sage100.record import Record
 from orderlane.erp.sage100.snapshot import Snapshot
@@ -52,7 +53,7 @@ def find_changed_customers(
     # Comparing totals also finds a purged invoice, and one that a submission already mirrored.
     debtor_ids = {"-".join(get_customer_key(row)) for row in snapshot.iterate("AR_OpenInvoice")}
     for customer_id in debtor_ids | balances.keys():
-        division, _, number = customer_id.partition("-")
+        division, number = split_id(customer_id)
         receivables = snapshot.iterate_for_customer("AR_OpenInvoice", division, number)
         if not has_balance(receivables, balances.get(customer_id, Decimal(0))):
             numbers.add(number)

@@ -47,7 +47,7 @@ async def read_reference(snapshot: Snapshot, _: ReadRequest) -> Iterator[ReadRes
 
 
 async def read_accounts(snapshot: Snapshot, request: ReadRequest) -> Iterator[ReadResult]:
-    """Read against the flow from order to receivable: what moves meanwhile is not read twice."""
+    """Receivables are read before orders, so an order invoiced meanwhile is not counted twice."""
     await snapshot.load("AR_OpenInvoice", Comparison("Balance", "ne", 0))
     if request.updated_since:
         is_recent = Comparison("InvoiceDate", "ge", request.updated_since)
@@ -132,8 +132,10 @@ async def read_history(snapshot: Snapshot, request: ReadRequest) -> Iterator[Rea
         await snapshot.load("AR_InvoiceHistoryDetail", Comparison("InvoiceNo", "ge", first_number))
     await snapshot.load("AR_OpenInvoice", is_in_period)
     await snapshot.load("AR_OpenInvoice", Comparison("Balance", "ne", 0))
-    is_recent_year = Comparison("FiscalYear", "ge", str(request.today.year - 2))
-    await snapshot.load("AR_CustomerSalespersonHistory", is_recent_year)
+    # A fiscal year can be named for the calendar year in which it starts.
+    is_recent_year = Comparison("FiscalYear", "ge", str(request.today.year - 3))
+    for table in ("AR_CustomerSalespersonHistory", "GL_FiscalYearDetail"):
+        await snapshot.load(table, is_recent_year)
     await snapshot.load("AR_Options")
     await snapshot.load("AR_Customer")
     invoices = map_posted_invoices(snapshot, snapshot.iterate_invoice_numbers())

@@ -7,9 +7,10 @@ from datetime import date
 from itertools import chain, islice
 
 from orderlane.customers.schemas import CustomerRow
-from orderlane.documents.schemas import DocumentKind, DocumentRow
+from orderlane.documents.schemas import ORDER_KINDS, DocumentKind, DocumentRow
 from orderlane.erp.connection import ErpConfig
 from orderlane.erp.datasets import Dataset, MirrorWarning, ReadRequest, ReadResult
+from orderlane.erp.ids import split_id
 from orderlane.erp.sage100.assumptions import OPTIONAL_TABLES
 from orderlane.erp.sage100.datasets import (
     DATASET_READERS,
@@ -53,7 +54,7 @@ class Sage100Reader:
 
     async def read_document(self, kind: DocumentKind, number: str) -> DocumentRow | None:
         with self.open_snapshot(date.today()) as snapshot:
-            if kind in ("order", "quote"):
+            if kind in ORDER_KINDS:
                 for table in ORDER_TABLES:
                     await snapshot.load_matching(table, "SalesOrderNo", [number])
                 orders = map_orders(snapshot)
@@ -65,8 +66,21 @@ class Sage100Reader:
                 (row for row in rows if isinstance(row, DocumentRow) and row.kind == kind), None
             )
 
+    async def read_order_invoices(self, order_number: str) -> list[DocumentRow]:
+        with self.open_snapshot(date.today()) as snapshot:
+            await snapshot.load_matching("AR_InvoiceHistoryHeader", "SalesOrderNo", [order_number])
+            numbers = list(snapshot.iterate_invoice_numbers())
+            for table in POSTED_INVOICE_TABLES:
+                await snapshot.load_matching(table, "InvoiceNo", numbers)
+            return [
+                row
+                for row in map_posted_invoices(snapshot, numbers)
+                if isinstance(row, DocumentRow)
+                and (row.kind, row.order_number) == ("invoice", order_number)
+            ]
+
     async def read_customer(self, customer_id: str) -> CustomerRow | None:
-        number = customer_id.partition("-")[2]
+        _, number = split_id(customer_id)
         with self.open_snapshot(date.today()) as snapshot:
             await snapshot.load_matching("AR_BillToSoldTo", "SoldToCustomerNo", [number])
             bill_to_numbers = snapshot.iterate_column("AR_BillToSoldTo", "BillToCustomerNo")

@@ -11,6 +11,7 @@ from orderlane.erp.connection import ErpConfig
 from orderlane.erp.errors import ErpUnavailableError
 from orderlane.erp.sage100.record import Record
 from orderlane.erp.sage100.tls import get_ssl_context
+from orderlane.erp.sage100.xml_parsing import Element, parse_record, parse_xml
 
 NAMESPACES = {
     "atom": "http://www.w3.org/2005/Atom",
@@ -19,8 +20,6 @@ NAMESPACES = {
 }
 ERROR_SEVERITIES = {"error", "fatal", "transient"}
 TIMEOUT = httpx.Timeout(120, connect=10)
-
-Element = etree._Element
 
 
 class SDataError(ErpUnavailableError):
@@ -34,20 +33,10 @@ class SDataError(ErpUnavailableError):
         super().__init__(f"SData reported {self.sdata_code}: {self.diagnosis_message}")
 
 
-def parse_record(element: Element) -> Record:
-    """Return the text of each child of `element` by local name."""
-    return Record(
-        (str(child.tag).rpartition("}")[2], text)
-        for child in element.iterchildren("{*}*")
-        if child.text and (text := child.text.strip())
-    )
-
-
 def parse_response(response: httpx.Response) -> Element:
     failure = ErpUnavailableError(f"SData answered HTTP {response.status_code} without Atom data.")
-    parser = etree.XMLParser(resolve_entities=False, no_network=True)
     try:
-        root = etree.fromstring(response.content, parser)
+        root = parse_xml(response.content)
     except etree.XMLSyntaxError as error:
         raise failure from error
     for element in root.iter(f"{{{NAMESPACES['sdata']}}}diagnosis"):

@@ -8,19 +8,14 @@ import httpx
 
 from orderlane.erp.errors import ErpUnavailableError
 from orderlane.erp.sage100.record import Record
-from orderlane.erp.sage100.sdata_client import (
-    NAMESPACES,
-    Element,
-    SDataError,
-    parse_record,
-    send_sdata_request,
-)
+from orderlane.erp.sage100.sdata_client import NAMESPACES, SDataError, send_sdata_request
 from orderlane.erp.sage100.table_reader import (
     Comparison,
     Condition,
     MissingTableError,
     Value,
 )
+from orderlane.erp.sage100.xml_parsing import Element, parse_record
 
 PAGE_SIZE = 1000
 

@@ -6,10 +6,11 @@ from pydantic import SecretStr
 
 from orderlane.erp.client_types import CardAuthorization, CardAuthorizationRequest
 from orderlane.erp.errors import ErpRejectedError, ErpUnavailableError
+from orderlane.erp.ids import split_id
 from orderlane.erp.sage100.assumptions import CARD_APPROVAL_INDICATOR
-from orderlane.erp.sage100.sdata_client import Element, parse_record
 from orderlane.erp.sage100.soap_client import SoapClient, require_result, require_result_text
-from orderlane.erp.sage100.writer_columns import format_decimal, omit_blank_columns, split_id
+from orderlane.erp.sage100.writer_columns import format_decimal, omit_blank_columns
+from orderlane.erp.sage100.xml_parsing import Element, parse_record
 
 
 def mask_card_data(message: str) -> str:

@@ -16,9 +16,9 @@ from zeep.wsdl.bindings import Soap11Binding
 from orderlane.erp.connection import ErpConfig
 from orderlane.erp.errors import ErpNumberInUseError, ErpRejectedError, ErpUnavailableError
 from orderlane.erp.sage100.assumptions import SERVICE_FAULT_PREFIXES
-from orderlane.erp.sage100.sdata_client import Element, parse_record
 from orderlane.erp.sage100.soap_contract import TIMEOUT, ZEEP_SETTINGS, load_contract
 from orderlane.erp.sage100.tls import get_ssl_context
+from orderlane.erp.sage100.xml_parsing import Element, parse_record, parse_xml
 from orderlane.errors import ApiError
 
 # At the debug level zeep logs each request body, which holds the password and card data.
@@ -63,7 +63,7 @@ class SoapClient:
 def parse_soap_response(operation: str, status_code: int, content: bytes) -> Element:
     failure = ErpUnavailableError(f"{operation} answered HTTP {status_code} without its response.")
     try:
-        root = etree.fromstring(content, etree.XMLParser(resolve_entities=False, no_network=True))
+        root = parse_xml(content)
     except etree.XMLSyntaxError:
         raise failure from None
     fault = root.find("{*}Body/{*}Fault")

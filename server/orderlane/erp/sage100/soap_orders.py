@@ -9,7 +9,6 @@ from orderlane.erp.errors import ErpUnavailableError
 from orderlane.erp.sage100 import assumptions
 from orderlane.erp.sage100.idempotency_key import encode_idempotency_key
 from orderlane.erp.sage100.record import Record
-from orderlane.erp.sage100.sdata_client import Element, parse_record
 from orderlane.erp.sage100.writer_columns import (
     build_card_columns,
     build_comment_lines,
@@ -18,6 +17,7 @@ from orderlane.erp.sage100.writer_columns import (
     build_line_columns,
     omit_blank_columns,
 )
+from orderlane.erp.sage100.xml_parsing import Element, parse_record
 from orderlane.transactions.schemas import Recalculation, Totals, TransactionContent
 
 Members = dict[str, object]

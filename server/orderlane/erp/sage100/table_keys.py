@@ -1,4 +1,4 @@
-"""Every table that the mirror reads, with the columns that identify a row.
+"""Every table that the connector reads, with the columns that identify a row.
 
 A snapshot finds rows by a prefix of these columns, so their order follows the look-ups.
 """
@@ -22,6 +22,7 @@ TABLE_KEYS: dict[str, tuple[str, ...]] = {
     "IM_PriceCode": ("PriceCodeRecord", "PriceCode", "ItemCode", "CustomerPriceLevel", *CUSTOMER),
     "SO_SalesOrderHeader": ("SalesOrderNo",),
     "SO_SalesOrderDetail": ("SalesOrderNo", "LineKey"),
+    "SO_SalesOrderHistoryHeader": ("SalesOrderNo",),
     "SO_InvoiceHeader": ("InvoiceNo",),
     "SO_InvoiceDetail": ("InvoiceNo", "LineKey"),
     "AR_OpenInvoice": ("InvoiceNo", *CUSTOMER, "InvoiceType"),
@@ -37,6 +38,7 @@ TABLE_KEYS: dict[str, tuple[str, ...]] = {
     "SY_SalesTaxSchedule": ("TaxSchedule",),
     "SY_SalesTaxScheduleDetail": ("TaxSchedule", "TaxCode"),
     "SY_SalesTaxCodeDetail": ("TaxCode", "TaxClass"),
+    "GL_FiscalYearDetail": ("FiscalYear", "FiscalPeriod"),
     "AR_Options": (),
     "CI_Options": (),
     "SO_Options": (),

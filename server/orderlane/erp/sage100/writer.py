@@ -16,8 +16,9 @@ from orderlane.erp.client_types import (
 )
 from orderlane.erp.connection import ErpConfig
 from orderlane.erp.errors import ErpRejectedError
+from orderlane.erp.ids import split_id
 from orderlane.erp.sage100 import soap_cards, soap_orders
-from orderlane.erp.sage100.sdata_client import open_sdata_client, parse_record
+from orderlane.erp.sage100.sdata_client import open_sdata_client
 from orderlane.erp.sage100.sdata_reader import SDataTableReader
 from orderlane.erp.sage100.soap_client import (
     SoapClient,
@@ -27,9 +28,10 @@ from orderlane.erp.sage100.soap_client import (
 )
 from orderlane.erp.sage100.table_reader import find_records
 from orderlane.erp.sage100.table_readers import open_table_reader
-from orderlane.erp.sage100.writer_columns import build_customer_columns, split_id
+from orderlane.erp.sage100.writer_columns import build_customer_columns
 from orderlane.erp.sage100.writer_invoices import post_invoice
 from orderlane.erp.sage100.writer_lookup import RecordLookup
+from orderlane.erp.sage100.xml_parsing import parse_record
 from orderlane.transactions.schemas import PushedCustomer, Recalculation, TransactionContent
 
 PROBE_NUMBER = "0000000"

@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 from orderlane.erp.client_types import CardCharge, NewDocument
+from orderlane.erp.ids import split_id
 from orderlane.erp.sage100.assumptions import COMMENT_ITEM_CODE
 from orderlane.transactions.schemas import PushedCustomer, TransactionContent, TransactionLine
 
@@ -19,11 +20,6 @@ def format_flag(value: bool) -> str:
 
 def format_decimal(value: Decimal) -> str:
     return format(value, "f")
-
-
-def split_id(division_and_number: str) -> tuple[str, str]:
-    division, _, number = division_and_number.partition("-")
-    return division, number
 
 
 def build_customer_key(customer_id: str) -> Columns:

@@ -11,13 +11,7 @@ from orderlane.erp.sage100.assumptions import (
     INVOICE_RESOURCE,
 )
 from orderlane.erp.sage100.idempotency_key import encode_idempotency_key
-from orderlane.erp.sage100.sdata_client import (
-    NAMESPACES,
-    Element,
-    SDataError,
-    parse_record,
-    send_sdata_request,
-)
+from orderlane.erp.sage100.sdata_client import NAMESPACES, SDataError, send_sdata_request
 from orderlane.erp.sage100.writer_columns import (
     Columns,
     build_card_columns,
@@ -27,6 +21,7 @@ from orderlane.erp.sage100.writer_columns import (
     build_line_columns,
     format_decimal,
 )
+from orderlane.erp.sage100.xml_parsing import Element, parse_record
 
 
 def append_row(parent: Element, resource: str, columns: Columns) -> Element:

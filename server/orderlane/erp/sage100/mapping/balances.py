@@ -6,10 +6,10 @@ the balances of an account's customers add up to its debt.
 
 from bisect import bisect_left
 from collections.abc import Iterator
-from decimal import Decimal
 from functools import partial
 
 from orderlane.customers.schemas import CustomerBalanceRow
+from orderlane.decimals import ZERO_AMOUNT
 from orderlane.erp.datasets import ReadResult
 from orderlane.erp.sage100.mapping.common import (
     get_amount,
@@ -22,14 +22,13 @@ from orderlane.erp.sage100.snapshot import Snapshot
 
 # The greatest age in days of each bucket but the last.
 BUCKET_LIMITS = (0, 30, 60, 90)
-ZERO = Decimal("0.00")
 
 
 def build_balance(
     snapshot: Snapshot, customer: Record, row_id: str, is_aged_by_invoice_date: bool
 ) -> Iterator[CustomerBalanceRow]:
-    buckets = [ZERO] * (len(BUCKET_LIMITS) + 1)
-    past_due = ZERO
+    buckets = [ZERO_AMOUNT] * (len(BUCKET_LIMITS) + 1)
+    past_due = ZERO_AMOUNT
     for invoice in snapshot.iterate_for_customer("AR_OpenInvoice", *get_customer_key(customer)):
         amount = get_amount(invoice, "Balance")
         invoice_date = invoice.get_date("InvoiceDate") or snapshot.today
@@ -42,8 +41,8 @@ def build_balance(
         id=row_id,
         credit_limit=get_amount(customer, "CreditLimit"),
         is_on_credit_hold=customer.get_flag("CreditHold"),
-        balance=sum(buckets, ZERO),
-        past_due=max(past_due, ZERO),
+        balance=sum(buckets, ZERO_AMOUNT),
+        past_due=max(past_due, ZERO_AMOUNT),
         aging_current=buckets[0],
         aging30=buckets[1],
         aging60=buckets[2],

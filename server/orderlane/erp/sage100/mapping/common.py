@@ -4,14 +4,12 @@ from collections.abc import Callable, Iterable, Iterator
 from decimal import Decimal
 from functools import lru_cache
 
-from orderlane.decimals import round_decimal
+from orderlane.decimals import MAX_DECIMAL_PLACES, ZERO_AMOUNT, round_decimal
 from orderlane.erp.datasets import InvalidRow, MirrorWarning, ReadResult
 from orderlane.erp.sage100.idempotency_key import decode_idempotency_key
 from orderlane.erp.sage100.record import Record
 from orderlane.erp.sage100.snapshot import Snapshot, get_key
 from orderlane.schemas import ApiModel
-
-MAX_DECIMAL_PLACES = 6
 
 RowBuilder = Callable[[Snapshot, Record, str], Iterable[ApiModel]]
 
@@ -58,7 +56,7 @@ def normalize_quantity(value: Decimal) -> Decimal:
 
 def normalize_price(value: Decimal) -> Decimal:
     """Drop trailing zeros beyond the second decimal place."""
-    return normalize_quantity(value) + Decimal("0.00")
+    return normalize_quantity(value) + ZERO_AMOUNT
 
 
 def get_amount(record: Record, *columns: str) -> Decimal:

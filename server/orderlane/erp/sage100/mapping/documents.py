@@ -3,7 +3,14 @@
 from collections.abc import Iterable
 from datetime import date
 
-from orderlane.documents.schemas import DocumentKind, DocumentLine, DocumentRow, DocumentStatus
+from orderlane.documents.schemas import (
+    ORDER_KINDS,
+    DocumentKind,
+    DocumentLine,
+    DocumentRow,
+    DocumentStatus,
+    build_document_id,
+)
 from orderlane.erp.sage100.mapping.common import (
     find_local_id,
     find_related_customer_id,
@@ -31,12 +38,14 @@ def get_sold_to_id(header: Record) -> str:
 
 
 def get_invoice_id(header: Record) -> str:
-    return f"{get_sold_to_id(header)}:{get_invoice_kind(header)}:{header.require_text('InvoiceNo')}"
+    return build_document_id(
+        get_sold_to_id(header), get_invoice_kind(header), header.require_text("InvoiceNo")
+    )
 
 
 def build_lines(details: Iterable[Record], kind: DocumentKind) -> list[DocumentLine]:
     records = [detail for detail in details if detail.get("ItemType") != COMMENT_ITEM_TYPE]
-    qty_column = "QuantityOrdered" if kind in ("order", "quote") else "QuantityShipped"
+    qty_column = "QuantityOrdered" if kind in ORDER_KINDS else "QuantityShipped"
     has_negative_lines = kind == "creditMemo" and (
         sum(get_amount(record, "ExtensionAmt", "QuantityShipped") for record in records) < 0
     )
@@ -66,7 +75,7 @@ def build_document(
     due_date: date | None,
 ) -> DocumentRow:
     """Return the document with its whole total as the balance."""
-    is_order = kind in ("order", "quote")
+    is_order = kind in ORDER_KINDS
     number = header.require_text("SalesOrderNo" if is_order else "InvoiceNo")
     subtotal = get_amount(header, *SUBTOTAL_COLUMNS)
     discount = get_amount(header, "DiscountAmt")
@@ -76,7 +85,7 @@ def build_document(
     if kind == "creditMemo" and total > 0:
         subtotal, discount, tax, freight, total = -subtotal, -discount, -tax, -freight, -total
     return DocumentRow(
-        id=f"{get_sold_to_id(header)}:{kind}:{number}",
+        id=build_document_id(get_sold_to_id(header), kind, number),
         kind=kind,
         number=number,
         customer_id=get_sold_to_id(header),

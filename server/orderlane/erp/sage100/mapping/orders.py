@@ -4,7 +4,13 @@ from collections.abc import Iterator
 from decimal import Decimal
 
 from orderlane.decimals import round_decimal
-from orderlane.documents.schemas import DocumentKind, DocumentLine, DocumentRow, DocumentStatus
+from orderlane.documents.schemas import (
+    DocumentKind,
+    DocumentLine,
+    DocumentRow,
+    DocumentStatus,
+    build_document_id,
+)
 from orderlane.erp.datasets import ReadResult
 from orderlane.erp.sage100.mapping.common import get_customer_id, map_table
 from orderlane.erp.sage100.mapping.documents import (
@@ -26,7 +32,7 @@ def get_order_kind(header: Record) -> DocumentKind:
 
 def get_order_id(header: Record) -> str:
     number = header.require_text("SalesOrderNo")
-    return f"{get_customer_id(header)}:{get_order_kind(header)}:{number}"
+    return build_document_id(get_customer_id(header), get_order_kind(header), number)
 
 
 def get_order_status(header: Record) -> DocumentStatus:

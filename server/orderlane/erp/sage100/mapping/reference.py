@@ -4,11 +4,11 @@ from collections import defaultdict
 from collections.abc import Iterator
 from decimal import Decimal
 
+from orderlane.decimals import MAX_DECIMAL_PLACES
 from orderlane.erp.datasets import ReadResult
 from orderlane.erp.errors import ErpUnavailableError
 from orderlane.erp.sage100 import assumptions
 from orderlane.erp.sage100.mapping.common import (
-    MAX_DECIMAL_PLACES,
     get_customer_id,
     get_salesperson_code,
     map_table,
