@@ -15,9 +15,10 @@ export async function upsertRows(database: Database, table: SyncedTable, rows: S
   const joinColumns = (buildSql: (name: string) => string, columnNames = names) =>
     sql.raw(columnNames.map(buildSql).join(', '));
   const valueNames = names.filter((name) => name !== table.id.name);
+  // OR FAIL spares SQLite a journal for this statement: the caller's transaction undoes a failure.
   // Without `WHERE true`, SQLite reads ON CONFLICT as a join condition.
   await database.run(sql`
-    INSERT INTO ${table} (${joinColumns((name) => `"${name}"`)})
+    INSERT OR FAIL INTO ${table} (${joinColumns((name) => `"${name}"`)})
     SELECT ${joinColumns((name) => `value ->> '$.${name}'`)} FROM ${rows} WHERE true
     ON CONFLICT (id) DO UPDATE SET ${joinColumns((name) => `"${name}" = excluded."${name}"`, valueNames)}
   `);
