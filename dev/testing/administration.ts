@@ -4,37 +4,18 @@ import type {
   AdminLookups,
   AdminSubmission,
   AdminSubmissionPage,
-  CompanySettingsRow,
   ErpConnectionReport,
   ManagedUserDetail,
   UserRow,
 } from '@/lib/api/generated';
 
 import type { ApiResponse } from '../api/routes';
-import { buildSubmission, buildUser } from './factories';
+import { buildCompanySettings, buildSubmission, buildUser } from './factories';
 import { renderConnectedApp } from './renderConnectedApp';
 import { startTestApi } from './sync';
 import { pressButton } from './userActions';
 
 export const ADMIN = buildUser({ id: 'admin-1', userName: 'admin', name: 'Morgan', role: 'admin' });
-
-const COMPANY: CompanySettingsRow = {
-  id: 'company',
-  name: 'Harbor Supply Co.',
-  currency: 'USD',
-  checkCredit: true,
-  warnDuplicateItems: true,
-  allowPrintEmail: true,
-  requireWarehouse: false,
-  requireSignature: false,
-  shipDays: 1,
-  defaultTaxSchedule: '',
-  defaultTermsCode: '',
-  defaultPriceLevel: '',
-  cashPaymentType: 'CASH',
-  checkPaymentType: 'CHECK',
-  cardPaymentType: 'CARD',
-};
 
 const LOOKUPS: AdminLookups = {
   salespeople: [{ id: '01-0100', name: 'Dana Reyes' }],
@@ -107,7 +88,7 @@ export async function renderWithResponses(
 ) {
   const responses: Record<string, ApiResponse> = {
     'GET /admin/erp-connection': buildResponse(ERP_REPORT),
-    'GET /admin/company': buildResponse(COMPANY),
+    'GET /admin/company': buildResponse(buildCompanySettings()),
     'GET /admin/lookups': buildResponse(LOOKUPS),
     'GET /admin/users': buildResponse([ADMIN, buildUser()].map(buildManagedUser)),
     'GET /admin/users/user-1': buildResponse(buildManagedUser(buildUser())),

@@ -150,11 +150,3 @@ export function requireDraft(): Draft {
   if (!draft) throw new Error('The draft store holds no draft.');
   return draft;
 }
-
-export const SIGNATURE: Draft['signature'] = {
-  id: 'signature-1',
-  signerName: 'Luis Ortega',
-  signedAt: '2027-03-12T17:00:00.000Z',
-  signedTotal: '60.00',
-  pngBase64: 'iVBORw0KGgo=',
-};

@@ -1,5 +1,7 @@
-import type { Draft, DraftLine } from '@/domain/draft';
+import type { Draft, DraftLine, Signature } from '@/domain/draft';
 import type {
+  CardPaymentRow,
+  CompanySettingsRow,
   CustomerBalanceRow,
   CustomerRow,
   ItemRow,
@@ -173,3 +175,46 @@ export function buildSubmission(overrides: Partial<SubmissionRow> = {}): Submiss
     ...overrides,
   };
 }
+
+export function buildCompanySettings(
+  overrides: Partial<CompanySettingsRow> = {},
+): CompanySettingsRow {
+  return {
+    id: 'company',
+    name: 'Harbor Supply Co.',
+    currency: 'USD',
+    checkCredit: true,
+    warnDuplicateItems: true,
+    allowPrintEmail: true,
+    requireWarehouse: false,
+    requireSignature: false,
+    shipDays: 1,
+    defaultTaxSchedule: '',
+    defaultTermsCode: '',
+    defaultPriceLevel: '',
+    cashPaymentType: 'CASH',
+    checkPaymentType: 'CHECK',
+    cardPaymentType: 'CARD',
+    ...overrides,
+  };
+}
+
+export function buildCardPayment(overrides: Partial<CardPaymentRow> = {}): CardPaymentRow {
+  return {
+    id: 'payment-1',
+    transactionLocalId: buildDraft().localId,
+    amount: '48.00',
+    status: 'approved',
+    lastFourDigits: '1111',
+    message: '',
+    ...overrides,
+  };
+}
+
+export const SIGNATURE: Signature = {
+  id: 'signature-1',
+  signerName: 'Luis Ortega',
+  signedAt: '2027-03-12T17:00:00.000Z',
+  signedTotal: '60.00',
+  pngBase64: 'iVBORw0KGgo=',
+};

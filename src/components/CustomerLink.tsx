@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { hasErpNumber } from '@/lib/db/customers';
 import { joinDetails } from '@/lib/formatters';
 
 import { IconTile } from './ui/IconTile';
@@ -16,7 +17,7 @@ export function CustomerLink({ customer, relation }: CustomerLinkProps) {
   return (
     <ListRow
       title={customer.name}
-      subtitle={joinDetails(relation, customer.id !== customer.localId && customer.id)}
+      subtitle={joinDetails(relation, hasErpNumber(customer) && customer.id)}
       leading={<IconTile icon="business-outline" />}
       hasChevron
       // `navigate` would replace an open customer, to which Back has to return.

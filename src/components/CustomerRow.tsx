@@ -5,6 +5,7 @@ import { formatCity } from '@/domain/addresses';
 import { type CustomerStatus, getCustomerStatus } from '@/domain/customerStatus';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { CustomerListRow } from '@/lib/db/customerList';
+import { hasErpNumber } from '@/lib/db/customers';
 import { joinDetails } from '@/lib/formatters';
 
 import { Badge } from './ui/Badge';
@@ -36,9 +37,9 @@ export function CustomerRow({ customer, ...rowProps }: CustomerRowProps) {
       {...rowProps}
       title={customer.name}
       subtitle={
-        customer.id === customer.localId
-          ? t('customers.numberPending')
-          : joinDetails(customer.id, formatCity(customer))
+        hasErpNumber(customer)
+          ? joinDetails(customer.id, formatCity(customer))
+          : t('customers.numberPending')
       }
       leading={
         <InitialsTile name={customer.name} tone={status === 'inactive' ? 'neutral' : 'accent'} />

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useTransactionStarter } from '@/hooks/useTransactionStarter';
 import { joinDetails } from '@/lib/formatters';
-import { useDraft } from '@/stores/draft';
+import { clearDraft, useDraft, useDraftStore } from '@/stores/draft';
 import { hasContent, isSubmitted } from '@/stores/editor/draftClosing';
 
+import { Banner } from './ui/Banner';
 import { RowCard } from './ui/Card';
 import { IconTile } from './ui/IconTile';
 import { ListRow } from './ui/ListRow';
@@ -14,11 +15,21 @@ import { ListRow } from './ui/ListRow';
 export function ResumeDraftBanner() {
   const { t } = useTranslation();
   const draft = useDraft();
+  const hasRestoreFailed = useDraftStore((state) => state.hasRestoreFailed);
   const { resumeTransaction } = useTransactionStarter();
   const localId = draft?.localId ?? '';
   const submission = useLocalQuery(['isSubmitted', localId], (database) =>
     isSubmitted(database, localId),
   );
+  if (hasRestoreFailed) {
+    return (
+      <Banner
+        tone="danger"
+        message={t('editor.start.restoreFailed')}
+        action={{ label: t('editor.notices.dismiss'), onPress: clearDraft }}
+      />
+    );
+  }
   if (!draft || !hasContent(draft) || submission.data !== false) return null;
   return (
     <RowCard>

@@ -5,9 +5,12 @@ import { Image } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/theme';
 import type { Signature } from '@/domain/draft';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSignatureUpload } from '@/hooks/useSignatureUpload';
 import { createStyles } from '@/hooks/useTheme';
+import { describeErrorCode } from '@/lib/describeError';
 import { joinDetails } from '@/lib/formatters';
 
+import { Banner } from './ui/Banner';
 import { Card } from './ui/Card';
 import { Column, Row } from './ui/Stack';
 import { Text } from './ui/Text';
@@ -23,6 +26,7 @@ export function SignatureCard({
   const styles = useStyles();
   const { formatDateTime, formatMoney } = useFormatters();
   const { signerName, signedAt, signedTotal, pngBase64 } = signature;
+  const upload = useSignatureUpload(signature);
   return (
     <Card>
       <Row justify="space-between" style={styles.titleRow}>
@@ -41,6 +45,14 @@ export function SignatureCard({
       <Text variant="caption" color="textSecondary">
         {joinDetails(signerName, formatDateTime(signedAt), formatMoney(signedTotal))}
       </Text>
+      {upload?.state === 'failed' && (
+        <Banner
+          tone="danger"
+          message={t('checkout.signature.refused', {
+            reason: describeErrorCode(upload.errorCode ?? 'unexpected'),
+          })}
+        />
+      )}
     </Card>
   );
 }

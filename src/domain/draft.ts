@@ -10,6 +10,8 @@ const lineSchema = z.object({
   qty: z.string(),
   unitPrice: z.string(),
   isPriceOverridden: z.boolean(),
+  /** The ERP's price that the user accepted. It applies while the device's rules give `devicePrice`. */
+  acceptedPrice: z.object({ devicePrice: z.string(), erpPrice: z.string() }).optional(),
   discountable: z.boolean(),
   dropShip: z.boolean(),
   warehouse: z.string(),

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { Draft, DraftLine, TransactionType } from './draft';
 import type { DraftNotice } from './draftNotices';
-import { findPriceTier } from './pricing';
+import { findPriceTier, type PriceTier } from './pricing';
 import type { SaleItem, SaleItems } from './saleItem';
 
 export const MAX_LINE_COUNT = 2000;
@@ -29,10 +29,21 @@ export function createLine(id: string, item: SaleItem, qty: string, warehouse: s
   };
 }
 
+/** Returns the price of `line` without an override, and its tier unless the ERP's price replaces that. */
+export function findRegularPrice(
+  { qty, acceptedPrice }: DraftLine,
+  item: SaleItem,
+): { unitPrice: string; tier: PriceTier | null } {
+  const tier = findPriceTier(item.tiers, qty);
+  return acceptedPrice && Big(acceptedPrice.devicePrice).eq(tier.unitPrice)
+    ? { unitPrice: acceptedPrice.erpPrice, tier: null }
+    : { unitPrice: tier.unitPrice, tier };
+}
+
 /** Returns `line` itself when its price stays, so that its row does not render again. */
 export function repriceLine(line: DraftLine, item: SaleItem | undefined): DraftLine {
   if (!item || line.isPriceOverridden) return line;
-  const { unitPrice } = findPriceTier(item.tiers, line.qty);
+  const { unitPrice } = findRegularPrice(line, item);
   return Big(unitPrice).eq(line.unitPrice) ? line : { ...line, unitPrice };
 }
 
@@ -44,6 +55,11 @@ export function mapLines(lines: DraftLine[], mapLine: (line: DraftLine) => Draft
 
 export function repriceLines(lines: DraftLine[], saleItems: SaleItems): DraftLine[] {
   return mapLines(lines, (line) => repriceLine(line, saleItems.get(line.itemCode)));
+}
+
+/** An accepted price belongs to one customer. */
+export function removeAcceptedPrices(lines: DraftLine[]): DraftLine[] {
+  return lines.map((line) => ({ ...line, acceptedPrice: undefined }));
 }
 
 /** Returns the available quantity when it does not cover `line`, and otherwise null. */

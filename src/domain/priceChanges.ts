@@ -22,7 +22,14 @@ export function findPriceChanges(lines: DraftLine[], erpPrices: string[]): Price
 export function applyPriceChanges(lines: DraftLine[], changes: PriceChange[]): DraftLine[] {
   const newPrices = new Map(changes.map((change) => [change.lineIndex, change.newPrice]));
   return lines.map((line, index) => {
-    const unitPrice = newPrices.get(index);
-    return unitPrice === undefined ? line : { ...line, unitPrice, isPriceOverridden: false };
+    const erpPrice = newPrices.get(index);
+    if (erpPrice === undefined) return line;
+    const devicePrice = line.acceptedPrice?.devicePrice ?? line.unitPrice;
+    return {
+      ...line,
+      unitPrice: erpPrice,
+      isPriceOverridden: false,
+      acceptedPrice: { devicePrice, erpPrice },
+    };
   });
 }

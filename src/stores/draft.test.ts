@@ -1,5 +1,5 @@
-import { requireDraft, SIGNATURE } from '@dev/testing/editor';
-import { buildDraft, buildLine } from '@dev/testing/factories';
+import { requireDraft } from '@dev/testing/editor';
+import { buildDraft, buildLine, SIGNATURE } from '@dev/testing/factories';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Draft } from '@/domain/draft';
@@ -100,12 +100,13 @@ test("a pending customer's ERP id replaces its local id and keeps the signature"
 
 test("a signed draft of 2,000 repriced lines fits the 2 MB row of Android's AsyncStorage", async () => {
   const item = { itemCode: 'C'.repeat(30), description: 'ñ'.repeat(30) };
-  const line = buildLine({ ...item, id: buildDraft().localId });
+  const acceptedPrice = { devicePrice: '1000.0000', erpPrice: '1001.0000' };
+  const line = buildLine({ ...item, acceptedPrice, id: buildDraft().localId });
   const notice = { ...item, kind: 'price', oldPrice: '1000.0000', newPrice: '1001.0000' } as const;
   const pngBase64 = Buffer.alloc(512 * 1024).toString('base64');
   await openDraft({
     lines: Array.from({ length: 2000 }, () => line),
-    signature: SIGNATURE && { ...SIGNATURE, pngBase64 },
+    signature: { ...SIGNATURE, pngBase64 },
   });
 
   setDraftContent({ notices: Array.from({ length: 2000 }, () => notice) });
@@ -113,4 +114,22 @@ test("a signed draft of 2,000 repriced lines fits the 2 MB row of Android's Asyn
   const json = await AsyncStorage.getItem('draft-dana');
   expect(Buffer.byteLength(json ?? '')).toBeGreaterThan(1024 * 1024);
   expect(Buffer.byteLength(json ?? '')).toBeLessThan(2 * 1024 * 1024);
+});
+
+test('an invalid stored draft is reported', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  await AsyncStorage.setItem('draft-dana', '{"draft":');
+
+  await restoreDraft('dana');
+
+  expect(useDraftStore.getState().hasRestoreFailed).toBe(true);
+});
+
+test('an invalid stored notice does not cost the draft', async () => {
+  const stored = { draft: buildDraft({ po: '7741' }), notices: [{ kind: 'unknown' }] };
+  await AsyncStorage.setItem('draft-dana', JSON.stringify(stored));
+
+  await restoreDraft('dana');
+
+  expect(requireDraft().po).toBe('7741');
 });

@@ -14,23 +14,29 @@ interface DraftState {
   /** The prices of the draft's items, loaded when the editor opens it. Not stored. */
   saleItems: SaleItems;
   hasAutosaveFailed: boolean;
+  /** True when the stored draft was invalid, until it is dismissed or replaced. */
+  hasRestoreFailed: boolean;
 }
 
 type DraftContent = Pick<DraftState, 'draft' | 'notices' | 'saleItems'>;
 
 const NO_DRAFT: DraftContent = { draft: null, notices: [], saleItems: new Map() };
 
-const storedSchema = z.object({ draft: draftSchema, notices: z.array(draftNoticeSchema) });
+const storedSchema = z.object({
+  draft: draftSchema,
+  notices: z.array(draftNoticeSchema).catch([]),
+});
 
 export const useDraftStore = create<DraftState>(() => ({
   ...NO_DRAFT,
   storageKey: '',
   hasAutosaveFailed: false,
+  hasRestoreFailed: false,
 }));
 
-function parseStoredDraft(json: string | null) {
+function parseStoredDraft(json: string) {
   try {
-    return json === null ? null : storedSchema.parse(JSON.parse(json));
+    return storedSchema.parse(JSON.parse(json));
   } catch (error) {
     console.warn('The stored draft is invalid and is not restored.', error);
     return null;
@@ -40,13 +46,20 @@ function parseStoredDraft(json: string | null) {
 /** Replaces the store's content with the draft of the account `accountKey`. */
 export async function restoreDraft(accountKey: string): Promise<void> {
   const storageKey = `draft-${accountKey}`;
-  const stored = parseStoredDraft(await AsyncStorage.getItem(storageKey));
-  useDraftStore.setState({ ...NO_DRAFT, ...stored, storageKey, hasAutosaveFailed: false });
+  const json = await AsyncStorage.getItem(storageKey);
+  const stored = json === null ? NO_DRAFT : parseStoredDraft(json);
+  useDraftStore.setState({
+    ...NO_DRAFT,
+    ...stored,
+    storageKey,
+    hasAutosaveFailed: false,
+    hasRestoreFailed: stored === null,
+  });
 }
 
 /** Every change passes through here, so every change is autosaved. AsyncStorage writes in order. */
 export function setDraftContent(content: Partial<DraftContent>): void {
-  useDraftStore.setState(content);
+  useDraftStore.setState({ ...content, hasRestoreFailed: false });
   const { storageKey, draft, notices } = useDraftStore.getState();
   const write = draft
     ? AsyncStorage.setItem(storageKey, JSON.stringify({ draft, notices }))

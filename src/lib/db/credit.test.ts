@@ -1,8 +1,9 @@
+import { buildDocument } from '@dev/testing/customerFactories';
 import { createTestDatabase } from '@dev/testing/database';
 import { buildBalance, buildCustomer, buildTransaction } from '@dev/testing/factories';
 
 import { runCreditCheck } from './credit';
-import { customerBalances, customers, transactions } from './schema';
+import { customerBalances, customers, documents, transactions } from './schema';
 
 const MEMBER_ORDER = { localId: 'new', type: 'order', customerId: '02-EVER12' };
 
@@ -51,4 +52,13 @@ test('leaves the check to the server when the device has no balances', async () 
   await database.delete(customerBalances);
 
   expect(await runCreditCheck(database, MEMBER_ORDER, '48.00')).toBeNull();
+});
+
+test('counts a queued record once when its document has been pulled', async () => {
+  const database = await createNationalAccount();
+  const booking = { localId: 'booked', customerId: '02-EVER12' };
+  await database.insert(transactions).values(buildTransaction(booking));
+  await database.insert(documents).values(buildDocument({ ...booking, balance: '48.00' }));
+
+  expect(await runCreditCheck(database, MEMBER_ORDER, '0')).toMatchObject({ exposure: '748.00' });
 });

@@ -5,8 +5,8 @@ import {
   COMMITTED_STATES,
   type CreditAccount,
   type CreditCheck,
-  usesCredit,
   OPEN_ORDER_STATUSES,
+  usesCredit,
 } from '@/domain/credit';
 import { sumDecimals } from '@/domain/decimals';
 
@@ -43,7 +43,7 @@ export async function loadCreditAccount(
 
   const { kind, status, balance, orderNumber } = documents;
   const openDocuments = await database
-    .select({ kind, status, balance, orderNumber })
+    .select({ kind, status, balance, orderNumber, localId: documents.localId })
     .from(documents)
     .where(
       and(
@@ -52,9 +52,12 @@ export async function loadCreditAccount(
       ),
     );
 
-  const { type, state, isPulled, totals, bookedTotal } = transactions;
+  // A document can arrive before the result of the transaction that created it.
+  const bookedIds = new Set(openDocuments.map((document) => document.localId));
+
+  const { localId, type, state, isPulled, totals, bookedTotal } = transactions;
   const committedTransactions = await database
-    .select({ type, state, isPulled, totals, bookedTotal })
+    .select({ localId, type, state, isPulled, totals, bookedTotal })
     .from(transactions)
     .where(
       and(
@@ -62,7 +65,7 @@ export async function loadCreditAccount(
         inArray(state, COMMITTED_STATES),
         eq(isPulled, false),
         eq(transactions.isCancelled, false),
-        ne(transactions.localId, excludedLocalId),
+        ne(localId, excludedLocalId),
       ),
     );
 
@@ -73,10 +76,12 @@ export async function loadCreditAccount(
     ),
     balance: sumDecimals(balances.map((row) => row.balance)).toFixed(2),
     documents: openDocuments,
-    transactions: committedTransactions.map((row) => ({
-      ...row,
-      total: row.bookedTotal ?? row.totals.total,
-    })),
+    transactions: committedTransactions
+      .filter((row) => !bookedIds.has(row.localId))
+      .map((row) => ({
+        ...row,
+        total: row.bookedTotal ?? row.totals.total,
+      })),
   };
 }
 

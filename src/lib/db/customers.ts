@@ -14,6 +14,11 @@ export interface Customer extends CustomerRow {
 export const IS_AWAITING_PULL = sql`(${pendingCustomers.state} <> 'synced'
   or ${pendingCustomers.syncedAt} > coalesce((select lastFullSyncAt from sync_state), ''))`;
 
+/** A new customer has its number before a full sync brings its row. */
+export function hasErpNumber({ id, localId }: Pick<Customer, 'id' | 'localId'>): boolean {
+  return id !== localId;
+}
+
 export function convertPendingCustomer(pending: PendingCustomer): Customer {
   return {
     id: pending.state === 'synced' && pending.erpNumber ? pending.erpNumber : pending.localId,
@@ -82,6 +87,11 @@ export function listShipTos(database: Database, customerId: string) {
     .from(shipTos)
     .where(eq(shipTos.customerId, customerId))
     .orderBy(shipTos.code);
+}
+
+export async function findShipTo(database: Database, customerId: string, shipToCode: string) {
+  const isShipTo = and(eq(shipTos.customerId, customerId), eq(shipTos.code, shipToCode));
+  return (await database.select().from(shipTos).where(isShipTo).get()) ?? null;
 }
 
 export function listRejectedCustomers(database: Database): Promise<PendingCustomer[]> {

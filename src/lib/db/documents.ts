@@ -1,11 +1,11 @@
 import Big from 'big.js';
-import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { findCustomer } from './customers';
+import { findCustomer, findShipTo } from './customers';
 import type { Database } from './database';
 import { type DocumentQuery, matchDocuments } from './documentFilters';
-import { documents, shipTos } from './schema';
+import { documents } from './schema';
 import type { SearchIndex } from './search/searchIndex';
 
 export type DocumentListRow = Awaited<ReturnType<typeof listDocuments>>[number];
@@ -86,10 +86,6 @@ export async function findDocumentDetails(database: Database, documentId: string
     document,
     customer: await findCustomer(database, customerId),
     billTo: billToCustomerId === customerId ? null : await findCustomer(database, billToCustomerId),
-    shipTo: await database
-      .select()
-      .from(shipTos)
-      .where(and(eq(shipTos.customerId, customerId), eq(shipTos.code, shipToCode)))
-      .get(),
+    shipTo: await findShipTo(database, customerId, shipToCode),
   };
 }

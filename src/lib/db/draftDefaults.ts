@@ -4,15 +4,10 @@ import { AppError } from '@/lib/api/errors';
 import type { UserRow } from '@/lib/api/generated';
 
 import { loadCompany } from './company';
-import { findCustomer, listShipTos } from './customers';
+import { findCustomer, findShipTo } from './customers';
 import type { Database } from './database';
 import { loadSaleItems } from './pricing';
 import { warehouses } from './schema';
-
-export async function findShipTo(database: Database, customerId: string, shipToCode: string) {
-  const shipTos = await listShipTos(database, customerId);
-  return shipTos.find(({ code }) => code === shipToCode) ?? null;
-}
 
 /** A company that forces the warehouse gets no default but the ship-to's own. */
 async function findDefaultWarehouse(database: Database): Promise<string> {

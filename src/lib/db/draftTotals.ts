@@ -1,10 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Draft } from '@/domain/draft';
 import { estimateTotals, type Totals } from '@/domain/totals';
 
+import { findCustomer, findShipTo } from './customers';
 import type { Database } from './database';
-import { customers, documents, pendingCustomers, shipTos, taxSchedules } from './schema';
+import { documents, taxSchedules } from './schema';
 
 type TotalsKey = Pick<Draft, 'customerId' | 'shipToCode' | 'quoteNumber'>;
 
@@ -16,20 +17,8 @@ export interface TotalsBasis {
 }
 
 async function findTaxSchedule(database: Database, { customerId, shipToCode }: TotalsKey) {
-  const shipTo = await database
-    .select()
-    .from(shipTos)
-    .where(and(eq(shipTos.customerId, customerId), eq(shipTos.code, shipToCode)))
-    .get();
-  if (shipTo?.taxSchedule) return shipTo.taxSchedule;
-  const customer =
-    (await database.select().from(customers).where(eq(customers.id, customerId)).get()) ??
-    (await database
-      .select()
-      .from(pendingCustomers)
-      .where(eq(pendingCustomers.localId, customerId))
-      .get());
-  return customer?.taxSchedule ?? '';
+  const shipTo = await findShipTo(database, customerId, shipToCode);
+  return shipTo?.taxSchedule || ((await findCustomer(database, customerId))?.taxSchedule ?? '');
 }
 
 export async function loadTotalsBasis(database: Database, key: TotalsKey): Promise<TotalsBasis> {

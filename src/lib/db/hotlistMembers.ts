@@ -5,9 +5,9 @@ import type { Hotlist, HotlistKind } from '@/domain/hotlists';
 import type { ItemRow } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/formatters';
 
-import { findContacts, listContacts, type ContactListRow } from './contacts';
+import { type ContactListRow, findContacts, listContacts } from './contacts';
 import { listCustomers } from './customerList';
-import { findCustomer, type Customer } from './customers';
+import { type Customer, findCustomer, hasErpNumber } from './customers';
 import type { Database } from './database';
 import { searchItems } from './items';
 import { items } from './schema';
@@ -27,10 +27,7 @@ function convertItem({ id, description, unit }: ItemRow): HotlistMember {
 }
 
 function convertCustomer(customer: Customer, id = customer.id): HotlistMember {
-  const details = joinDetails(
-    customer.id !== customer.localId && customer.id,
-    formatCity(customer),
-  );
+  const details = joinDetails(hasErpNumber(customer) && customer.id, formatCity(customer));
   return { id, name: customer.name, details, isAvailable: true };
 }
 

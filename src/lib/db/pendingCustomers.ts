@@ -1,4 +1,5 @@
-import { and, eq, gt, min } from 'drizzle-orm';
+import { subDays } from 'date-fns';
+import { and, eq, gt, lt, min } from 'drizzle-orm';
 
 import { isEditable } from '@/domain/transactionStates';
 
@@ -11,6 +12,9 @@ import {
   type pushedRecordColumns,
   transactions,
 } from './schema';
+
+/** Until then, an open screen or a draft can still refer to the customer by its `localId`. */
+const SYNCED_RETENTION_DAYS = 7;
 
 export type CustomerFields = Omit<PendingCustomer, keyof typeof pushedRecordColumns>;
 
@@ -79,6 +83,13 @@ export function deletePendingCustomer(
     }
     return 'deleted';
   });
+}
+
+/** Call after a full pull, which has brought the ERP's own row for each of these records. */
+export async function purgeSyncedCustomers(database: Database): Promise<void> {
+  const cutoff = subDays(new Date(), SYNCED_RETENTION_DAYS).toISOString();
+  const { state, syncedAt } = pendingCustomers;
+  await database.delete(pendingCustomers).where(and(eq(state, 'synced'), lt(syncedAt, cutoff)));
 }
 
 /** The ERP has no table of price levels, so these are the ones that customers and rules use. */

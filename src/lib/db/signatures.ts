@@ -32,10 +32,16 @@ export async function queueOrderSignature(
   await database.insert(signatures).values({ ...signature, ...order, state: 'queued' });
 }
 
-/** A signature is submitted, and immutable, once its transaction has been saved with it. */
-export async function isSignatureSubmitted(
+/** Returns null until the signature's transaction is saved with it, which makes it immutable. */
+export async function findSignatureUpload(
   database: Database,
   signatureId: string,
-): Promise<boolean> {
-  return (await database.$count(signatures, eq(signatures.id, signatureId))) > 0;
+): Promise<Pick<SignatureRecord, 'state' | 'errorCode'> | null> {
+  const { id, state, errorCode } = signatures;
+  const upload = await database
+    .select({ state, errorCode })
+    .from(signatures)
+    .where(eq(id, signatureId))
+    .get();
+  return upload ?? null;
 }

@@ -1,5 +1,5 @@
 import { createTestDatabase } from '@dev/testing/database';
-import { buildDraft, buildTransaction } from '@dev/testing/factories';
+import { buildCardPayment, buildDraft, buildTransaction, SIGNATURE } from '@dev/testing/factories';
 
 import { acceptPriceChanges } from './priceAcceptance';
 import { cardPayments, signatures, transactions } from './schema';
@@ -19,13 +19,7 @@ const SAVE = {
   language: 'en',
   state: 'queued',
 } as const;
-const SIGNATURE = {
-  id: 's1',
-  signerName: 'Luis',
-  signedAt: '2027-03-12T17:00:00Z',
-  signedTotal: '48.00',
-  pngBase64: 'AA==',
-};
+
 const PRICE_FAILURE: Parameters<typeof buildTransaction>[0] = {
   state: 'failed',
   sentVersion: 1,
@@ -119,14 +113,7 @@ test.each(['approved', 'pending'] as const)(
   'a record whose card payment is %s is not deleted',
   async (status) => {
     const database = await createDatabaseWith({ state: 'draft' });
-    await database.insert(cardPayments).values({
-      id: 'p1',
-      transactionLocalId: localId,
-      amount: '10.00',
-      status,
-      lastFourDigits: '1111',
-      message: '',
-    });
+    await database.insert(cardPayments).values(buildCardPayment({ status }));
 
     await deleteTransaction(database, localId);
 
@@ -155,4 +142,22 @@ test('accepting new prices on a signed record makes it an unsigned draft', async
     state: 'draft',
     signature: null,
   });
+});
+
+test('accepting prices below the charged amount makes the record a draft', async () => {
+  const priceChanges = [
+    { lineIndex: 0, itemCode: 'COF-ESP-5', oldPrice: '48.00', newPrice: '40.00' },
+  ];
+  const database = await createDatabaseWith({ ...PRICE_FAILURE, priceChanges });
+  await database.insert(cardPayments).values(buildCardPayment({ amount: '48.00' }));
+
+  expect(await acceptPriceChanges(database, localId)).toBe('draft');
+});
+
+test('a failed record saved as a draft keeps its reason', async () => {
+  const database = await createDatabaseWith(PRICE_FAILURE);
+
+  await saveTransaction(database, { ...SAVE, state: 'draft' });
+
+  expect(await findTransaction(database, localId)).toMatchObject({ errorCode: 'price_changed' });
 });

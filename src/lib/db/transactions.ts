@@ -47,7 +47,8 @@ export function saveTransaction(
     if (stored && !isEditable(stored)) return false;
     const row = {
       ...draft,
-      ...NO_RESULT,
+      // A draft keeps the reason why its previous version was refused, which the editor shows.
+      ...(columns.state !== 'draft' && NO_RESULT),
       overrideCredit: false,
       ...columns,
       version: (stored?.version ?? 0) + 1,
@@ -63,7 +64,10 @@ export function saveTransaction(
   });
 }
 
-/** Makes a record a draft, so that it is not sent during an edit. Returns null when it was sent. */
+/**
+ * Makes a record a draft, so that it is not sent during an edit. The new version keeps a result for
+ * the previous one from replacing the edit unnoticed. Returns null when the record was sent.
+ */
 export function reopenTransaction(
   database: Database,
   localId: string,
@@ -71,7 +75,7 @@ export function reopenTransaction(
   return changeEditableRecord(database, localId, async (transaction, stored) => {
     await transaction
       .update(transactions)
-      .set({ state: 'draft' })
+      .set({ state: 'draft', version: stored.version + 1 })
       .where(eq(transactions.localId, localId));
     return stored;
   });

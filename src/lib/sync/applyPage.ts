@@ -1,6 +1,7 @@
 import { and, eq, lte } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/database';
+import { purgeSyncedCustomers } from '@/lib/db/pendingCustomers';
 import { syncState, transactions } from '@/lib/db/schema';
 
 import { applySubmissions } from './applySubmission';
@@ -67,6 +68,7 @@ export function applyPage(
     if (page.documentsRevision !== null) {
       await markTransactionsPulled(transaction, page.documentsRevision);
     }
+    if (scope === 'all' && !page.hasMore) await purgeSyncedCustomers(transaction);
     await saveSyncState(transaction, page, scope);
     return results;
   });

@@ -13,8 +13,7 @@ import { Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Draft } from '@/domain/draft';
 import { useCompany } from '@/hooks/useCompany';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { findCustomer } from '@/lib/db/customers';
+import { useCustomer } from '@/hooks/useCustomer';
 import { updateDraft } from '@/stores/draft';
 
 function RecipientDialog({
@@ -64,9 +63,7 @@ export function EmailConfirmationCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const { allowPrintEmail } = useCompany();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { data: customer } = useLocalQuery(['customer', draft.customerId], (database) =>
-    findCustomer(database, draft.customerId),
-  );
+  const { data: customer } = useCustomer(draft.customerId);
   if (!allowPrintEmail) return null;
   return (
     <>

@@ -1,10 +1,17 @@
-import { buildCustomer, buildItem, buildTransaction } from '@dev/testing/factories';
+import {
+  buildCardPayment,
+  buildCompanySettings,
+  buildCustomer,
+  buildItem,
+  buildTransaction,
+} from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { getToday } from '@/domain/dates';
-import type { Recalculation } from '@/lib/api/generated';
+import type { CompanySettingsRow, Recalculation } from '@/lib/api/generated';
 import { cardPayments, companySettings, customers, items, transactions } from '@/lib/db/schema';
 import { useConnectivity } from '@/stores/connectivity';
 import { getDraft, updateDraft } from '@/stores/draft';
@@ -16,30 +23,9 @@ const ERP_TOTALS = {
   freight: '0.00',
   total: '51.84',
 };
-const COMPANY = {
-  id: 'company',
-  name: 'Harbor',
-  currency: 'USD',
-  checkCredit: true,
-  warnDuplicateItems: true,
-  allowPrintEmail: true,
-  requireWarehouse: false,
-  requireSignature: false,
-  shipDays: 1,
-  defaultTaxSchedule: '',
-  defaultTermsCode: '',
-  defaultPriceLevel: '',
-  cashPaymentType: '',
-  checkPaymentType: '',
-  cardPaymentType: '',
-};
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens Review offline for one 48.00 line. The test answers each recalculation itself. */
-async function openReview(company: Partial<typeof COMPANY> = {}, chargedAmount?: string) {
+async function openReview(company: Partial<CompanySettingsRow> = {}, chargedAmount?: string) {
   const requests: {
     timeout?: number;
     reply: (data: Recalculation) => void;
@@ -57,21 +43,12 @@ async function openReview(company: Partial<typeof COMPANY> = {}, chargedAmount?:
         }),
     },
     async seedDatabase(database) {
-      await database.insert(companySettings).values({ ...COMPANY, ...company });
+      await database.insert(companySettings).values(buildCompanySettings(company));
       await database.insert(customers).values(buildCustomer());
       await database.insert(items).values(buildItem());
       await database.insert(transactions).values(record);
       if (!chargedAmount) return;
-      await database
-        .insert(cardPayments)
-        .values({
-          id: 'p1',
-          transactionLocalId: record.localId,
-          amount: chargedAmount,
-          status: 'approved',
-          lastFourDigits: '1111',
-          message: '',
-        });
+      await database.insert(cardPayments).values(buildCardPayment({ amount: chargedAmount }));
     },
   });
   await userEvent.press(screen.getByRole('tab', { name: 'Transactions' }));

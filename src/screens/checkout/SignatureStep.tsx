@@ -7,8 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Signature } from '@/domain/draft';
 import { useCompany } from '@/hooks/useCompany';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { isSignatureSubmitted } from '@/lib/db/signatures';
+import { useSignatureUpload } from '@/hooks/useSignatureUpload';
 import { requestConfirmation } from '@/stores/confirmation';
 import { updateDraft } from '@/stores/draft';
 
@@ -21,10 +20,7 @@ export function SignatureStep({
 }) {
   const { t } = useTranslation();
   const { requireSignature } = useCompany();
-  const signatureId = signature?.id ?? '';
-  const { data: isSubmitted } = useLocalQuery(['isSignatureSubmitted', signatureId], (database) =>
-    isSignatureSubmitted(database, signatureId),
-  );
+  const upload = useSignatureUpload(signature);
 
   async function clearSignature() {
     const isConfirmed = await requestConfirmation({
@@ -37,7 +33,8 @@ export function SignatureStep({
   }
 
   if (signature) {
-    const clearButton = isSubmitted === false && (
+    const canClear = upload === null || upload?.state === 'failed';
+    const clearButton = canClear && (
       <Button variant="text" label={t('checkout.signature.clear')} onPress={clearSignature} />
     );
     return <SignatureCard signature={signature} trailing={clearButton} />;

@@ -10,7 +10,7 @@ import { AppError } from '@/lib/api/errors';
 import type { CardPaymentRow } from '@/lib/api/generated';
 import { type CardDetails, payByCard } from '@/lib/cardPayments';
 import { runCreditCheck } from '@/lib/db/credit';
-import { findCustomer } from '@/lib/db/customers';
+import { findCustomer, hasErpNumber } from '@/lib/db/customers';
 import { saveTransaction } from '@/lib/db/transactions';
 import { useIsOnline } from '@/stores/connectivity';
 
@@ -32,7 +32,8 @@ export function useCardPayment(payable: PayableDraft) {
 
   return async function submitCharge(amount: string, card: CardDetails): Promise<CardPaymentRow> {
     if (!isOnline) throw new AppError('offline', 'A card payment needs a connection.');
-    if ((await findCustomer(database, customerId))?.pending) {
+    const customer = await findCustomer(database, customerId);
+    if (customer && !hasErpNumber(customer)) {
       throw new AppError('customer_pending', `Customer ${customerId} has no ERP number.`);
     }
     const check = await runCreditCheck(database, payable.draft, payable.totals.total);

@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { Draft } from '@/domain/draft';
 import { findPriceChanges } from '@/domain/priceChanges';
 import { useAccount } from '@/hooks/useAccount';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useCustomer } from '@/hooks/useCustomer';
 import { recalculateTransaction } from '@/lib/api/generated';
 import { buildTransactionContent } from '@/lib/api/transactionContent';
-import { findCustomer } from '@/lib/db/customers';
+import { hasErpNumber } from '@/lib/db/customers';
 import { useIsOnline } from '@/stores/connectivity';
 
 const RECALCULATION_TIMEOUT_MS = 45_000;
@@ -18,13 +18,11 @@ export type Recalculation = ReturnType<typeof useRecalculation>;
 export function useRecalculation(draft: Draft) {
   const { client } = useAccount();
   const isOnline = useIsOnline();
-  const { data: customer } = useLocalQuery(['customer', draft.customerId], (database) =>
-    findCustomer(database, draft.customerId),
-  );
+  const { data: customer } = useCustomer(draft.customerId);
 
   function findBlocker(): RecalculationBlocker | null {
     if (draft.quoteNumber) return 'quote';
-    if (customer?.pending) return 'newCustomer';
+    if (customer && !hasErpNumber(customer)) return 'newCustomer';
     return isOnline ? null : 'offline';
   }
 

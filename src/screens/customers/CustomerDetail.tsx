@@ -13,8 +13,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePermission } from '@/hooks/useAccount';
 import { useCanCreateTransaction } from '@/hooks/useCanCreateTransaction';
 import { useReferenceData } from '@/hooks/useCompany';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { type Customer, findCustomer } from '@/lib/db/customers';
+import { useCustomer } from '@/hooks/useCustomer';
+import { type Customer, hasErpNumber } from '@/lib/db/customers';
 import type { DocumentSearch } from '@/lib/db/documentFilters';
 import { getReferenceName } from '@/lib/db/reference';
 import { joinDetails } from '@/lib/formatters';
@@ -39,9 +39,7 @@ export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>) {
 
 export function CustomerDetail({ customerId, hasBackButton }: CustomerDetailProps) {
   const { t } = useTranslation();
-  const query = useLocalQuery(['customer', customerId], (database) =>
-    findCustomer(database, customerId),
-  );
+  const query = useCustomer(customerId);
   return (
     <RecordScreen
       query={query}
@@ -95,9 +93,9 @@ function LoadedCustomer({
     <Header
       title={customer.name}
       subtitle={
-        customer.id === customer.localId
-          ? t('customers.numberPending')
-          : joinDetails(customer.id, getReferenceName(paymentTerms, customer.termsCode))
+        hasErpNumber(customer)
+          ? joinDetails(customer.id, getReferenceName(paymentTerms, customer.termsCode))
+          : t('customers.numberPending')
       }
       hasBackButton={hasBackButton}
       actions={<HotlistButton kind="customer" memberId={customer.id} />}

@@ -21,8 +21,8 @@ export function EditorMenu({ draft, otherTypes }: { draft: Draft; otherTypes: Tr
   const [isOpen, setIsOpen] = useState(false);
 
   async function storeDraft() {
-    await saveAsDraft(database);
-    toast.success(t('editor.menu.savedAsDraft'));
+    if (await saveAsDraft(database)) toast.success(t('editor.menu.savedAsDraft'));
+    else toast.warning(t('checkout.alreadySent'));
   }
 
   async function confirmDiscard() {

@@ -8,10 +8,11 @@ import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { listRejectedCustomers } from '@/lib/db/customers';
 import { countUnsyncedTransactions } from '@/lib/db/transactionList';
 
-const CONCERNS = [
+const STATE_GROUPS = [
   { filter: 'failed', icon: 'alert-circle-outline', tone: 'danger' },
   { filter: 'hold', icon: 'pause-circle-outline', tone: 'warning' },
   { filter: 'waiting', icon: 'cloud-upload-outline', tone: 'accent' },
+  { filter: 'draft', icon: 'create-outline', tone: 'neutral' },
 ] as const;
 
 /** The records that have not reached the ERP. */
@@ -23,8 +24,8 @@ export function AttentionCard() {
     ['rejectedCustomers'],
     listRejectedCustomers,
   );
-  const concerns = CONCERNS.filter(({ filter }) => counts?.[filter]);
-  if (concerns.length === 0 && rejectedCustomers.length === 0) return null;
+  const stateGroups = STATE_GROUPS.filter(({ filter }) => counts?.[filter]);
+  if (stateGroups.length === 0 && rejectedCustomers.length === 0) return null;
   return (
     <RowCard>
       {rejectedCustomers.map(({ localId, name }) => (
@@ -36,7 +37,7 @@ export function AttentionCard() {
           onPress={() => navigation.navigate('CustomerDetail', { customerId: localId })}
         />
       ))}
-      {concerns.map(({ filter, icon, tone }) => (
+      {stateGroups.map(({ filter, icon, tone }) => (
         <ListRow
           key={filter}
           title={t(`home.attention.${filter}`, { count: counts?.[filter] ?? 0 })}

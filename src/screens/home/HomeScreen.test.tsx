@@ -60,3 +60,12 @@ test('a failed transaction on Home opens the failed list', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Failed 1' })).toBeChecked();
 });
+
+test('Home counts the drafts, which are never sent by themselves', async () => {
+  await renderApp({
+    seedDatabase: (database) =>
+      database.insert(transactions).values(buildTransaction({ state: 'draft' })),
+  });
+
+  expect(await screen.findByRole('button', { name: '1 draft to finish' })).toBeOnTheScreen();
+});

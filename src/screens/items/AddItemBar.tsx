@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { QUANTITY_LIMITS } from '@/domain/decimalInput';
 import { calculateExtension } from '@/domain/decimals';
 import type { DraftLine } from '@/domain/draft';
+import { repriceLine } from '@/domain/draftLines';
 import { findPriceTier } from '@/domain/pricing';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTransactionStarter } from '@/hooks/useTransactionStarter';
@@ -38,8 +39,8 @@ export function AddItemBar({
   const [isAdding, setIsAdding] = useState(false);
   const isOverLimit = Big(lineQty).gt(QUANTITY_LIMITS.max);
   const canAdd = !saleItem.restriction && customer?.status !== 'inactive' && !isOverLimit;
-  const { unitPrice } = draftLine?.isPriceOverridden
-    ? draftLine
+  const { unitPrice } = draftLine
+    ? repriceLine({ ...draftLine, qty: lineQty }, saleItem)
     : findPriceTier(saleItem.tiers, lineQty);
   const amount = formatMoney(calculateExtension(qty, unitPrice));
 

@@ -18,10 +18,9 @@ import { applyTypeSign } from '@/domain/totals';
 import { listActions } from '@/domain/transactionStates';
 import { usePermission } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useTransactionRecord } from '@/hooks/useTransactionRecord';
 import { useTransactionStarter } from '@/hooks/useTransactionStarter';
 import type { TransactionRecord } from '@/lib/db/schema';
-import { findTransaction } from '@/lib/db/transactions';
 import { joinDetails } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -87,9 +86,7 @@ export function TransactionDetail({ localId, hasBackButton, onClose }: Transacti
   const { t } = useTranslation();
   const { reorderLines } = useTransactionStarter();
   const canOrder = usePermission('create_order');
-  const query = useLocalQuery(['transaction', localId], (database) =>
-    findTransaction(database, localId),
-  );
+  const query = useTransactionRecord(localId);
   const record = query.data?.isCancelled ? null : query.data;
   const erpNumber = record?.state === 'synced' ? record.erpNumber : null;
   const canReorder = canOrder && record && record.state !== 'draft' && record.type !== 'creditMemo';

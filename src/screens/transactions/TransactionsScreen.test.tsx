@@ -1,10 +1,16 @@
-import { buildBalance, buildCustomer, buildTransaction, buildUser } from '@dev/testing/factories';
+import {
+  buildBalance,
+  buildCustomer,
+  buildTransaction,
+  buildUser,
+  SIGNATURE,
+} from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton } from '@dev/testing/userActions';
+import { pressButton, pressTab } from '@dev/testing/userActions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { UserRow } from '@/lib/api/generated';
-import { customerBalances, customers, transactions } from '@/lib/db/schema';
+import { customerBalances, customers, signatures, transactions } from '@/lib/db/schema';
 
 function buildOrder(
   localId: string,
@@ -111,4 +117,36 @@ test('a booked record says when its last change was not applied', async () => {
   await openTransactions([buildOrder('superseded', '50.00', booking)]);
 
   expect(await screen.findByText(/The office booked an earlier version/)).toBeOnTheScreen();
+});
+
+test('the editor shows why the record failed', async () => {
+  const errorParams = { erpMessage: 'The PO number is in use.' };
+  await openTransactions([
+    buildOrder('failed', '48.00', { state: 'failed', errorCode: 'erp_rejected', errorParams }),
+  ]);
+
+  await pressButton('Edit');
+
+  expect(await screen.findByText(/Last time.*The PO number is in use/)).toBeOnTheScreen();
+});
+
+test('a signature that the server refused is shown on its transaction', async () => {
+  await renderApp({
+    async seedDatabase(database) {
+      await database.insert(transactions).values(buildTransaction({ signature: SIGNATURE }));
+      await database
+        .insert(signatures)
+        .values({
+          ...SIGNATURE,
+          customerId: '01-BAYVIEW',
+          state: 'failed',
+          errorCode: 'signature_too_large',
+        });
+    },
+  });
+  await pressTab('Transactions');
+
+  await pressButton(/Bayview Café/);
+
+  expect(await screen.findByText(/This signature is only on this device/)).toBeOnTheScreen();
 });

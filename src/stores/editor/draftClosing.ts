@@ -32,10 +32,12 @@ export async function storeOpenDraft(database: Database): Promise<Draft | null> 
   return draft;
 }
 
-export function saveAsDraft(database: Database): Promise<void> {
+/** Resolves with false when the office has booked the transaction, which then takes no changes. */
+export function saveAsDraft(database: Database): Promise<boolean> {
   return enqueueTask(async () => {
-    await storeOpenDraft(database);
+    const storedDraft = await storeOpenDraft(database);
     clearDraft();
+    return storedDraft !== null;
   });
 }
 

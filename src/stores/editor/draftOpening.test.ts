@@ -1,5 +1,6 @@
 import { buildOpenDocument, createEditorContext, requireDraft } from '@dev/testing/editor';
 import {
+  buildCardPayment,
   buildCustomer,
   buildDraft,
   buildItem,
@@ -117,14 +118,7 @@ test('a record that was sent cannot be opened', async () => {
 test('a draft with a card charge cannot be discarded', async () => {
   const { database } = await createEditorContext();
   await database.insert(transactions).values(buildTransaction({ state: 'draft' }));
-  await database.insert(cardPayments).values({
-    id: '1',
-    transactionLocalId: localId,
-    amount: '48.00',
-    lastFourDigits: '1111',
-    message: '',
-    status: 'pending',
-  });
+  await database.insert(cardPayments).values(buildCardPayment({ status: 'pending' }));
   setDraftContent({ draft: buildDraft() });
 
   expect(await discardDraft(database, localId)).toBe(false);

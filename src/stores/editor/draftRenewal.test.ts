@@ -1,7 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
-import { buildPriceRule, createEditorContext, requireDraft, SIGNATURE } from '@dev/testing/editor';
-import { buildDraft, buildLine, buildUser } from '@dev/testing/factories';
+import { buildPriceRule, createEditorContext, requireDraft } from '@dev/testing/editor';
+import { buildDraft, buildLine, buildUser, SIGNATURE } from '@dev/testing/factories';
 
 import type { Draft } from '@/domain/draft';
 import { findDraftProblem } from '@/domain/draftValidation';
@@ -71,16 +71,14 @@ test('a stale price is replaced and listed, with the loss of the signature', asy
 test("a past ship date moves forward, and an ended promotion's price goes with it", async () => {
   const lines = [{ ...CHAI_LINE, unitPrice: '15.00' }];
   const context = await openDraft({ orderDate: '2027-03-01', shipDate: '2027-03-02', lines });
-  await context.database
-    .insert(priceRules)
-    .values(
-      buildPriceRule({
-        scope: 'promotion',
-        itemCode: 'TEA-CHAI',
-        value: '15',
-        endDate: '2027-03-05',
-      }),
-    );
+  await context.database.insert(priceRules).values(
+    buildPriceRule({
+      scope: 'promotion',
+      itemCode: 'TEA-CHAI',
+      value: '15',
+      endDate: '2027-03-05',
+    }),
+  );
 
   await renewDraft(context);
 

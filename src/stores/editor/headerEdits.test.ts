@@ -3,9 +3,8 @@ import {
   buildShipTo,
   createEditorContext,
   requireDraft,
-  SIGNATURE,
 } from '@dev/testing/editor';
-import { buildBalance, buildCustomer } from '@dev/testing/factories';
+import { buildBalance, buildCustomer, SIGNATURE } from '@dev/testing/factories';
 
 import { runCreditCheck } from '@/lib/db/credit';
 import { calculateDraftTotals, loadTotalsBasis } from '@/lib/db/draftTotals';
@@ -21,16 +20,14 @@ async function startOrder() {
   const context = await createEditorContext();
   const { database } = context;
   const customerId = '01-DOCK';
-  await database
-    .insert(priceRules)
-    .values(
-      buildPriceRule({
-        scope: 'customerItem',
-        customerId: '01-BAYVIEW',
-        itemCode: 'TEA-CHAI',
-        value: '18',
-      }),
-    );
+  await database.insert(priceRules).values(
+    buildPriceRule({
+      scope: 'customerItem',
+      customerId: '01-BAYVIEW',
+      itemCode: 'TEA-CHAI',
+      value: '18',
+    }),
+  );
   await database
     .insert(customers)
     .values(buildCustomer({ id: customerId, primaryShipToCode: 'PIER' }));
@@ -86,4 +83,13 @@ test("the header's warehouse moves only the lines that followed it", async () =>
   changeWarehouse('001');
 
   expect(requireDraft().lines.map((line) => line.warehouse)).toEqual(['001', '002']);
+});
+
+test("another customer does not get the first one's confirmation address", async () => {
+  const context = await startOrder();
+  updateDraft({ confirmationEmail: 'orders@bayview.example' });
+
+  await changeCustomer(context, '01-DOCK');
+
+  expect(requireDraft().confirmationEmail).toBeNull();
 });

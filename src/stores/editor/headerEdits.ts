@@ -1,8 +1,9 @@
 import type { Draft } from '@/domain/draft';
 import { applyDraftChanges } from '@/domain/draftChanges';
-import { moveToWarehouse, repriceLines } from '@/domain/draftLines';
+import { moveToWarehouse, removeAcceptedPrices, repriceLines } from '@/domain/draftLines';
+import { findShipTo } from '@/lib/db/customers';
 import type { Database } from '@/lib/db/database';
-import { findShipTo, loadCustomerDefaults, loadDraftItems } from '@/lib/db/draftDefaults';
+import { loadCustomerDefaults, loadDraftItems } from '@/lib/db/draftDefaults';
 
 import { setDraftContent, updateDraft } from '../draft';
 import { applyEdit, type EditorContext, enqueueEdit } from './editQueue';
@@ -19,7 +20,9 @@ function changeBuyer(database: Database, loadChanges: (draft: Draft) => Promise<
     },
     (draft, { changes, saleItems }) => {
       const { lines = draft.lines } = moveToWarehouse(draft, changes.warehouse);
-      const repricedDraft = { ...changes, lines: repriceLines(lines, saleItems) };
+      const hasNewCustomer = changes.customerId !== undefined;
+      const buyerLines = hasNewCustomer ? removeAcceptedPrices(lines) : lines;
+      const repricedDraft = { ...changes, lines: repriceLines(buyerLines, saleItems) };
       setDraftContent({ draft: applyDraftChanges(draft, repricedDraft), saleItems, notices: [] });
     },
   );

@@ -9,7 +9,7 @@ import { useUser } from '@/hooks/useAccount';
 import { useCompany, useReferenceData } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { findShipTo } from '@/lib/db/draftDefaults';
+import { findShipTo } from '@/lib/db/customers';
 import { getReferenceName } from '@/lib/db/reference';
 import { joinDetails } from '@/lib/formatters';
 

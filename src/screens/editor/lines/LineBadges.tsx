@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Stack';
 import type { DraftLine, TransactionType } from '@/domain/draft';
-import { findShortStock, getRestriction } from '@/domain/draftLines';
-import { findNextBreak, findPriceTier } from '@/domain/pricing';
+import { findRegularPrice, findShortStock, getRestriction } from '@/domain/draftLines';
+import { findNextBreak } from '@/domain/pricing';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeShortStock } from '@/lib/describeAvailability';
 import { describePriceSource } from '@/lib/describePrice';
@@ -17,9 +17,8 @@ export function LineBadges({ line, type }: { line: DraftLine; type: TransactionT
   const item = useDraftStore((state) => state.saleItems.get(line.itemCode));
   const restriction = getRestriction(item);
   const availableQty = findShortStock(line, item, type);
-  const tiers = line.isPriceOverridden ? undefined : item?.tiers;
-  const tier = tiers && findPriceTier(tiers, line.qty);
-  const nextBreak = tiers && type !== 'creditMemo' && findNextBreak(tiers, line.qty);
+  const tier = item && !line.isPriceOverridden ? findRegularPrice(line, item).tier : null;
+  const nextBreak = item && tier && type !== 'creditMemo' && findNextBreak(item.tiers, line.qty);
 
   return (
     <Row gap="xs" wraps>

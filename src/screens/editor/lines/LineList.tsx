@@ -14,6 +14,7 @@ import { useDraftStore } from '@/stores/draft';
 
 import { HeaderSummary } from '../header/HeaderSummary';
 import { NoticeList } from '../NoticeList';
+import { SavedRecordBanner } from '../SavedRecordBanner';
 import { EmptyLines } from './EmptyLines';
 import { LineRow } from './LineRow';
 
@@ -50,6 +51,7 @@ export function LineList({ draft }: { draft: Draft }) {
   const header = (
     <>
       {quoteNumber && <Banner message={t('editor.quote.locked', { number: quoteNumber })} />}
+      <SavedRecordBanner localId={draft.localId} />
       <NoticeList />
       <HeaderSummary draft={draft} />
     </>

@@ -8,7 +8,8 @@ import { AmountRow } from '@/components/ui/FactRow';
 import { AMOUNT_LIMITS, QUANTITY_LIMITS } from '@/domain/decimalInput';
 import { calculateExtension, roundDecimal } from '@/domain/decimals';
 import type { DraftLine, TransactionType } from '@/domain/draft';
-import { findNextBreak, findPriceTier } from '@/domain/pricing';
+import { findRegularPrice } from '@/domain/draftLines';
+import { findNextBreak } from '@/domain/pricing';
 import type { SaleItem } from '@/domain/saleItem';
 import { usePermission } from '@/hooks/useAccount';
 import { useCompany } from '@/hooks/useCompany';
@@ -32,12 +33,13 @@ export function PriceCard({ line, item, type }: PriceCardProps) {
   const canOverridePrice = usePermission('override_price');
   // A banner's action replaces the fields, which drops any text that is still being typed.
   const [fieldsKey, setFieldsKey] = useState(0);
-  const tier = findPriceTier(item.tiers, line.qty);
-  const nextBreak = !line.isPriceOverridden && findNextBreak(item.tiers, line.qty);
+  const { unitPrice: regularPrice, tier } = findRegularPrice(line, item);
+  const priceReason = tier ? describePriceReason(tier, formatters) : t('editor.priceSources.erp');
+  const nextBreak = !line.isPriceOverridden && tier && findNextBreak(item.tiers, line.qty);
 
   function changePrice(price: string) {
     const unitPrice = roundDecimal(price, priceDecimals);
-    changeLine(line.id, { unitPrice, isPriceOverridden: !Big(price).eq(tier.unitPrice) });
+    changeLine(line.id, { unitPrice, isPriceOverridden: !Big(price).eq(regularPrice) });
   }
 
   function applyAction(changes: Partial<DraftLine>) {
@@ -55,7 +57,7 @@ export function PriceCard({ line, item, type }: PriceCardProps) {
       />
       <DecimalField
         label={t('editor.line.unitPrice')}
-        hint={line.isPriceOverridden ? undefined : describePriceReason(tier, formatters)}
+        hint={line.isPriceOverridden ? undefined : priceReason}
         readOnly={!canOverridePrice}
         value={line.unitPrice}
         limits={{ ...AMOUNT_LIMITS, decimalPlaces: priceDecimals }}
@@ -66,7 +68,7 @@ export function PriceCard({ line, item, type }: PriceCardProps) {
         <Banner
           tone="warning"
           icon="pricetag-outline"
-          message={t('editor.line.overriddenDetail', { price: formatPrice(tier.unitPrice) })}
+          message={t('editor.line.overriddenDetail', { price: formatPrice(regularPrice) })}
           action={{
             label: t('editor.line.reset'),
             onPress: () => applyAction({ isPriceOverridden: false }),
