@@ -29,5 +29,10 @@ async def post_login(client, user_name, password=PASSWORD):
     return await client.post("/auth/login", json={"userName": user_name, "password": password})
 
 
+async def reset_password(client, admin_headers, user, password):
+    url = f"/admin/users/{user.id}/password"
+    return await client.put(url, json={"password": password}, headers=admin_headers)
+
+
 def get_error(response):
     return response.status_code, response.json()["code"]

@@ -1,4 +1,7 @@
 import os
+import socket
+import time
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import httpx
@@ -11,6 +14,7 @@ from orderlane.database import Base, create_database_engine, create_session_fact
 from orderlane.main import create_app
 from orderlane.migrate import migrate_database
 from tests.accounts import create_auth_headers, create_user
+from tests.timeouts import TIMEOUT_SECONDS
 
 pytest_plugins = ["tests.sage_fixtures"]
 
@@ -19,6 +23,21 @@ SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost/ord
 
 def build_database_url(database_name):
     return SERVER_URL.set(database=database_name).render_as_string(hide_password=False)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def set_local_time_to_noon():
+    """A new day makes a refresh a full scan, so no test may run across local midnight."""
+    os.environ["TZ"] = f"UTC{datetime.now(UTC).hour - 12:+}"
+    time.tzset()
+
+
+@pytest.fixture
+def closed_address():
+    """A loopback `host:port` that refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield f"127.0.0.1:{bound_socket.getsockname()[1]}"
 
 
 @pytest.fixture(scope="session")
@@ -65,6 +84,7 @@ def settings(database_url, tmp_path):
         secret_key="test-secret-key-of-32-characters",
         signature_directory=tmp_path / "signatures",
         password_hash_rounds=4,
+        push_timeout_seconds=TIMEOUT_SECONDS,
     )
 
 
@@ -83,10 +103,10 @@ async def client(app):
 
 
 @pytest.fixture
-async def admin(session):
+async def admin_user(session):
     return await create_user(session, role="admin")
 
 
 @pytest.fixture
-async def admin_headers(session, settings, admin):
-    return await create_auth_headers(session, settings, admin)
+async def admin_headers(session, settings, admin_user):
+    return await create_auth_headers(session, settings, admin_user)

@@ -1,5 +1,4 @@
 import asyncio
-import socket
 
 import pytest
 from typer.testing import CliRunner
@@ -87,12 +86,12 @@ async def test_a_malformed_database_url_is_explained(run_command):
     assert result.stderr == "Error: DATABASE_URL is not of the form postgresql://host/database.\n"
 
 
-async def test_an_unreachable_database_is_one_line_without_the_password(run_command):
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        url = f"postgresql://app:db-secret@127.0.0.1:{closed_socket.getsockname()[1]}/orderlane"
+async def test_an_unreachable_database_is_one_line_without_the_password(
+    run_command, closed_address
+):
+    url = f"postgresql://app:db-secret@{closed_address}/orderlane"
 
-        result = await run_command(["serve"], DATABASE_URL=url)
+    result = await run_command(["serve"], DATABASE_URL=url)
 
     assert result.stderr.startswith("Error: PostgreSQL at DATABASE_URL is unavailable:")
     assert result.stderr.count("\n") == 1

@@ -1,4 +1,3 @@
-import socket
 from datetime import UTC, datetime, timedelta
 
 import httpx
@@ -28,14 +27,12 @@ async def test_the_erp_state_follows_the_age_of_the_last_refresh(
     assert response.json()["erp"] == expected_state
 
 
-async def test_an_unreachable_database_answers_503(settings):
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        database_url = f"postgresql://127.0.0.1:{closed_socket.getsockname()[1]}/orderlane"
-        app = create_app(settings.model_copy(update={"database_url": database_url}))
-        async with app.router.lifespan_context(app):
-            client = httpx.AsyncClient(transport=httpx.ASGITransport(app))
+async def test_an_unreachable_database_answers_503(settings, closed_address):
+    settings.database_url = f"postgresql://{closed_address}/orderlane"
+    app = create_app(settings)
 
-            response = await client.get("http://localhost/health")
+    async with app.router.lifespan_context(app):
+        client = httpx.AsyncClient(transport=httpx.ASGITransport(app))
+        response = await client.get("http://localhost/health")
 
     assert get_error(response) == (503, "database_unavailable")

@@ -7,8 +7,14 @@ from tests.accounts import PASSWORD, create_user, post_login
 
 
 def test_no_route_takes_a_secret_in_its_url():
-    operations = [op for path in build_api().openapi()["paths"].values() for op in path.values()]
-    names = {parameter["name"] for op in operations for parameter in op.get("parameters", [])}
+    operations = [
+        operation for path in build_api().openapi()["paths"].values() for operation in path.values()
+    ]
+    names = {
+        parameter["name"]
+        for operation in operations
+        for parameter in operation.get("parameters", [])
+    }
 
     assert "since" in names
     assert [name for name in names if re.search("token|password|secret|card", name, re.I)] == []
@@ -20,8 +26,7 @@ async def test_debug_logs_hold_no_password_or_token(client, session, sage, caplo
     caplog.set_level(logging.DEBUG, "sqlalchemy.engine")
     token = (await post_login(client, "admin")).json()["token"]
     headers = {"Authorization": f"Bearer {token}"}
-    config = sage.build_erp_config().model_dump(mode="json", by_alias=True)
-    connection = {**config, "password": ERP_PASSWORD, "sqlUrl": ""}
+    connection = sage.build_connection_body()
 
     await client.post("/admin/erp-connection/check", json=connection, headers=headers)
     await client.put("/admin/erp-connection", json=connection, headers=headers)

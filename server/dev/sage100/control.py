@@ -4,7 +4,7 @@ import json
 from http import HTTPStatus
 
 from dev.sage100.posting import complete_order, post_invoice
-from dev.sage100.protocol import PASSWORD, Faults, Request, Response
+from dev.sage100.protocol import Faults, Request, Response
 from dev.sage100.stand_in import SageStandIn
 from dev.sage100.validation import SageError
 
@@ -20,8 +20,7 @@ def route_request(sage: SageStandIn, request: Request) -> Response:
             status = HTTPStatus.OK if sage.is_ready else HTTPStatus.SERVICE_UNAVAILABLE
             return build_json_response({"isReady": sage.is_ready}, status)
         case ["GET", "connection"]:
-            config = sage.build_erp_config().model_dump(by_alias=True)
-            return build_json_response(config | {"password": PASSWORD, "sqlUrl": ""})
+            return build_json_response(sage.build_connection_body())
         case ["GET", "tables", table_name] if table_name in company.tables:
             return build_json_response(company.find_rows(table_name, **request.query))
         case ["POST", "tables", table_name] if table_name in company.tables:

@@ -49,6 +49,11 @@ class SageStandIn:
             password=SecretStr(PASSWORD),
         )
 
+    def build_connection_body(self) -> dict[str, object]:
+        """Return the body for `PUT /admin/erp-connection`."""
+        config = self.build_erp_config().model_dump(mode="json", by_alias=True)
+        return config | {"password": PASSWORD, "sqlUrl": ""}
+
     def handle_request(self, request: Request) -> Response | None:
         """Return the response, or None to close the connection without one."""
         time.sleep(self.faults.delay_seconds)

@@ -5,9 +5,11 @@ async def get_page(client, headers, **params):
     return (await client.get("/admin/audit-log", params=params, headers=headers)).json()
 
 
-async def test_pages_return_each_event_once_newest_first(client, session, admin, admin_headers):
+async def test_pages_return_each_event_once_newest_first(
+    client, session, admin_user, admin_headers
+):
     for index in range(51):
-        record_audit_event(session, admin, "user_created", str(index))
+        record_audit_event(session, admin_user, "user_created", str(index))
     await session.commit()
 
     first_page = await get_page(client, admin_headers)
@@ -18,9 +20,9 @@ async def test_pages_return_each_event_once_newest_first(client, session, admin,
     assert last_page["nextBeforeId"] is None
 
 
-async def test_the_log_is_filtered_by_action(client, session, admin, admin_headers):
-    record_audit_event(session, admin, "signed_in")
-    record_audit_event(session, admin, "credit_overridden", "01-DOCK")
+async def test_the_log_is_filtered_by_action(client, session, admin_user, admin_headers):
+    record_audit_event(session, admin_user, "signed_in")
+    record_audit_event(session, admin_user, "credit_overridden", "01-DOCK")
     await session.commit()
 
     page = await get_page(client, admin_headers, action="credit_overridden")

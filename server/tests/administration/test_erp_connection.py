@@ -12,8 +12,7 @@ URL = "/admin/erp-connection"
 
 @pytest.fixture
 def body(sage):
-    config = sage.build_erp_config().model_dump(mode="json", by_alias=True)
-    return {**config, "password": PASSWORD, "sqlUrl": ""}
+    return sage.build_connection_body()
 
 
 @pytest.fixture
@@ -115,9 +114,7 @@ async def test_an_invalid_address_is_refused(save_connection, address):
     assert (response.status_code, response.json()["params"]) == (422, {"field": "webServicesUrl"})
 
 
-async def test_the_check_passes_for_a_working_site_without_saving_it(
-    check_connection, session, settings
-):
+async def test_the_check_passes_for_a_working_site(check_connection):
     response = await check_connection()
 
     assert [(check["service"], check["errorText"]) for check in response.json()] == [
@@ -125,6 +122,11 @@ async def test_the_check_passes_for_a_working_site_without_saving_it(
         ("tables", None),
         ("invoices", None),
     ]
+
+
+async def test_the_check_saves_nothing(check_connection, session, settings):
+    await check_connection()
+
     assert await find_erp_config(session, settings) is None
 
 
@@ -135,7 +137,7 @@ async def test_the_check_fails_for_a_wrong_logon(check_connection, change):
     assert list_failed_services(response) == ["webServices", "tables", "invoices"]
 
 
-async def test_the_check_names_only_the_broken_service(check_connection, sage):
+async def test_the_check_names_only_the_failed_service(check_connection, sage):
     response = await check_connection(webServicesUrl=f"{sage.url}/wrong.svc")
 
     assert list_failed_services(response) == ["webServices"]

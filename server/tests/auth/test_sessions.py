@@ -17,8 +17,8 @@ async def change_password(client, headers, current=PASSWORD, new="new-password-1
 
 
 @pytest.fixture
-async def other_device_headers(session, settings, admin, admin_headers):
-    return await create_auth_headers(session, settings, admin)
+async def other_device_headers(session, settings, admin_user, admin_headers):
+    return await create_auth_headers(session, settings, admin_user)
 
 
 async def test_logout_ends_only_its_own_session(client, admin_headers, other_device_headers):

@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from orderlane.auth.models import FailedAttempt
 from orderlane.main import create_app
-from tests.accounts import create_user, get_error, post_login
+from tests.accounts import create_user, get_error, post_login, reset_password
 
 
 def create_client(app, client_address):
@@ -107,11 +107,7 @@ async def test_a_sign_in_resets_the_count(client, session):
 async def test_a_password_reset_lifts_the_limit(client, session, admin_headers):
     user = await create_user(session)
     await send_wrong_passwords(client, "rep", 5)
-    await client.put(
-        f"/admin/users/{user.id}/password",
-        json={"password": "new-password-1"},
-        headers=admin_headers,
-    )
+    await reset_password(client, admin_headers, user, "new-password-1")
 
     response = await post_login(client, "rep", "new-password-1")
 

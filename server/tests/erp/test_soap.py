@@ -15,9 +15,8 @@ from orderlane.erp.sage100.soap_client import parse_soap_response
 from orderlane.erp.sage100.soap_contract import parse_contract
 from orderlane.erp.sage100.soap_orders import match_unit_prices
 from orderlane.transactions.schemas import PushedTransaction
+from tests.transactions.cards import APPROVED_CARD, DECLINED_CARD
 from tests.transactions.records import build_line, build_transaction
-
-APPROVED_CARD = "4111111111111111"
 
 
 @pytest.fixture(autouse=True)
@@ -94,7 +93,7 @@ def test_the_component_lines_of_a_kit_are_skipped():
 
 
 @pytest.mark.parametrize(
-    ("card_number", "is_approved"), [(APPROVED_CARD, True), ("4000000000000002", False)]
+    ("card_number", "is_approved"), [(APPROVED_CARD, True), (DECLINED_CARD, False)]
 )
 async def test_the_gateway_decides_a_card(erp, card_number, is_approved):
     _, authorization = await charge_card(erp, card_number)

@@ -3,6 +3,7 @@
 from datetime import date
 
 CUSTOMER = {"ARDivisionNo": "01", "CustomerNo": "A"}
+LOCAL_ID = "5f0c7c1e-3b0a-4d55-9a53-0d6f2f6f7a11"
 UNBOUNDED = 99999999
 
 

@@ -4,9 +4,7 @@ from orderlane.documents.schemas import DocumentRow
 from orderlane.erp.datasets import Dataset
 from orderlane.erp.reader import open_erp_reader
 from orderlane.erp.sage100.idempotency_key import encode_idempotency_key
-from tests.mirror.sage_rows import CUSTOMER, add_history, add_order, add_receivable
-
-LOCAL_ID = "5f0c7c1e-3b0a-4d55-9a53-0d6f2f6f7a11"
+from tests.mirror.sage_rows import CUSTOMER, LOCAL_ID, add_history, add_order, add_receivable
 
 
 @pytest.fixture

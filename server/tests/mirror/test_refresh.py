@@ -22,12 +22,12 @@ from tests.mirror.sage_rows import (
     add_rule,
 )
 
-OLD = {"DateUpdated": "2020-01-01"}
+NOT_UPDATED = {"DateUpdated": "2020-01-01"}
 
 
 @pytest.fixture(autouse=True)
 def customer(company):
-    add_customer(company, **OLD)
+    add_customer(company, **NOT_UPDATED)
 
 
 async def test_no_change_allocates_no_revision(sage, mirror):
@@ -66,9 +66,9 @@ async def test_writes_batches_in_key_order(company, mirror, monkeypatch):
 
 
 async def test_a_change_without_date_updated_waits_for_the_full_scan(company, mirror):
-    add_item(company, **OLD)
+    add_item(company, **NOT_UPDATED)
     await mirror.scan()
-    add_item(company, StandardUnitPrice=21, **OLD)
+    add_item(company, StandardUnitPrice=21, **NOT_UPDATED)
 
     await mirror.refresh()
     assert await mirror.list_values(Item.price_base) == [20]
@@ -78,7 +78,7 @@ async def test_a_change_without_date_updated_waits_for_the_full_scan(company, mi
 
 
 async def test_a_refresh_reads_updated_rows_of_unchanged_parents(company, mirror):
-    add_item(company, SalesUMConvFctr=12, **OLD)
+    add_item(company, SalesUMConvFctr=12, **NOT_UPDATED)
     await mirror.scan()
 
     company.upsert_row("AR_CustomerContact", **CUSTOMER, ContactCode="1", ContactName="Luis")
@@ -92,7 +92,7 @@ async def test_a_refresh_reads_updated_rows_of_unchanged_parents(company, mirror
 
 
 async def test_a_refresh_gives_a_bill_to_level_to_unchanged_members(company, mirror):
-    add_member(company, "B", **OLD)
+    add_member(company, "B", **NOT_UPDATED)
     await mirror.scan()
 
     add_customer(company, PriceLevel=3)
@@ -102,7 +102,7 @@ async def test_a_refresh_gives_a_bill_to_level_to_unchanged_members(company, mir
 
 
 async def test_an_updated_member_keeps_the_level_of_its_unchanged_bill_to(company, mirror):
-    add_customer(company, PriceLevel=3, **OLD)
+    add_customer(company, PriceLevel=3, **NOT_UPDATED)
     await mirror.scan()
 
     add_member(company, "B")
@@ -132,11 +132,11 @@ async def test_a_refresh_removes_an_ended_promotion(company, mirror):
 
 
 async def test_a_refresh_sees_a_payment_of_an_old_invoice(company, mirror):
-    add_receivable(company, InvoiceDate="2020-01-01", **OLD)
-    add_history(company, InvoiceDate="2020-01-01", **OLD)
+    add_receivable(company, InvoiceDate="2020-01-01", **NOT_UPDATED)
+    add_history(company, InvoiceDate="2020-01-01", **NOT_UPDATED)
     await mirror.scan()
 
-    add_receivable(company, InvoiceDate="2020-01-01", Balance=0, **OLD)
+    add_receivable(company, InvoiceDate="2020-01-01", Balance=0, **NOT_UPDATED)
     await mirror.refresh()
 
     assert await mirror.list_values(Document.status) == ["paid"]

@@ -19,7 +19,7 @@ from tests.mirror.sage_rows import (
 
 
 @pytest.fixture
-def after_first_page(monkeypatch):
+def run_after_first_page(monkeypatch):
     """Run an async `action` once, after the next first page of `table` is read."""
     read_pages = SDataTableReader.read_pages
 
@@ -49,7 +49,7 @@ def store_order(config, session):
     return store
 
 
-async def test_a_row_that_paging_skips_is_not_deleted(sage, company, mirror, after_first_page):
+async def test_a_row_that_paging_skips_is_not_deleted(sage, company, mirror, run_after_first_page):
     sage.faults.max_page_size = 2
     for code in "ABCD":
         add_item(company, code)
@@ -59,14 +59,16 @@ async def test_a_row_that_paging_skips_is_not_deleted(sage, company, mirror, aft
     async def delete_first_item():
         company.delete_rows("CI_Item", ItemCode="A")
 
-    after_first_page("CI_Item", delete_first_item)
+    run_after_first_page("CI_Item", delete_first_item)
     await mirror.scan()
 
     assert await mirror.list_values(Item.id) == ["B", "C", "D"]
     assert await mirror.list_values(Item.revision) == [revision] * 3
 
 
-async def test_a_read_that_fails_midway_deletes_nothing(sage, company, mirror, after_first_page):
+async def test_a_read_that_fails_midway_deletes_nothing(
+    sage, company, mirror, run_after_first_page
+):
     sage.faults.max_page_size = 2
     for code in "ABCD":
         add_item(company, code)
@@ -75,7 +77,7 @@ async def test_a_read_that_fails_midway_deletes_nothing(sage, company, mirror, a
     async def lock_items():
         sage.faults.failing_tables = ["CI_Item"]
 
-    after_first_page("CI_Item", lock_items)
+    run_after_first_page("CI_Item", lock_items)
     status = await mirror.scan()
 
     assert await mirror.list_values(Item.id) == ["A", "B", "C", "D"]
@@ -93,7 +95,7 @@ async def test_the_next_success_clears_the_error(sage, mirror):
 
 
 async def test_an_order_stored_during_the_read_is_not_overwritten(
-    company, mirror, after_first_page, store_order
+    company, mirror, run_after_first_page, store_order
 ):
     add_order(company, CustomerPONo="old")
 
@@ -101,21 +103,21 @@ async def test_an_order_stored_during_the_read_is_not_overwritten(
         add_order(company, CustomerPONo="new")
         await store_order("0000001")
 
-    after_first_page("SO_SalesOrderHeader", update_order)
+    run_after_first_page("SO_SalesOrderHeader", update_order)
     await mirror.scan()
 
     assert await mirror.list_values(Document.po) == ["new"]
 
 
 async def test_an_order_stored_during_the_read_is_not_missing(
-    sage, company, mirror, after_first_page, store_order
+    sage, company, mirror, run_after_first_page, store_order
 ):
     async def create_order():
         add_order(company)
         await store_order("0000001")
         sage.operation_counts.clear()
 
-    after_first_page("SO_SalesOrderHeader", create_order)
+    run_after_first_page("SO_SalesOrderHeader", create_order)
     await mirror.scan()
 
     assert await mirror.list_values(Document.number) == ["0000001"]

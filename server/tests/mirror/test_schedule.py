@@ -19,6 +19,7 @@ from orderlane.items.models import Item
 from orderlane.sync.revisions import REVISION_CHANNEL
 from orderlane.worker import run_worker
 from tests.mirror.sage_rows import add_item
+from tests.timeouts import TIMEOUT_SECONDS
 
 NOW = datetime(2027, 3, 15, 12, tzinfo=UTC)
 
@@ -89,7 +90,7 @@ async def test_the_worker_fills_the_mirror(company, erp_config, settings, mirror
     async with await psycopg.AsyncConnection.connect(database_url, autocommit=True) as connection:
         await connection.execute(f"LISTEN {REVISION_CHANNEL}")
         worker = asyncio.create_task(run_worker(settings))
-        async with aclosing(connection.notifies(timeout=30)) as notifications:
+        async with aclosing(connection.notifies(timeout=TIMEOUT_SECONDS)) as notifications:
             async for _ in notifications:
                 if await mirror.list_values(Item.id):
                     break

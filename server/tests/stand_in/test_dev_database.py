@@ -1,18 +1,14 @@
-import socket
-
 import pytest
 
 from dev.database import load_logins, prepare_database, seed_database
 from tests.accounts import post_login
 
 
-def test_an_unreachable_database_gives_one_line_without_the_password():
-    with socket.socket() as closed_port:
-        closed_port.bind(("127.0.0.1", 0))
-        address = f"127.0.0.1:{closed_port.getsockname()[1]}/orderlane_dev"
+def test_an_unreachable_database_gives_one_line_without_the_password(closed_address):
+    address = f"{closed_address}/orderlane_dev"
 
-        with pytest.raises(SystemExit) as error:
-            prepare_database(f"postgresql://dev:secret@{address}")
+    with pytest.raises(SystemExit) as error:
+        prepare_database(f"postgresql://dev:secret@{address}")
 
     [line] = str(error.value).splitlines()
     assert line.startswith(f"Cannot use PostgreSQL at postgresql://dev:***@{address} ")

@@ -2,13 +2,12 @@ import asyncio
 
 from orderlane.sync.listener import run_revision_listener
 from orderlane.sync.revisions import allocate_revision
-
-EVENT_TIMEOUT_SECONDS = 20
+from tests.timeouts import TIMEOUT_SECONDS
 
 
 async def test_a_revision_wakes_only_the_push_that_waits_for_its_submission(session, settings):
     async with (
-        asyncio.timeout(EVENT_TIMEOUT_SECONDS),
+        asyncio.timeout(TIMEOUT_SECONDS),
         run_revision_listener(settings.database_url) as listener,
     ):
         with listener.subscribe() as connection_event:

@@ -197,7 +197,3 @@ async def test_an_invalid_cursor_is_refused(client, create_device, since):
     response = await client.get("/sync/pull", params={"since": since}, headers=device.headers)
 
     assert (response.status_code, response.json()["params"]) == (422, {"field": "since"})
-
-
-async def test_a_pull_without_a_token_is_refused(client):
-    assert (await client.get("/sync/pull")).status_code == 401

@@ -12,8 +12,7 @@ from orderlane.customers.models import Customer
 from orderlane.main import create_app
 from orderlane.sync.reset import reset_sync
 from tests.sync.rows import save_row, save_rows
-
-RECEIVE_TIMEOUT_SECONDS = 20
+from tests.timeouts import TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -39,9 +38,9 @@ def build_subscription(device):
 
 @asynccontextmanager
 async def subscribe(socket_url, message):
-    async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS), connect(socket_url, proxy=None) as ws:
-        await ws.send(message)
-        yield ws
+    async with asyncio.timeout(TIMEOUT_SECONDS), connect(socket_url, proxy=None) as websocket:
+        await websocket.send(message)
+        yield websocket
 
 
 async def receive_other_count(websocket, previous_count):

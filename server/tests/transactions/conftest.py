@@ -8,6 +8,7 @@ from orderlane.company.service import save_company_settings
 from orderlane.erp.mirror.job import refresh_mirror
 from orderlane.transactions import processing
 from orderlane.transactions.worker import run_submission_worker
+from orderlane.users.permissions import DEFAULT_PERMISSIONS
 from tests.accounts import create_auth_headers, create_user
 from tests.transactions.device import Device
 
@@ -20,6 +21,7 @@ def lengthen_backoff(monkeypatch):
 
 @pytest.fixture
 async def mirror(engine, erp_config):
+    """The mirror after its first full scan of the stand-in."""
     await refresh_mirror(engine, erp_config)
 
 
@@ -74,3 +76,12 @@ def configure_company(session):
         await session.commit()
 
     return save_settings
+
+
+@pytest.fixture
+def create_rep_without(create_device):
+    async def create(permission):
+        permissions = [name for name in DEFAULT_PERMISSIONS["rep"] if name != permission]
+        return await create_device(permissions=permissions)
+
+    return create

@@ -47,6 +47,11 @@ def build_transaction(**fields):
     }
 
 
+def build_dock_order(qty, **fields):
+    """01-DOCK has 100.00 of credit left, and each unit costs 50.00."""
+    return build_transaction(customerId="01-DOCK", lines=[build_line(qty=qty)], **fields)
+
+
 def build_customer(**fields):
     return {
         **build_envelope(),

@@ -1,11 +1,9 @@
 import pytest
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from orderlane.customers.models import Customer, PurchaseHistory
-from orderlane.erp.mirror.job import refresh_mirror
-from orderlane.items.models import Item, PriceRule, PurchaseControl
+from orderlane.items.models import Item, PurchaseControl
 from orderlane.reference.models import ErpOptions
-from orderlane.users.permissions import DEFAULT_PERMISSIONS
 from tests.transactions.records import build_line, build_transaction, find_erp_rows, get_outcome
 
 pytestmark = pytest.mark.usefixtures("worker")
@@ -16,15 +14,6 @@ CASH = {"method": "cash", "amount": "5.00", "checkNumber": ""}
 def build_portal_order(**fields):
     lines = [build_line("COF-ESP-5", unit_price="43.20")]
     return build_transaction(**{"customerId": "01-BAYVIEW", "lines": lines, **fields})
-
-
-@pytest.fixture
-def create_rep_without(create_device):
-    async def create(permission):
-        permissions = [name for name in DEFAULT_PERMISSIONS["rep"] if name != permission]
-        return await create_device(permissions=permissions)
-
-    return create
 
 
 @pytest.mark.parametrize(
@@ -58,7 +47,7 @@ async def test_a_missing_permission_fails_the_record(create_rep_without, permiss
         ({"type": "quote", "payment": CASH}, "payment_not_allowed"),
     ],
 )
-async def test_a_broken_rule_fails_the_record(rep, fields, error_code):
+async def test_a_violated_rule_fails_the_record(rep, fields, error_code):
     result = await rep.push_transaction(build_transaction(**fields))
 
     assert get_outcome(result) == ("failed", error_code)
@@ -113,70 +102,6 @@ async def test_purchase_controls_decide_an_item(rep, session, mode, basis, contr
     result = await rep.push_transaction(build_transaction())
 
     assert result["errorCode"] == error_code
-
-
-async def test_a_changed_price_makes_the_next_refresh_find_a_deleted_rule(
-    create_rep_without, sage, session, engine, erp_config
-):
-    device = await create_rep_without("override_price")
-    sage.company.delete_rows("IM_PriceCode", ItemCode="SYR-VAN")
-    sage.company.upsert_row("CI_Item", ItemCode="SYR-VAN", DateUpdated="2020-01-01")
-    for table in ["IM_AliasItem", "IM_ItemMemo"]:
-        sage.company.delete_rows(table, ItemCode="SYR-VAN")
-    lines = [build_line("SYR-VAN", qty="12", unit_price="7.50")]
-    await device.push_transaction(build_transaction(lines=lines))
-
-    await refresh_mirror(engine, erp_config)
-
-    rules = select(PriceRule).filter_by(item_code="SYR-VAN", is_deleted=False)
-    assert (await session.scalars(rules)).all() == []
-
-
-async def test_a_changed_price_fails_with_both_prices(create_rep_without, sage):
-    device = await create_rep_without("override_price")
-    lines = [build_line(), build_line("SYR-VAN", unit_price="7.25", isPriceOverridden=True)]
-
-    result = await device.push_transaction(build_transaction(lines=lines))
-
-    assert get_outcome(result) == ("failed", "price_changed")
-    assert result["priceChanges"] == [
-        {"lineIndex": 1, "itemCode": "SYR-VAN", "oldPrice": "7.25", "newPrice": "8.00"}
-    ]
-    assert sage.operation_counts["CreateSalesOrder"] == 0
-
-
-async def test_accepted_prices_are_booked_as_a_new_version(create_rep_without):
-    device = await create_rep_without("override_price")
-    order = build_transaction(lines=[build_line(unit_price="45.00")])
-    await device.push_transaction(order)
-
-    result = await device.push_transaction(order, version=2, lines=[build_line()])
-
-    assert (result["state"], result["bookedTotal"], result["priceChanges"]) == (
-        "synced",
-        "50.00",
-        [],
-    )
-
-
-async def test_a_user_with_override_price_keeps_the_lines_price(rep):
-    result = await rep.push_transaction(build_transaction(lines=[build_line(unit_price="45.00")]))
-
-    assert result["bookedTotal"] == "45.00"
-
-
-async def test_the_customers_own_discount_needs_no_permission(
-    create_rep_without, sage, engine, erp_config
-):
-    device = await create_rep_without("override_price")
-    sage.company.upsert_row(
-        "AR_Customer", ARDivisionNo="01", CustomerNo="ALDER", CustomerDiscountRate="10"
-    )
-    await refresh_mirror(engine, erp_config)
-
-    result = await device.push_transaction(build_transaction(discountPct="10"))
-
-    assert result["bookedTotal"] == "45.00"
 
 
 async def test_a_portal_order_takes_the_customers_salesperson(portal, sage, session):

@@ -19,7 +19,7 @@ CUSTOMER_ID = "01-C100"
 BLANK_VALUES = {str: "", Decimal: Decimal(0), bool: False, int: 0, date: date.min}
 
 
-def build_row(model, **values):
+def build_model_instance(model, **values):
     """Fill each required column that the case does not name with a blank value."""
     blank_values = {
         column.name: BLANK_VALUES.get(column.type.python_type, {})
@@ -30,7 +30,7 @@ def build_row(model, **values):
 
 
 def build_document(case_document):
-    return build_row(
+    return build_model_instance(
         Document,
         kind=case_document["kind"],
         status=case_document["status"],
@@ -43,7 +43,7 @@ def build_submission(user, transaction):
     # A device that has not pulled a synced record corresponds to a server that has not mirrored
     # it, which is only so until the commit that ends the state `queued`.
     is_unmirrored = transaction["state"] == "synced" and not transaction["isPulled"]
-    return build_row(
+    return build_model_instance(
         Submission,
         user_id=user.id,
         state="queued" if is_unmirrored else transaction["state"],
@@ -55,9 +55,9 @@ def build_submission(user, transaction):
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])
 async def test_credit_case(session, case):
     user = await create_user(session)
-    customer = build_row(Customer, id=CUSTOMER_ID)
+    customer = build_model_instance(Customer, id=CUSTOMER_ID)
     amounts = {"credit_limit": Decimal(case["creditLimit"]), "balance": Decimal(case["balance"])}
-    session.add_all([customer, build_row(CustomerBalance, id=CUSTOMER_ID, **amounts)])
+    session.add_all([customer, build_model_instance(CustomerBalance, id=CUSTOMER_ID, **amounts)])
     session.add_all(build_document(document) for document in case["documents"])
     session.add_all(build_submission(user, transaction) for transaction in case["transactions"])
 
@@ -67,8 +67,8 @@ async def test_credit_case(session, case):
 
 
 async def test_a_check_blocks_one_for_another_member_of_the_account(session, session_factory):
-    first_member = build_row(Customer, national_account_id=CUSTOMER_ID)
-    second_member = build_row(Customer, national_account_id=CUSTOMER_ID)
+    first_member = build_model_instance(Customer, national_account_id=CUSTOMER_ID)
+    second_member = build_model_instance(Customer, national_account_id=CUSTOMER_ID)
     await check_credit(session, first_member, "order", Decimal(1), "first")
 
     async with session_factory() as other_session:

@@ -5,15 +5,10 @@ from sqlalchemy import select, update
 
 from orderlane.audit.models import AuditEvent
 from orderlane.customers.models import Customer
-from orderlane.transactions.models import Submission
-from tests.transactions.records import build_line, build_transaction, get_outcome
+from tests.transactions.records import build_dock_order, build_line, build_transaction, get_outcome
+from tests.transactions.submissions import update_submissions
 
 pytestmark = pytest.mark.usefixtures("worker")
-
-
-def build_dock_order(qty, **fields):
-    """01-DOCK has 100.00 of credit left, and each unit costs 50.00."""
-    return build_transaction(customerId="01-DOCK", lines=[build_line(qty=qty)], **fields)
 
 
 async def test_a_hold_shows_its_arithmetic(rep):
@@ -69,8 +64,7 @@ async def test_one_of_two_users_gets_the_last_of_the_limit(rep, create_device, s
 
 async def test_an_unconfirmed_order_that_the_mirror_holds_counts_once(rep, session):
     await rep.push_transaction(build_dock_order("1"))
-    await session.execute(update(Submission).values(state="review"))
-    await session.commit()
+    await update_submissions(session, state="review")
 
     result = await rep.push_transaction(build_dock_order("1"))
 
@@ -88,16 +82,22 @@ async def test_a_member_uses_the_limit_of_its_bill_to(rep, session):
     assert (result["state"], result["errorParams"]["creditLimit"]) == ("hold", "1000.00")
 
 
-async def test_an_override_is_booked_and_audited(admin, session):
-    result = await admin.push_transaction(build_dock_order("4", overrideCredit=True))
-
-    event = await session.scalar(select(AuditEvent))
-    assert result["state"] == "synced"
-    assert (event.action, event.subject) == ("credit_overridden", "01-DOCK")
-    assert event.details["exposure"] == "1100.00"
-
-
 async def test_an_override_needs_the_permission(rep):
     result = await rep.push_transaction(build_dock_order("4", overrideCredit=True))
 
     assert result["state"] == "hold"
+
+
+async def test_an_override_is_booked(admin):
+    result = await admin.push_transaction(build_dock_order("4", overrideCredit=True))
+
+    assert result["state"] == "synced"
+
+
+async def test_an_override_is_audited(admin, session):
+    await admin.push_transaction(build_dock_order("4", overrideCredit=True))
+
+    event = await session.scalar(select(AuditEvent))
+
+    assert (event.action, event.subject) == ("credit_overridden", "01-DOCK")
+    assert event.details["exposure"] == "1100.00"

@@ -1,21 +1,19 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 
 from orderlane.hotlists.models import Hotlist
 from orderlane.transactions.models import Submission
+from tests.accounts import get_error
+from tests.timeouts import TIMEOUT_SECONDS
 from tests.transactions.records import build_customer, build_line, build_push, build_transaction
+from tests.transactions.submissions import update_submissions
 
 
 @pytest.fixture(autouse=True)
 def disable_waiting(settings):
     settings.push_timeout_seconds = 0
-
-
-async def set_stored_state(session, state):
-    await session.execute(update(Submission).values(state=state))
-    await session.commit()
 
 
 async def test_a_record_without_a_result_is_answered_queued(rep):
@@ -61,7 +59,7 @@ async def test_a_push_of_101_records_is_refused(rep):
 
     response = await rep.post("/sync/push", body)
 
-    assert (response.status_code, response.json()["code"]) == (413, "too_many_records")
+    assert get_error(response) == (413, "too_many_records")
 
 
 async def test_control_characters_are_removed_from_text(rep, session):
@@ -76,7 +74,7 @@ async def test_control_characters_are_removed_from_text(rep, session):
 async def test_the_same_version_returns_the_stored_result(rep, session):
     record = build_transaction()
     await rep.push(record)
-    await set_stored_state(session, "hold")
+    await update_submissions(session, state="hold")
 
     [result] = await rep.push({**record, "wasSentBefore": True})
 
@@ -87,7 +85,7 @@ async def test_the_same_version_returns_the_stored_result(rep, session):
 async def test_a_newer_version_replaces_a_refused_submission(rep, session, state):
     record = build_transaction()
     await rep.push(record)
-    await set_stored_state(session, state)
+    await update_submissions(session, state=state)
 
     [result] = await rep.push({**record, "version": 2, "po": "EDITED"})
 
@@ -99,7 +97,7 @@ async def test_a_newer_version_replaces_a_refused_submission(rep, session, state
 async def test_a_change_to_an_accepted_submission_is_a_conflict(rep, session, state, change):
     record = build_transaction()
     await rep.push(record)
-    await set_stored_state(session, state)
+    await update_submissions(session, state=state)
 
     [result] = await rep.push({**record, "version": 2, **change})
 
@@ -109,7 +107,7 @@ async def test_a_change_to_an_accepted_submission_is_a_conflict(rep, session, st
 async def test_a_newer_version_with_the_same_content_receives_the_stored_result(rep, session):
     record = build_transaction()
     await rep.push(record)
-    await set_stored_state(session, "synced")
+    await update_submissions(session, state="synced")
 
     [result] = await rep.push({**record, "version": 2})
 
@@ -157,7 +155,7 @@ async def test_hotlist_changes_apply_without_the_invalid_one(rep, session):
 async def test_waiting_pushes_hold_no_pooled_connection(
     rep, settings, session, mirror, start_worker
 ):
-    settings.push_timeout_seconds = 20
+    settings.push_timeout_seconds = TIMEOUT_SECONDS
     push_count = 20  # More than the 15 connections of the pool.
     pushes = asyncio.gather(*(rep.push(build_transaction()) for _ in range(push_count)))
 

@@ -6,6 +6,7 @@ from sqlalchemy.exc import DBAPIError
 
 from orderlane.erp.sage100.writer import SageWriter
 from orderlane.transactions.processing import process_submission
+from tests.timeouts import TIMEOUT_SECONDS
 from tests.transactions.records import build_transaction, find_erp_rows, get_outcome
 
 TERMINATE_LOCK_HOLDERS = text(
@@ -20,7 +21,7 @@ async def order(mirror, rep, settings):
     order = build_transaction()
     settings.push_timeout_seconds = 0
     await rep.push_transaction(order)
-    settings.push_timeout_seconds = 20
+    settings.push_timeout_seconds = TIMEOUT_SECONDS
     return order
 
 
@@ -99,3 +100,15 @@ async def test_a_create_that_commits_after_its_read_back_is_recognized(
 
     assert sage.operation_counts["CreateSalesOrder"] == 2
     assert [row["SalesOrderNo"] for row in find_erp_rows(sage, order)] == [result["erpNumber"]]
+
+
+async def test_two_workers_book_each_order_once(mirror, start_worker, rep, sage):
+    sage.faults.delay_seconds = 0.01
+    orders = [build_transaction() for _ in range(12)]
+
+    async with start_worker(), start_worker():
+        results = await rep.push(*orders)
+
+    assert [result["state"] for result in results] == ["synced"] * 12
+    assert sage.operation_counts["PreviewSalesOrder"] == 12
+    assert sage.operation_counts["CreateSalesOrder"] == 12

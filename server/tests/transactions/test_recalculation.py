@@ -1,6 +1,7 @@
 import pytest
 
 from orderlane.erp.sage100.soap_contract import parse_contract
+from tests.accounts import get_error
 from tests.transactions.records import build_line, build_transaction
 
 pytestmark = pytest.mark.usefixtures("mirror")
@@ -43,7 +44,7 @@ async def test_an_override_without_the_permission_gets_the_erps_price(portal):
 async def test_field_scenario_10_a_recalculation_for_another_customer_is_refused(portal):
     response = await portal.recalculate(build_transaction(customerId="01-ALDER"))
 
-    assert (response.status_code, response.json()["code"]) == (403, "customer_not_allowed")
+    assert get_error(response) == (403, "customer_not_allowed")
 
 
 async def test_control_characters_do_not_fail_a_recalculation(rep):
@@ -57,7 +58,7 @@ async def test_a_recalculation_reports_an_erp_that_is_down(rep, sage):
 
     response = await rep.recalculate(build_transaction())
 
-    assert (response.status_code, response.json()["code"]) == (502, "erp_unavailable")
+    assert get_error(response) == (502, "erp_unavailable")
 
 
 async def test_an_outage_does_not_reveal_the_erps_address(portal, sage):

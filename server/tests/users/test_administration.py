@@ -6,7 +6,14 @@ from sqlalchemy import text
 from orderlane.errors import ApiError
 from orderlane.users.administration import change_user_access
 from orderlane.users.schemas import UserAccess
-from tests.accounts import PASSWORD, create_auth_headers, create_user, get_error, post_login
+from tests.accounts import (
+    PASSWORD,
+    create_auth_headers,
+    create_user,
+    get_error,
+    post_login,
+    reset_password,
+)
 
 
 def build_access(**overrides):
@@ -106,33 +113,33 @@ async def test_a_password_reset_ends_the_sessions_of_the_user(
     user = await create_user(session)
     user_headers = await create_auth_headers(session, settings, user)
 
-    await client.put(
-        f"/admin/users/{user.id}/password",
-        json={"password": "new-password-1"},
-        headers=admin_headers,
-    )
+    await reset_password(client, admin_headers, user, "new-password-1")
 
     response = await client.post("/auth/logout", headers=user_headers)
     assert get_error(response) == (401, "session_expired")
 
 
 @pytest.mark.parametrize("change", [{"role": "rep"}, {"role": "admin", "isDisabled": True}])
-async def test_the_last_administrator_is_protected(client, session, admin, admin_headers, change):
+async def test_the_last_administrator_is_protected(
+    client, session, admin_user, admin_headers, change
+):
     await create_user(session, role="admin", user_name="former", is_disabled=True)
 
-    response = await put_user(client, admin_headers, admin, **change)
+    response = await put_user(client, admin_headers, admin_user, **change)
 
     assert get_error(response) == (409, "last_administrator")
 
 
-async def test_two_administrators_cannot_demote_each_other_at_once(session, session_factory, admin):
+async def test_two_administrators_cannot_demote_each_other_at_once(
+    session, session_factory, admin_user
+):
     other_admin = await create_user(session, role="admin", user_name="other")
     demotion = UserAccess.model_validate(build_access())
-    await change_user_access(session, admin, other_admin.id, demotion)
+    await change_user_access(session, admin_user, other_admin.id, demotion)
 
     async with session_factory() as other_session:
         counter_demotion = asyncio.create_task(
-            change_user_access(other_session, other_admin, admin.id, demotion)
+            change_user_access(other_session, other_admin, admin_user.id, demotion)
         )
         await wait_until_blocked_or_done(session, counter_demotion)
         await session.commit()

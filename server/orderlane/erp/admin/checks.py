@@ -1,4 +1,4 @@
-"""Test connection: each ERP service is checked by itself, so the result names the broken one."""
+"""Test connection: each ERP service is checked by itself, so the result names the failed one."""
 
 import asyncio
 from collections.abc import Awaitable
