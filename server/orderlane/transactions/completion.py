@@ -31,7 +31,8 @@ async def complete_submission(
     await mark_synced(session, submission, record)
     submission.booked_total = abs(document.total) if document else submission.approved_total
     if document:
-        await mirror_document(session, document, submission.revision, is_completed_order)
+        store_document = store_completed_order if is_completed_order else mirror_document
+        await store_document(session, document, submission.revision)
         await queue_confirmation(session, submission, document.id)
 
 
@@ -79,13 +80,18 @@ async def mark_synced(session: AsyncSession, submission: Submission, record: Erp
     submission.customer_id = record.customer_id
 
 
-async def mirror_document(
-    session: AsyncSession, document: DocumentRow, revision: int, is_completed_order: bool
-) -> None:
-    """A completed order is stored as a tombstone, from which its confirmation is written."""
+async def mirror_document(session: AsyncSession, document: DocumentRow, revision: int) -> None:
     await upsert_rows(session, Document, [document], revision)
-    if is_completed_order:
-        await delete_rows(session, Document, [document.id], revision)
     if document.kind == "order":
         quote_id = build_document_id(document.customer_id, "quote", document.number)
         await delete_rows(session, Document, [quote_id], revision)
+
+
+async def store_completed_order(session: AsyncSession, order: DocumentRow, revision: int) -> None:
+    """Store a tombstone, from which the confirmation is written.
+
+    An order that the mirror holds counts as exposure until a refresh moves it to the balance.
+    """
+    if await session.get(Document, order.id) is None:
+        await upsert_rows(session, Document, [order], revision)
+        await delete_rows(session, Document, [order.id], revision)

@@ -8,6 +8,7 @@ from orderlane.documents.models import Document
 from orderlane.erp.mirror.job import refresh_mirror
 from tests.transactions.records import (
     build_customer,
+    build_dock_order,
     build_line,
     build_transaction,
     find_erp_rows,
@@ -166,3 +167,17 @@ async def test_a_completed_order_is_not_an_open_document(
     await push_again(order)
 
     assert (await session.get(Document, "01-ALDER:order:0020012")).is_deleted
+
+
+async def test_a_completed_order_counts_as_exposure_until_the_next_refresh(
+    push_with_dropped_reply, push_again, sage, engine, erp_config
+):
+    order = build_dock_order("2")
+    await push_with_dropped_reply(order)
+    await refresh_mirror(engine, erp_config)
+    complete_order(sage.company, "0020012")
+    await push_again(order)
+
+    result = await push_again(build_dock_order("1"))
+
+    assert get_outcome(result) == ("hold", "credit_limit_exceeded")

@@ -112,3 +112,18 @@ async def test_two_workers_book_each_order_once(mirror, start_worker, rep, sage)
     assert [result["state"] for result in results] == ["synced"] * 12
     assert sage.operation_counts["PreviewSalesOrder"] == 12
     assert sage.operation_counts["CreateSalesOrder"] == 12
+
+
+@pytest.mark.parametrize(("customer_status", "expected_state"), [("A", "synced"), ("I", "failed")])
+async def test_a_device_that_got_no_answer_pulls_the_result(
+    order, rep, sage, engine, settings, customer_status, expected_state
+):
+    sage.company.upsert_row(
+        "AR_Customer", ARDivisionNo="01", CustomerNo="ALDER", CustomerStatus=customer_status
+    )
+    await process_submission(engine, settings, order["localId"])
+
+    page = (await rep.client.get("/sync/pull", headers=rep.headers)).json()
+
+    [result] = page["changes"]["submissions"]
+    assert (result["id"], result["state"]) == (order["localId"], expected_state)
