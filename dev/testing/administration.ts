@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type {
   AdminLookups,
   AdminSubmission,
@@ -13,7 +11,7 @@ import type { ApiResponse } from '../api/routes';
 import { buildCompanySettings, buildSubmission, buildUser } from './factories';
 import { renderConnectedApp } from './renderConnectedApp';
 import { startTestApi } from './sync';
-import { pressButton } from './userActions';
+import { pressButtons } from './userActions';
 
 export const ADMIN = buildUser({ id: 'admin-1', userName: 'admin', name: 'Morgan', role: 'admin' });
 
@@ -106,14 +104,6 @@ export async function renderWithResponses(
   };
   const app = await renderConnectedApp(api, { user: ADMIN, ...options });
   return { ...app, responses, sentBodies };
-}
-
-export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await pressButton(name);
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export function openAdministration(...rowNames: (string | RegExp)[]): Promise<void> {

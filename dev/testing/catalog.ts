@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Database } from '@/lib/db/database';
 import { customers, itemAliases, items } from '@/lib/db/schema';
 
 import { buildCustomer, buildItem } from './factories';
 import { renderApp } from './renderApp';
+import { pressTab } from './userActions';
 
 /** Stores Bayview Café and three items, two of which share the alias SYRUP. */
 export async function seedCatalog(database: Database): Promise<void> {
@@ -36,7 +37,7 @@ export async function renderItemsTab(options: Parameters<typeof renderApp>[0] = 
       await options.seedDatabase?.(database);
     },
   });
-  await userEvent.press(screen.getByRole('tab', { name: 'Items' }));
+  await pressTab('Items');
   await screen.findByText('Vanilla Syrup');
   return app;
 }

@@ -5,6 +5,7 @@ import { customers, erpOptions, items, priceRules, warehouses } from '@/lib/db/s
 import { getDraft, restoreDraft } from '@/stores/draft';
 import type { EditorContext } from '@/stores/editor/editQueue';
 
+import { buildDocument, buildDocumentLine } from './customerFactories';
 import { createTestDatabase } from './database';
 import { buildCustomer, buildItem, buildUser } from './factories';
 
@@ -86,38 +87,21 @@ export function buildPurchase(overrides: Partial<PurchaseHistoryRow> = {}): Purc
 
 /** By default, an open order for ten Vanilla Syrup at 6.00. */
 export function buildOpenDocument(overrides: Partial<DocumentRow> = {}): DocumentRow {
-  const kind = overrides.kind ?? 'order';
-  const line = {
+  const amounts = { subtotal: '60.00', total: '60.00', balance: '60.00' };
+  const line = buildDocumentLine({
     itemCode: 'SYR-VAN',
     description: 'Vanilla Syrup',
     unit: 'EACH',
-    warehouse: '000',
-  };
-  const quantities = { qty: '10', shippedQty: '0', backOrderedQty: '0' };
-  return {
-    id: `01-BAYVIEW:${kind}:0001001`,
-    kind,
+    unitPrice: '6.00',
+    extension: '60.00',
+  });
+  return buildDocument({
     number: '0001001',
-    customerId: '01-BAYVIEW',
-    billToCustomerId: '01-BAYVIEW',
-    status: 'open',
     date: '2027-03-09',
-    dueDate: null,
-    po: '',
-    shipToCode: '',
-    warehouse: '000',
-    salespersonCode: '01-0100',
-    orderNumber: null,
-    subtotal: '60.00',
-    discount: '0.00',
-    tax: '0.00',
-    freight: '0.00',
-    total: '60.00',
-    balance: '60.00',
-    localId: null,
-    lines: [{ ...line, ...quantities, unitPrice: '6.00', extension: '60.00' }],
+    lines: [line],
+    ...amounts,
     ...overrides,
-  };
+  });
 }
 
 /** Bayview Café, Chai at 20.00, and Vanilla Syrup at 8.00, 7.50 from 12 and 7.00 from 48. */

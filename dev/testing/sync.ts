@@ -9,8 +9,9 @@ import { requeueUnansweredRecords } from '@/lib/sync/pushRecords';
 import { TOKEN } from '../api/routes';
 import { type InMemoryApi, startInMemoryApi } from '../api/server';
 import type { CannedPage } from '../api/state';
+import { buildPendingCustomer } from './customerFactories';
 import { createTestDatabase } from './database';
-import { buildCustomer, buildTransaction } from './factories';
+import { buildTransaction } from './factories';
 import { nodeHttpAdapter } from './services';
 
 const runningApis: InMemoryApi[] = [];
@@ -62,14 +63,7 @@ export async function queueOrders(
 }
 
 export async function queueCustomer(database: Database, localId: string) {
-  await database.insert(pendingCustomers).values({
-    ...buildCustomer({ name: 'Hilltop Provisions' }),
-    localId,
-    addressState: 'OR',
-    state: 'queued',
-    version: 1,
-    savedAt: '2027-03-12T17:00:00.000Z',
-  });
+  await database.insert(pendingCustomers).values(buildPendingCustomer({ localId }));
 }
 
 /** Returns each transaction's state and ERP number, by its `localId`. */

@@ -8,3 +8,11 @@ async function pressControl(role: 'button' | 'tab', name: string | RegExp): Prom
 
 export const pressButton = (name: string | RegExp) => pressControl('button', name);
 export const pressTab = (name: string) => pressControl('tab', name);
+
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}

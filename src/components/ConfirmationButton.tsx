@@ -7,7 +7,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useCompany } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-import { buildConfirmation, type Confirmable } from '@/lib/confirmation/buildConfirmation';
+import { buildConfirmation, type ConfirmationSource } from '@/lib/confirmation/buildConfirmation';
 import { findCustomer } from '@/lib/db/customers';
 
 import { ActionSheet } from './ui/ActionSheet';
@@ -21,7 +21,7 @@ const OUTPUT_ICONS = {
 const OUTPUTS = ['print', 'share', 'email'] as const;
 
 /** Prints, shares or e-mails a transaction's PDF, unless the company has disabled that. */
-export function ConfirmationButton({ record }: { record: Confirmable }) {
+export function ConfirmationButton({ record }: { record: ConfirmationSource }) {
   const { t } = useTranslation();
   const { database } = useAccount();
   const { printer } = useServices();

@@ -8,7 +8,7 @@ import type { IconName } from './ui/Icon';
 import { IconTile } from './ui/IconTile';
 import { ListRow } from './ui/ListRow';
 
-const TYPE_ICONS: Record<ItemRow['type'], IconName> = {
+const ITEM_TYPE_ICONS: Record<ItemRow['type'], IconName> = {
   regular: 'cube-outline',
   kit: 'layers-outline',
   misc: 'pricetag-outline',
@@ -32,7 +32,7 @@ export function ItemListRow({ item, price, isBlocked, isSelected, onPress }: Ite
       title={item.description || item.id}
       subtitle={joinDetails(item.id, item.unit)}
       leading={
-        <IconTile icon={TYPE_ICONS[item.type]} tone={item.isInactive ? 'neutral' : 'accent'} />
+        <IconTile icon={ITEM_TYPE_ICONS[item.type]} tone={item.isInactive ? 'neutral' : 'accent'} />
       }
       value={price}
       badge={

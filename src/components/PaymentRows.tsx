@@ -8,12 +8,12 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { CardPaymentRow } from '@/lib/api/generated';
 import { refreshCardPayment } from '@/lib/cardPayments';
-import { describeError } from '@/lib/describeError';
 import { describePayment } from '@/lib/describePayment';
 import { joinDetails } from '@/lib/formatters';
 
 import { Badge } from './ui/Badge';
 import { Button } from './ui/Button';
+import { showErrorToast } from './ui/errorToast';
 import { IconTile } from './ui/IconTile';
 import { ListRow } from './ui/ListRow';
 
@@ -42,7 +42,7 @@ export function CardChargeRow({ charge }: { charge: CardPaymentRow }) {
   const check = useMutation({
     mutationFn: () => refreshCardPayment(account, charge),
     onSuccess: ({ status }) => toast(t(`checkout.payment.results.${status}`)),
-    onError: (error) => toast.error(describeError(error)),
+    onError: showErrorToast,
   });
 
   if (charge.status === 'approved') {

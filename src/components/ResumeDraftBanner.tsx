@@ -18,7 +18,7 @@ export function ResumeDraftBanner() {
   const hasRestoreFailed = useDraftStore((state) => state.hasRestoreFailed);
   const { resumeTransaction } = useTransactionStarter();
   const localId = draft?.localId ?? '';
-  const submission = useLocalQuery(['isSubmitted', localId], (database) =>
+  const { data: isDraftSubmitted } = useLocalQuery(['isSubmitted', localId], (database) =>
     isSubmitted(database, localId),
   );
   if (hasRestoreFailed) {
@@ -30,7 +30,7 @@ export function ResumeDraftBanner() {
       />
     );
   }
-  if (!draft || !hasContent(draft) || submission.data !== false) return null;
+  if (!draft || !hasContent(draft) || isDraftSubmitted !== false) return null;
   return (
     <RowCard>
       <ListRow

@@ -1,7 +1,7 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { negateAmount } from '@/domain/decimals';
 import type { TransactionType } from '@/domain/draft';
 import { applyTypeSign, type Totals } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -36,7 +36,7 @@ export function TotalsCard({ type, totals, lineCount, isEstimate, children }: To
         />
         <AmountRow
           label={t('common.totals.discount')}
-          value={formatMoney(Big(0).minus(totals.discount).toFixed(2))}
+          value={formatMoney(negateAmount(totals.discount))}
         />
         <AmountRow label={t('common.totals.tax')} value={formatMoney(totals.tax)} />
         <AmountRow label={t('common.totals.freight')} value={formatMoney(totals.freight)} />

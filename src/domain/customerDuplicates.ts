@@ -29,11 +29,11 @@ export function getPhoneKey(phone: string): string {
 /** One name has all the words of the other: `Bayview Cafe Inc` is like `Bayview Café`. */
 function areNamesSimilar(firstName: string, secondName: string): boolean {
   const [firstWords, secondWords] = [listNameWords(firstName), listNameWords(secondName)];
-  const sharedCount = firstWords.filter((word) => secondWords.includes(word)).length;
+  const sharedWordCount = firstWords.filter((word) => secondWords.includes(word)).length;
   const shorterCount = Math.min(firstWords.length, secondWords.length);
   // One shared word, such as `Market`, counts only when it is both names in full.
   if (shorterCount < 2) return shorterCount === 1 && firstWords.join() === secondWords.join();
-  return sharedCount >= shorterCount;
+  return sharedWordCount >= shorterCount;
 }
 
 export function findDuplicateReason(

@@ -1,15 +1,12 @@
 import { addCalendarDays, toCalendarDate } from './dates';
 import { sumDecimals } from './decimals';
-import { applyTypeSign } from './totals';
+import { getDisplayedTotal, type SavedTotals } from './totals';
 
-interface Sale {
-  type: string;
+interface Sale extends SavedTotals {
   savedAt: string;
-  totals: { total: string };
-  bookedTotal: string | null;
 }
 
-export interface DailySales {
+interface DailySales {
   date: string;
   amount: string;
   transactionCount: number;
@@ -24,7 +21,7 @@ export function sumDailySales(transactions: Sale[], today: string): DailySales[]
     const date = addCalendarDays(today, index + 1 - SALES_DAY_COUNT);
     const amounts = sales
       .filter(({ savedAt }) => toCalendarDate(new Date(savedAt)) === date)
-      .map(({ type, bookedTotal, totals }) => applyTypeSign(type, bookedTotal ?? totals.total));
+      .map(getDisplayedTotal);
     return { date, amount: sumDecimals(amounts).toFixed(2), transactionCount: amounts.length };
   });
 }

@@ -16,3 +16,7 @@ export function takePercent(amount: Big.BigSource, percent: Big.BigSource): Big 
 export function calculateExtension(qty: string, unitPrice: string): string {
   return roundDecimal(Big(qty).times(unitPrice));
 }
+
+export function negateAmount(amount: string): string {
+  return Big(0).minus(amount).toFixed(2);
+}

@@ -36,7 +36,7 @@ export interface PricingCustomer {
   nationalAccountId?: string | null;
 }
 
-export interface PricingInput {
+interface PricingInput {
   customer: PricingCustomer;
   item: { id: string; productLine: string; priceCode: string; priceBase: string };
   rules: PriceRule[];

@@ -1,5 +1,4 @@
-export type ServerAddress =
-  { url: string; error: null } | { url: null; error: 'invalid' | 'insecure' };
+type ServerAddress = { url: string; error: null } | { url: null; error: 'invalid' | 'insecure' };
 
 const ADDRESS =
   /^(?:(https?):\/\/)?(\[[\da-f:]+\]|[a-z\d](?:[a-z\d.-]*[a-z\d])?)(?::(\d{1,5}))?(\/[\w./~-]*)?$/i;

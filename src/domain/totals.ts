@@ -1,6 +1,12 @@
 import Big from 'big.js';
 
-import { calculateExtension, roundDecimal, sumDecimals, takePercent } from './decimals';
+import {
+  calculateExtension,
+  negateAmount,
+  roundDecimal,
+  sumDecimals,
+  takePercent,
+} from './decimals';
 
 export interface Totals {
   subtotal: string;
@@ -36,5 +42,32 @@ export function estimateTotals(
 
 /** Amounts are stored positive; a credit memo's are displayed and summed as negative. */
 export function applyTypeSign(type: string, amount: string): string {
-  return type === 'creditMemo' ? Big(0).minus(amount).toFixed(2) : amount;
+  return type === 'creditMemo' ? negateAmount(amount) : amount;
+}
+
+/** A saved transaction's own totals, and the ERP's total once it is booked. */
+export interface SavedTotals {
+  type: string;
+  totals: Pick<Totals, 'total'>;
+  bookedTotal: string | null;
+}
+
+export function getFinalTotal({ bookedTotal, totals }: SavedTotals): string {
+  return bookedTotal ?? totals.total;
+}
+
+export function getDisplayedTotal(record: SavedTotals): string {
+  return applyTypeSign(record.type, getFinalTotal(record));
+}
+
+/** A booking at the saved total confirms an estimate. Any other is shown beside the saved total. */
+export function compareBookedTotal(record: SavedTotals & { isEstimate: boolean }): {
+  isEstimate: boolean;
+  differingTotal: string | null;
+} {
+  const { type, totals, bookedTotal, isEstimate } = record;
+  if (bookedTotal === null) return { isEstimate, differingTotal: null };
+  return Big(bookedTotal).eq(totals.total)
+    ? { isEstimate: false, differingTotal: null }
+    : { isEstimate, differingTotal: applyTypeSign(type, bookedTotal) };
 }

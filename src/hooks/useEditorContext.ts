@@ -1,6 +1,5 @@
 import { toast } from 'sonner-native';
 
-import { describeError } from '@/lib/describeError';
 import { describeRestriction } from '@/lib/describeAvailability';
 import type { EditorContext } from '@/stores/editor/editQueue';
 import type { AddResult } from '@/stores/editor/lineEdits';
@@ -9,10 +8,6 @@ import { useAccount, useUser } from './useAccount';
 
 export function useEditorContext(): EditorContext {
   return { database: useAccount().database, user: useUser() };
-}
-
-export function reportEditError(error: unknown): void {
-  toast.error(describeError(error));
 }
 
 export function reportRefusals(result: AddResult | null): void {

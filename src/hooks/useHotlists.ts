@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { toast } from 'sonner-native';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import type { HotlistKind } from '@/domain/hotlists';
-import { listHotlists, queueHotlistChanges, type NewHotlistChange } from '@/lib/db/hotlists';
-import { describeError } from '@/lib/describeError';
+import { listHotlists, type NewHotlistChange, queueHotlistChanges } from '@/lib/db/hotlists';
 
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
@@ -21,7 +20,7 @@ export function useHotlistActions() {
       await queueHotlistChanges(database, changes);
       return true;
     } catch (error) {
-      toast.error(describeError(error));
+      showErrorToast(error);
       return false;
     }
   }

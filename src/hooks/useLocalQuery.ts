@@ -9,6 +9,7 @@ import {
 import { useMemo } from 'react';
 
 import type { Database } from '@/lib/db/database';
+import type { Page } from '@/lib/db/page';
 
 import { useAccount } from './useAccount';
 
@@ -16,11 +17,6 @@ import { useAccount } from './useAccount';
 export const LOCAL_QUERY_KEY = 'local';
 
 const PAGE_SIZE = 50;
-
-export interface Page {
-  limit: number;
-  offset: number;
-}
 
 export interface ListQuery<Row> {
   /** Undefined until the first page has loaded. */

@@ -3,7 +3,7 @@ import { useLocales } from 'expo-localization';
 import type { Language } from '@/locales';
 import { useSettings } from '@/stores/settings';
 
-export interface Locale {
+interface Locale {
   language: Language;
   /** The chosen language in the device's region, such as `es-US`. */
   languageTag: string;

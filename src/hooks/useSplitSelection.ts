@@ -12,5 +12,9 @@ export function useSplitSelection(openScreen: (id: string) => void) {
     if (!isTablet) openScreen(id);
   }
 
-  return { selectedId: isTablet ? selectedId : null, selectRecord };
+  return {
+    selectedId: isTablet ? selectedId : null,
+    selectRecord,
+    clearSelection: () => setSelectedId(null),
+  };
 }

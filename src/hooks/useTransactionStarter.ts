@@ -3,8 +3,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import type { TransactionType } from '@/domain/draft';
 import type { ItemQuantity } from '@/domain/draftLines';
+import { findSoleCustomerId } from '@/domain/portalCustomer';
 import type { DocumentRow } from '@/lib/api/generated';
 import { findQuoteConversion } from '@/lib/db/quoteConversions';
 import type { TransactionRecord } from '@/lib/db/schema';
@@ -13,10 +15,10 @@ import { requestCustomer } from '@/stores/customerRequest';
 import { getDraft } from '@/stores/draft';
 import { findResumableDraft } from '@/stores/editor/draftClosing';
 import {
-  type Opening,
   openNewDraft,
   openQuoteConversion,
   openReorder,
+  type OpenResult,
   openSavedTransaction,
   type ReorderSource,
 } from '@/stores/editor/draftOpening';
@@ -24,7 +26,7 @@ import { renewDraft } from '@/stores/editor/draftRenewal';
 import { addItems } from '@/stores/editor/lineEdits';
 import { useSettings } from '@/stores/settings';
 
-import { reportEditError, reportRefusals, useEditorContext } from './useEditorContext';
+import { reportRefusals, useEditorContext } from './useEditorContext';
 import { useIsTablet } from './useIsTablet';
 
 interface StartOptions {
@@ -50,21 +52,16 @@ export function useTransactionStarter() {
   const isOpening = useRef(false);
   const { database, user } = context;
 
-  function showEditor(opening: Opening | null, source?: ItemSource) {
-    const name = opening?.storedDraft?.customerName;
+  function showEditor(openResult: OpenResult | null, source?: ItemSource) {
+    const name = openResult?.storedDraft?.customerName;
     if (name) toast.info(t('editor.start.previousDraftSaved', { name }));
     navigation.navigate('Editor', { source }, { pop: true });
     if (source && !isTablet) navigation.navigate('EditorItems', { source });
   }
 
-  async function resumeDraft(opening: Opening | null = null) {
+  async function resumeDraft(openResult: OpenResult | null = null) {
     await renewDraft(context);
-    showEditor(opening);
-  }
-
-  async function chooseCustomer(): Promise<string | null> {
-    const [firstId, ...otherIds] = user.role === 'portal' ? (user.allowedCustomerIds ?? []) : [];
-    return firstId && otherIds.length === 0 ? firstId : requestCustomer();
+    showEditor(openResult);
   }
 
   async function canJoinOpenDraft({ customerId, type }: StartOptions): Promise<boolean> {
@@ -77,26 +74,27 @@ export function useTransactionStarter() {
 
   async function startTransaction(options: StartOptions) {
     const { type, items, source } = options;
-    let opening: Opening | null = null;
+    let openResult: OpenResult | null = null;
     if (items && (await canJoinOpenDraft(options))) {
       await renewDraft(context);
     } else {
-      const customerId = options.customerId ?? (await chooseCustomer());
+      const customerId =
+        options.customerId ?? findSoleCustomerId(user) ?? (await requestCustomer());
       if (!customerId) return;
-      opening = await openNewDraft(context, { customerId, type });
+      openResult = await openNewDraft(context, { customerId, type });
     }
     if (items) reportRefusals(await addItems(database, items, 'addQuantity'));
     const defaultSource = items
       ? undefined
       : DEFAULT_SOURCES[useSettings.getState().itemListDefault];
-    showEditor(opening, source ?? defaultSource);
+    showEditor(openResult, source ?? defaultSource);
   }
 
   async function editTransaction({ localId, state }: SavedRecord) {
-    const opening = await openSavedTransaction(context, localId);
-    if (!opening) return void toast.error(t('editor.start.alreadySent'));
+    const openResult = await openSavedTransaction(context, localId);
+    if (!openResult) return void toast.error(t('editor.start.alreadySent'));
     if (state !== 'draft') toast.info(t('editor.start.reopened'));
-    await resumeDraft(opening);
+    await resumeDraft(openResult);
   }
 
   async function convertQuote(quote: DocumentRow) {
@@ -112,7 +110,7 @@ export function useTransactionStarter() {
   async function runOnce(openEditor: () => Promise<void>) {
     if (isOpening.current) return;
     isOpening.current = true;
-    await openEditor().catch(reportEditError);
+    await openEditor().catch(showErrorToast);
     isOpening.current = false;
   }
 

@@ -1,6 +1,7 @@
-import { describeErrorCode } from './describeError';
 import { i18n } from '@/locales';
 
+import { describeErrorCode } from './describeError';
+import { describeTransaction } from './describeTransaction';
 import { countPulledRows, type RecordResult, type SyncReport } from './sync/report';
 
 export function listSentResults({ results }: SyncReport): RecordResult[] {
@@ -14,11 +15,8 @@ export function listUnsentResults({ results }: SyncReport): RecordResult[] {
 
 /** For example "Order 0001184", or "Order" before the ERP has numbered it. */
 export function describeRecord({ type, erpNumber }: RecordResult): string {
-  const name =
-    type === 'customer' || type === 'signature'
-      ? i18n.t(`sync.types.${type}`)
-      : i18n.t(`common.types.${type}`);
-  return erpNumber ? `${name} ${erpNumber}` : name;
+  if (type !== 'customer' && type !== 'signature') return describeTransaction(type, erpNumber);
+  return [i18n.t(`sync.types.${type}`), erpNumber].filter(Boolean).join(' ');
 }
 
 export function describeReason({ errorCode, errorParams }: RecordResult): string {

@@ -16,6 +16,18 @@ export function buildIntegerSchema(t: TFunction, min: number, max: number) {
     .pipe(z.number(message).min(min, message).max(max, message));
 }
 
+/** A text field whose value is the parsed one, or whose error is `message` when that is null. */
+export function buildParsedField<Value>(
+  parseText: (text: string) => { value: Value | null; message: string | null },
+) {
+  return z.string().transform((text, context) => {
+    const { value, message } = parseText(text);
+    if (value !== null) return value;
+    context.addIssue({ code: 'custom', message: message ?? undefined });
+    return z.NEVER;
+  });
+}
+
 /** Shows the server's refusal beside the field that its code names, or else as `root`. */
 export function setServerError<Values extends FieldValues>(
   setError: UseFormSetError<Values>,

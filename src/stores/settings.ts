@@ -15,7 +15,7 @@ const settingsSchema = z.object({
   isAppLockEnabled: z.boolean().catch(false),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
 export const useSettings = create<Settings>()(
   persist(() => settingsSchema.parse({}), {

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { SyncReport } from '@/lib/sync/report';
 
-export interface SyncStatus {
+interface SyncStatus {
   isSheetOpen: boolean;
   /** True while a sync that the user started runs. */
   isSyncing: boolean;

@@ -46,7 +46,7 @@ export function DocumentList({ selectedId, onSelect, ...searchProps }: DocumentL
       renderRow={(document) => (
         <DocumentListItem
           document={document}
-          showsCustomer={document.customerId !== customerId}
+          isCustomerShown={document.customerId !== customerId}
           isSelected={document.id === selectedId}
           onPress={() => onSelect(document.id)}
         />

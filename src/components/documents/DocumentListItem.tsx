@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { TYPE_ICONS } from '@/constants/icons';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DocumentListRow } from '@/lib/db/documents';
 import { joinDetails } from '@/lib/formatters';
@@ -9,21 +10,18 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { useDocumentStatus } from './useDocumentStatus';
 
-const ICONS = {
-  order: 'cart-outline',
-  quote: 'pricetag-outline',
-  invoice: 'document-text-outline',
-  creditMemo: 'return-down-back-outline',
-} as const;
-
 interface DocumentListItemProps {
   document: DocumentListRow;
-  showsCustomer: boolean;
+  isCustomerShown: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function DocumentListItem({ document, showsCustomer, ...rowProps }: DocumentListItemProps) {
+export function DocumentListItem({
+  document,
+  isCustomerShown,
+  ...rowProps
+}: DocumentListItemProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { badge, timing, isOverdue } = useDocumentStatus(document);
@@ -31,10 +29,14 @@ export function DocumentListItem({ document, showsCustomer, ...rowProps }: Docum
   return (
     <ListRow
       {...rowProps}
-      title={showsCustomer ? customerName : t(`documents.titles.${kind}`, { number })}
-      subtitle={joinDetails(showsCustomer && number, timing)}
+      title={isCustomerShown ? customerName : t(`documents.titles.${kind}`, { number })}
+      subtitle={joinDetails(isCustomerShown && number, timing)}
       leading={
-        isOverdue ? <IconTile icon="time-outline" tone="danger" /> : <IconTile icon={ICONS[kind]} />
+        isOverdue ? (
+          <IconTile icon="time-outline" tone="danger" />
+        ) : (
+          <IconTile icon={TYPE_ICONS[kind]} />
+        )
       }
       value={formatMoney(status === 'paid' ? total : balance)}
       badge={<Badge {...badge} />}

@@ -7,7 +7,7 @@ import { useColors } from '@/hooks/useTheme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-export interface BarGroup {
+interface BarGroup {
   /** A short text below the group. */
   caption?: string;
   bars: { value: number; color: ColorName }[];

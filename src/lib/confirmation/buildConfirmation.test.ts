@@ -4,9 +4,12 @@ import { buildCustomer, buildDraft } from '@dev/testing/factories';
 import { customers } from '@/lib/db/schema';
 import { createFormatters } from '@/lib/formatters';
 
-import { buildConfirmation, type Confirmable } from './buildConfirmation';
+import { buildConfirmation, type ConfirmationSource } from './buildConfirmation';
 
-async function renderConfirmation(overrides: Partial<Confirmable>, customerName = 'Bayview Café') {
+async function renderConfirmation(
+  overrides: Partial<ConfirmationSource>,
+  customerName = 'Bayview Café',
+) {
   const database = await createTestDatabase();
   await database.insert(customers).values(buildCustomer({ name: customerName }));
   const totals = {

@@ -1,48 +1,45 @@
-import Big from 'big.js';
 import Mustache from 'mustache';
 
-import { calculateExtension } from '@/domain/decimals';
+import { type Address, formatLocality } from '@/domain/addresses';
+import { calculateExtension, negateAmount } from '@/domain/decimals';
 import type { Draft } from '@/domain/draft';
 import { calculateAmountDue } from '@/domain/payments';
-import { applyTypeSign, type Totals } from '@/domain/totals';
+import { applyTypeSign, compareBookedTotal, getFinalTotal, type Totals } from '@/domain/totals';
 import { listCardCharges } from '@/lib/db/cardPayments';
 import { loadCompany } from '@/lib/db/company';
-import { type Customer, findCustomer, listShipTos } from '@/lib/db/customers';
+import { findCustomer, findShipTo } from '@/lib/db/customers';
 import type { Database } from '@/lib/db/database';
 import { getReferenceName, loadReferenceData } from '@/lib/db/reference';
 import { describePayment } from '@/lib/describePayment';
+import { describeTransaction } from '@/lib/describeTransaction';
 import type { PrintableDocument } from '@/lib/device/services';
 import { type Formatters, joinDetails } from '@/lib/formatters';
 import { i18n } from '@/locales';
 
 import { CONFIRMATION_TEMPLATE } from './template';
 
-export interface Confirmable extends Draft {
+export interface ConfirmationSource extends Draft {
   totals: Totals;
   isEstimate: boolean;
   erpNumber: string | null;
   bookedTotal: string | null;
 }
 
-type Address = Pick<
-  Customer,
-  'name' | 'address1' | 'address2' | 'city' | 'state' | 'zip' | 'phone'
->;
-
 const { t } = i18n;
 
-function buildAddress(
-  label: string,
-  { name, address1, address2, city, state, zip, phone }: Address,
-) {
-  const locality = [city, `${state} ${zip}`.trim()].filter(Boolean).join(', ');
-  return { label, name, rows: [address1, address2, locality, phone].filter(Boolean) };
+function buildAddress(label: string, address: Address & { name: string; phone: string }) {
+  const { name, address1, address2, phone } = address;
+  return {
+    label,
+    name,
+    rows: [address1, address2, formatLocality(address), phone].filter(Boolean),
+  };
 }
 
 async function loadAddresses(database: Database, { customerId, customerName, shipToCode }: Draft) {
   const customer = await findCustomer(database, customerId);
   if (!customer) return [{ label: t('checkout.pdf.soldTo'), name: customerName, rows: [] }];
-  const shipTo = (await listShipTos(database, customer.id)).find(({ code }) => code === shipToCode);
+  const shipTo = await findShipTo(database, customer.id, shipToCode);
   return [
     buildAddress(t('checkout.pdf.soldTo'), customer),
     buildAddress(t('checkout.pdf.shipTo'), shipTo ?? customer),
@@ -62,15 +59,13 @@ async function loadFacts(database: Database, draft: Draft, { formatFullDate }: F
   ].filter((fact) => fact.value);
 }
 
-async function loadTotalRows(database: Database, record: Confirmable) {
-  const { type, totals, bookedTotal } = record;
+async function loadTotalRows(database: Database, record: ConfirmationSource) {
+  const { type, totals } = record;
   const charges = (await listCardCharges(database, record.localId)).filter(
     ({ status }) => status === 'approved',
   );
   const payments = record.payment ? [record.payment, ...charges] : charges;
-  const negateAmount = (amount: string) => Big(0).minus(amount).toFixed(2);
-  const isBookedAsSaved = bookedTotal !== null && Big(bookedTotal).eq(totals.total);
-  const isEstimate = record.isEstimate && !isBookedAsSaved;
+  const { isEstimate, differingTotal } = compareBookedTotal(record);
   const rows = [
     { label: t('common.totals.subtotal'), amount: totals.subtotal },
     { label: t('common.totals.discount'), amount: negateAmount(totals.discount) },
@@ -82,9 +77,7 @@ async function loadTotalRows(database: Database, record: Confirmable) {
       className: 'total',
     },
   ];
-  if (bookedTotal !== null && !isBookedAsSaved) {
-    rows.push({ label: t('transactions.bookedTotal'), amount: applyTypeSign(type, bookedTotal) });
-  }
+  if (differingTotal) rows.push({ label: t('transactions.bookedTotal'), amount: differingTotal });
   rows.push(
     ...payments.map((payment) => ({
       label: describePayment(payment),
@@ -94,7 +87,7 @@ async function loadTotalRows(database: Database, record: Confirmable) {
   if (payments.length > 0) {
     rows.push({
       label: t('checkout.payment.amountDue'),
-      amount: calculateAmountDue(bookedTotal ?? totals.total, payments),
+      amount: calculateAmountDue(getFinalTotal(record), payments),
     });
   }
   return rows;
@@ -103,12 +96,12 @@ async function loadTotalRows(database: Database, record: Confirmable) {
 /** Builds the confirmation from SQLite alone, in the app's current language. */
 export async function buildConfirmation(
   database: Database,
-  record: Confirmable,
+  record: ConfirmationSource,
   formatters: Formatters,
 ): Promise<PrintableDocument> {
   const { formatMoney, formatPrice, formatNumber, formatFullDate, formatTime } = formatters;
   const { signature, erpNumber } = record;
-  const heading = [t(`common.types.${record.type}`), erpNumber].filter(Boolean).join(' ');
+  const heading = describeTransaction(record.type, erpNumber);
   const title = `${heading} - ${record.customerName}`;
   const html = Mustache.render(CONFIRMATION_TEMPLATE, {
     language: i18n.language,

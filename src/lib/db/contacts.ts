@@ -2,6 +2,7 @@ import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import { findCustomer } from './customers';
 import type { Database } from './database';
+import type { Page } from './page';
 import { contacts, customers } from './schema';
 import type { SearchIndex } from './search/searchIndex';
 
@@ -24,7 +25,7 @@ export function listContacts(
   database: Database,
   searchIndex: SearchIndex,
   searchText: string,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ) {
   return selectContacts(database)
     .where(searchIndex.buildFilter('contacts', searchText))

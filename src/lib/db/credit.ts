@@ -9,6 +9,7 @@ import {
   usesCredit,
 } from '@/domain/credit';
 import { sumDecimals } from '@/domain/decimals';
+import { getFinalTotal } from '@/domain/totals';
 
 import { loadCompany } from './company';
 import type { Database } from './database';
@@ -80,7 +81,7 @@ export async function loadCreditAccount(
       .filter((row) => !bookedIds.has(row.localId))
       .map((row) => ({
         ...row,
-        total: row.bookedTotal ?? row.totals.total,
+        total: getFinalTotal(row),
       })),
   };
 }

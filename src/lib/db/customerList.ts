@@ -5,6 +5,7 @@ import type { CustomerBalanceRow } from '@/lib/api/generated';
 
 import { convertPendingCustomer, type Customer, IS_AWAITING_PULL } from './customers';
 import type { Database } from './database';
+import type { Page } from './page';
 import { customerBalances, customers, pendingCustomers } from './schema';
 import type { SearchIndex } from './search/searchIndex';
 
@@ -57,7 +58,7 @@ export async function listCustomers(
   database: Database,
   searchIndex: SearchIndex,
   { filter, searchText }: CustomerQuery,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ): Promise<CustomerListRow[]> {
   const searchCondition = searchIndex.buildFilter('customers', searchText);
   const isExactNumber = sql`upper(${searchText.trim()}) in (${customers.id}, ${customers.number})`;

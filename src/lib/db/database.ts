@@ -1,6 +1,8 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 
+import { createTaskQueue } from '../taskQueue';
+
 export type SqliteValue = string | number | null;
 
 export interface SqliteConnection {
@@ -24,13 +26,7 @@ export function createDatabase(
   connection: SqliteConnection,
   onCommit?: () => void,
 ): Database & Pick<SqliteConnection, 'close'> {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]).then(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   const executeStatement: RemoteCallback = async (sql, params, method) => {
     const rows = await connection.execute(sql, params);

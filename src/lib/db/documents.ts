@@ -5,6 +5,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { findCustomer, findShipTo } from './customers';
 import type { Database } from './database';
 import { type DocumentQuery, matchDocuments } from './documentFilters';
+import type { Page } from './page';
 import { documents } from './schema';
 import type { SearchIndex } from './search/searchIndex';
 
@@ -20,7 +21,7 @@ export function listDocuments(
   database: Database,
   searchIndex: SearchIndex,
   query: DocumentQuery,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ) {
   const isByDueDate = ['open', 'overdue', 'late'].includes(query.filter);
   const customerName = sql<string>`coalesce(

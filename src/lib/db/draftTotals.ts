@@ -10,7 +10,7 @@ import { documents, taxSchedules } from './schema';
 type TotalsKey = Pick<Draft, 'customerId' | 'shipToCode' | 'quoteNumber'>;
 
 /** What a draft's totals depend on, apart from the draft itself. */
-export interface TotalsBasis {
+interface TotalsBasis {
   taxRates: Record<string, string>;
   /** The ERP keeps a quote's amounts when it becomes an order. */
   quoteTotals: Totals | null;

@@ -10,6 +10,7 @@ import { listCustomers } from './customerList';
 import { type Customer, findCustomer, hasErpNumber } from './customers';
 import type { Database } from './database';
 import { searchItems } from './items';
+import type { Page } from './page';
 import { items } from './schema';
 import type { SearchIndex } from './search/searchIndex';
 
@@ -70,7 +71,7 @@ export async function searchHotlistCandidates(
   database: Database,
   searchIndex: SearchIndex,
   { kind, searchText }: { kind: HotlistKind; searchText: string },
-  page: { limit: number; offset: number },
+  page: Page,
 ): Promise<HotlistMember[]> {
   if (kind === 'contact') {
     return (await listContacts(database, searchIndex, searchText, page)).map(convertContact);

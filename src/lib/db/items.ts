@@ -5,6 +5,7 @@ import { splitTokens } from '@/domain/search';
 import type { ItemRow } from '@/lib/api/generated';
 
 import type { Database } from './database';
+import type { Page } from './page';
 import { itemAliases, items } from './schema';
 import type { SearchIndex } from './search/searchIndex';
 import { removeCodePunctuation } from './search/sources';
@@ -52,7 +53,7 @@ export async function searchItems(
   database: Database,
   searchIndex: SearchIndex,
   query: string,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ): Promise<ItemRow[]> {
   const rowids = searchIndex.selectRowids('items', query);
   if (!rowids) {

@@ -16,3 +16,7 @@ export async function loadReferenceData(database: Database) {
 export function getReferenceName(rows: { id: string; name: string }[], id: string): string {
   return rows.find((row) => row.id === id)?.name || id;
 }
+
+export function listReferenceOptions(rows: { id: string; name: string }[]) {
+  return rows.map(({ id, name }) => ({ value: id, label: name || id }));
+}

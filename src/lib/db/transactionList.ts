@@ -5,6 +5,7 @@ import { matchesSearch } from '@/domain/search';
 import { type TransactionState, UNSYNCED_STATES } from '@/domain/transactionStates';
 
 import type { Database } from './database';
+import type { Page } from './page';
 import { type TransactionRecord, transactions, URGENCY } from './schema';
 
 export type TransactionSummary = Omit<TransactionRecord, 'lines' | 'signature'>;
@@ -48,7 +49,7 @@ async function findMatchingIds(
 export async function listTransactions(
   database: Database,
   { filter, searchText }: { filter: TransactionFilter; searchText: string },
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ): Promise<TransactionSummary[]> {
   const selectRows = (condition: SQL | undefined) =>
     database

@@ -2,6 +2,7 @@ import type { Account } from '@/lib/account';
 import { toAppError } from '@/lib/api/errors';
 import type { UserRow } from '@/lib/api/generated';
 
+import { createTaskQueue } from '../taskQueue';
 import { applyPage } from './applyPage';
 import { pullPages } from './pull';
 import { deleteHotlistChanges, pushHotlistChanges } from './pushHotlists';
@@ -84,10 +85,6 @@ async function performSync(
 }
 
 export function createSyncCoordinator(account: Account, listener: SyncListener): RunSync {
-  let previousSync: Promise<unknown> = Promise.resolve();
-  return (request) => {
-    const sync = previousSync.then(() => performSync(account, listener, request));
-    previousSync = sync;
-    return sync;
-  };
+  const enqueueTask = createTaskQueue();
+  return (request) => enqueueTask(() => performSync(account, listener, request));
 }

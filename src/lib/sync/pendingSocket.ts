@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getBackoffDelay } from './backoff';
 
-export type OpenWebSocket = (url: string) => WebSocket;
+type OpenWebSocket = (url: string) => WebSocket;
 
 interface PendingSocketOptions {
   serverUrl: string;

@@ -1,5 +1,5 @@
-import { pressButtons } from '@dev/testing/administration';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButtons } from '@dev/testing/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 

@@ -15,7 +15,7 @@ import type { OfflinePayment } from '@/domain/draft';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { updateDraft } from '@/stores/draft';
 
-import { useAmountField } from './paymentFields';
+import { useAmountField } from './useAmountField';
 
 const MAX_CHECK_NUMBER_LENGTH = 10;
 

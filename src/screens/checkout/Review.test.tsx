@@ -6,8 +6,8 @@ import {
   buildTransaction,
 } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton } from '@dev/testing/userActions';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { pressButton, pressTab } from '@dev/testing/userActions';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { getToday } from '@/domain/dates';
@@ -51,7 +51,7 @@ async function openReview(company: Partial<CompanySettingsRow> = {}, chargedAmou
       await database.insert(cardPayments).values(buildCardPayment({ amount: chargedAmount }));
     },
   });
-  await userEvent.press(screen.getByRole('tab', { name: 'Transactions' }));
+  await pressTab('Transactions');
   await pressButton(/Bayview Café/);
   await pressButton('Edit');
   await pressButton('Review');

@@ -41,7 +41,7 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
   const [isSubmitted, setIsSubmitted] = useState(false);
   const releaseGuard = useDiscardGuard(pngBase64 !== '');
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     async mutationFn() {
       const signature = {
         id: randomUUID(),
@@ -68,7 +68,7 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
 
   function submitSignature() {
     setIsSubmitted(true);
-    if (!drawingError && !nameError) saving.mutate();
+    if (!drawingError && !nameError) saveMutation.mutate();
   }
 
   function clearPad() {
@@ -95,14 +95,14 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
           <Button
             grows
             label={t('common.done')}
-            isLoading={saving.isPending}
+            isLoading={saveMutation.isPending}
             onPress={submitSignature}
           />
         </Row>
       }
     >
       <Column grows gap="lg" style={styles.content}>
-        {saving.error && <Banner tone="danger" message={t('checkout.saveFailed')} />}
+        {saveMutation.error && <Banner tone="danger" message={t('checkout.saveFailed')} />}
         <Column grows gap="lg" style={isCompactHeight && styles.sideBySide}>
           <View style={isCompactHeight && styles.nameColumn}>
             <TextField

@@ -11,7 +11,7 @@ import { useIsOnline } from '@/stores/connectivity';
 
 const RECALCULATION_TIMEOUT_MS = 45_000;
 
-export type RecalculationBlocker = 'offline' | 'newCustomer' | 'quote';
+type RecalculationBlocker = 'offline' | 'newCustomer' | 'quote';
 export type Recalculation = ReturnType<typeof useRecalculation>;
 
 /** Asks the ERP for the totals of exactly this draft: a reply for other content is never shown. */

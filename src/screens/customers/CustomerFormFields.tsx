@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { useReferenceData } from '@/hooks/useCompany';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { type CustomerFields, listPriceLevels } from '@/lib/db/pendingCustomers';
+import { listReferenceOptions } from '@/lib/db/reference';
 
 type FieldName = keyof CustomerFields;
 
@@ -88,10 +89,7 @@ export function AccountFields({ form }: FieldsProps) {
             render={({ field, fieldState }) => (
               <SelectField
                 label={t(`customers.fields.${name}`)}
-                options={[
-                  { value: '', label: t('common.none') },
-                  ...rows.map((row) => ({ value: row.id, label: row.name || row.id })),
-                ]}
+                options={[{ value: '', label: t('common.none') }, ...listReferenceOptions(rows)]}
                 value={field.value}
                 error={fieldState.error?.message}
                 onChange={field.onChange}

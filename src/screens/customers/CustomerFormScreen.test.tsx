@@ -1,7 +1,7 @@
 import { buildPendingCustomer } from '@dev/testing/customerFactories';
 import { renderCustomerList } from '@dev/testing/customerScreens';
-import { pressButton } from '@dev/testing/userActions';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '@dev/testing/userActions';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pendingCustomers } from '@/lib/db/schema';
 
@@ -18,10 +18,6 @@ async function openPendingCustomer(columns: Parameters<typeof buildPendingCustom
   });
   await pressButton(/Hilltop Provisions/);
   return app;
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 test("saving queues the customer under the user's salesperson, and opens it", async () => {

@@ -5,12 +5,13 @@ import { toast } from 'sonner-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { Row } from '@/components/ui/Stack';
 import { isEditable } from '@/domain/transactionStates';
 import { useAccount } from '@/hooks/useAccount';
 import { deletePendingCustomer } from '@/lib/db/pendingCustomers';
 import type { PendingCustomer } from '@/lib/db/schema';
-import { describeError, describeErrorCode } from '@/lib/describeError';
+import { describeErrorCode } from '@/lib/describeError';
 import { requestConfirmation } from '@/stores/confirmation';
 import { getDraft } from '@/stores/draft';
 
@@ -66,7 +67,7 @@ export function PendingCustomerCard({ pending }: { pending: PendingCustomer }) {
           isCompact
           variant="danger"
           label={t('common.delete')}
-          onPress={() => deleteCustomer().catch((error) => toast.error(describeError(error)))}
+          onPress={() => deleteCustomer().catch(showErrorToast)}
         />
       </Row>
     </Card>

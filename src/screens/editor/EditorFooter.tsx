@@ -4,10 +4,11 @@ import { Keyboard } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Button } from '@/components/ui/Button';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { Column, Row } from '@/components/ui/Stack';
 import type { Draft } from '@/domain/draft';
 import type { DraftProblem } from '@/domain/draftValidation';
-import { reportEditError, useEditorContext } from '@/hooks/useEditorContext';
+import { useEditorContext } from '@/hooks/useEditorContext';
 import { playWarningHaptic } from '@/lib/device/haptics';
 import { renewDraft } from '@/stores/editor/draftRenewal';
 
@@ -51,7 +52,7 @@ export function EditorFooter({ draft }: { draft: Draft }) {
         label={t('editor.review')}
         variant={draft.lines.length > 0 ? 'primary' : 'secondary'}
         trailingIcon="arrow-forward"
-        onPress={() => openReview().catch(reportEditError)}
+        onPress={() => openReview().catch(showErrorToast)}
       />
     </Row>
   );

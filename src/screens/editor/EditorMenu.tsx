@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Draft, TransactionType } from '@/domain/draft';
 import { useAccount } from '@/hooks/useAccount';
-import { reportEditError } from '@/hooks/useEditorContext';
 import { requestConfirmation } from '@/stores/confirmation';
 import { discardDraft, hasContent, saveAsDraft } from '@/stores/editor/draftClosing';
 
@@ -63,13 +63,13 @@ export function EditorMenu({ draft, otherTypes }: { draft: Draft; otherTypes: Tr
   const saveAction: SheetAction = {
     label: t('editor.menu.saveAsDraft'),
     icon: 'bookmark-outline',
-    onPress: () => storeDraft().catch(reportEditError),
+    onPress: () => storeDraft().catch(showErrorToast),
   };
   const discardAction: SheetAction = {
     label: t('editor.menu.discard'),
     icon: 'trash-outline',
     isDestructive: true,
-    onPress: () => confirmDiscard().catch(reportEditError),
+    onPress: () => confirmDiscard().catch(showErrorToast),
   };
 
   return (

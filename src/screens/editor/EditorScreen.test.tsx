@@ -2,7 +2,7 @@ import { createTestCamera } from '@dev/testing/camera';
 import { buildPurchase, requireDraft, seedPricedCatalog } from '@dev/testing/editor';
 import { buildDraft, buildLine, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton } from '@dev/testing/userActions';
+import { pressButton, pressTab } from '@dev/testing/userActions';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { getToday } from '@/domain/dates';
@@ -177,7 +177,7 @@ test('Review without a salesperson opens the field that is missing', async () =>
 test('a payment locks the type', async () => {
   await openEditor({ payment: { method: 'cash', amount: '8.00', checkNumber: '' } });
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Quote' }));
+  await pressTab('Quote');
 
   expect(await screen.findByText(/A payment was taken/)).toBeOnTheScreen();
   expect(requireDraft().type).toBe('order');

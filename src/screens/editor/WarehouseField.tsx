@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/ui/SelectField';
 import { useCompany, useReferenceData } from '@/hooks/useCompany';
+import { listReferenceOptions } from '@/lib/db/reference';
 
 interface WarehouseFieldProps {
   value: string;
@@ -12,10 +13,7 @@ interface WarehouseFieldProps {
 export function WarehouseField({ value, hint, onChange }: WarehouseFieldProps) {
   const { t } = useTranslation();
   const { requireWarehouse } = useCompany();
-  const options = useReferenceData().warehouses.map(({ id, name }) => ({
-    value: id,
-    label: name || id,
-  }));
+  const options = listReferenceOptions(useReferenceData().warehouses);
   return (
     <SelectField
       label={t('editor.header.warehouse')}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import type { Draft, TransactionType } from '@/domain/draft';
-import { reportEditError, useEditorContext } from '@/hooks/useEditorContext';
+import { useEditorContext } from '@/hooks/useEditorContext';
 import { listCardCharges } from '@/lib/db/cardPayments';
 import { requestCustomer } from '@/stores/customerRequest';
 import { updateDraft } from '@/stores/draft';
@@ -19,7 +20,7 @@ export function useLockedEdits(draft: Draft) {
       if (draft.payment || cardCharges.length > 0) toast.warning(t('editor.lockedByPayment'));
       else await edit();
     } catch (error) {
-      reportEditError(error);
+      showErrorToast(error);
     }
   }
 

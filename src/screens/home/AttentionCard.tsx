@@ -5,8 +5,8 @@ import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useUnsyncedCounts } from '@/hooks/useUnsyncedCounts';
 import { listRejectedCustomers } from '@/lib/db/customers';
-import { countUnsyncedTransactions } from '@/lib/db/transactionList';
 
 const STATE_GROUPS = [
   { filter: 'failed', icon: 'alert-circle-outline', tone: 'danger' },
@@ -19,7 +19,7 @@ const STATE_GROUPS = [
 export function AttentionCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: counts } = useLocalQuery(['unsyncedCounts'], countUnsyncedTransactions);
+  const counts = useUnsyncedCounts();
   const { data: rejectedCustomers = [] } = useLocalQuery(
     ['rejectedCustomers'],
     listRejectedCustomers,

@@ -1,6 +1,7 @@
 import { buildTransaction, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 import { transactions } from '@/lib/db/schema';
 
@@ -56,7 +57,7 @@ test('a failed transaction on Home opens the failed list', async () => {
       database.insert(transactions).values(buildTransaction({ state: 'failed' })),
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: '1 transaction failed' }));
+  await pressButton('1 transaction failed');
 
   expect(await screen.findByRole('radio', { name: 'Failed 1' })).toBeChecked();
 });

@@ -15,7 +15,7 @@ export function ReorderHero({ now, hasDueItems }: { now: Date; hasDueItems: bool
   const { startTransaction } = useTransactionStarter();
   const greeting = useGreeting(now);
   const canOrder = usePermission('create_order');
-  const situation = hasDueItems ? 'due' : 'notDue';
+  const dueState = hasDueItems ? 'due' : 'notDue';
   return (
     <HeroCard>
       <Column gap="xs">
@@ -23,10 +23,10 @@ export function ReorderHero({ now, hasDueItems }: { now: Date; hasDueItems: bool
           {greeting}
         </Text>
         <Text variant="pageTitle" color="onHero">
-          {t(`home.portal.${situation}.title`)}
+          {t(`home.portal.${dueState}.title`)}
         </Text>
         <Text variant="caption" color="onHeroSecondary">
-          {t(`home.portal.${situation}.message`)}
+          {t(`home.portal.${dueState}.message`)}
         </Text>
       </Column>
       {canOrder && (

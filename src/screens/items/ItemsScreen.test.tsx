@@ -1,7 +1,7 @@
 import { createTestCamera } from '@dev/testing/camera';
 import { renderItemsTab } from '@dev/testing/catalog';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton } from '@dev/testing/userActions';
+import { pressButton, pressTab } from '@dev/testing/userActions';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
@@ -19,7 +19,7 @@ async function openScanner(options?: { isPermitted: boolean }) {
 
 test('asks for Sync All before the first sync', async () => {
   await renderApp({ hasSynced: false });
-  await userEvent.press(screen.getByRole('tab', { name: 'Items' }));
+  await pressTab('Items');
   expect(await findHeading('Not synced yet')).toBeOnTheScreen();
 });
 

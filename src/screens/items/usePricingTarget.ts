@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { create } from 'zustand';
 
+import { findSoleCustomerId } from '@/domain/portalCustomer';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import type { PricingTarget } from '@/lib/db/itemDetails';
 import { requestCustomer } from '@/stores/customerRequest';
@@ -19,7 +20,6 @@ export interface PricingChoice {
 
 /** Prices for the chosen customer, else the open draft's, else a portal user's only one. */
 export function usePricingTarget(initialCustomerId?: string): PricingChoice {
-  const { role, allowedCustomerIds } = useUser();
   const draftId = useDraftStore(({ draft }) => draft?.localId);
   const draftCustomerId = useDraftStore(({ draft }) => draft?.customerId);
   const draftShipToCode = useDraftStore(({ draft }) => draft?.shipToCode);
@@ -27,15 +27,14 @@ export function usePricingTarget(initialCustomerId?: string): PricingChoice {
   const chosenId = useChoice((choice) => (choice.scope === scope ? choice.customerId : null));
   const [isInitialChoice, setIsInitialChoice] = useState(true);
 
-  const onlyCustomerId =
-    role === 'portal' && allowedCustomerIds?.length === 1 ? allowedCustomerIds[0] : undefined;
+  const soleCustomerId = findSoleCustomerId(useUser());
   const selectedId = (isInitialChoice && initialCustomerId) || chosenId;
-  const customerId = selectedId ?? draftCustomerId ?? onlyCustomerId ?? null;
+  const customerId = selectedId ?? draftCustomerId ?? soleCustomerId ?? null;
   const target = {
     customerId,
     shipToCode: customerId === draftCustomerId ? draftShipToCode : undefined,
   };
-  if (onlyCustomerId) return { target };
+  if (soleCustomerId) return { target };
 
   function setChoice(nextCustomerId: string | null) {
     setIsInitialChoice(false);

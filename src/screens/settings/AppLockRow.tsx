@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import { IconTile } from '@/components/ui/IconTile';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/hooks/useServices';
-import { describeError } from '@/lib/describeError';
 import { useSettings } from '@/stores/settings';
 
 /** Both directions need the owner, so a lock is never one that they cannot pass. */
@@ -20,7 +20,7 @@ export function AppLockRow() {
       if (result === 'unavailable' && !isEnabled) toast.error(t('settings.appLock.unavailable'));
       else useSettings.setState({ isAppLockEnabled: !isEnabled });
     },
-    onError: (error) => toast.error(describeError(error)),
+    onError: showErrorToast,
   });
   return (
     <SwitchRow

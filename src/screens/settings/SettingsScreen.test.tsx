@@ -1,8 +1,9 @@
 import { buildErrorResponse } from '@dev/api/routes';
-import { fillField, pressButtons, renderWithResponses } from '@dev/testing/administration';
+import { renderWithResponses } from '@dev/testing/administration';
 import { buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
 import { loadStates, queueOrders } from '@dev/testing/sync';
+import { fillField, pressButtons } from '@dev/testing/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSettings } from '@/stores/settings';

@@ -11,15 +11,14 @@ import { Column } from '@/components/ui/Stack';
 import { parseServerAddress } from '@/domain/serverAddress';
 import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/lib/describeError';
+import { buildParsedField } from '@/lib/forms';
 import { signIn, useSession } from '@/stores/session';
 
 function buildSchema(t: TFunction) {
   return z.object({
-    serverUrl: z.string().transform((text, context) => {
+    serverUrl: buildParsedField((text) => {
       const { url, error } = parseServerAddress(text);
-      if (error === null) return url;
-      context.addIssue({ code: 'custom', message: t(`signIn.errors.${error}`) });
-      return z.NEVER;
+      return { value: url, message: error && t(`signIn.errors.${error}`) };
     }),
     userName: z.string().trim().min(1, t('signIn.errors.userName')),
     password: z.string().min(1, t('signIn.errors.password')),

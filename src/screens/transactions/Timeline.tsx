@@ -17,12 +17,12 @@ import { describeProblem } from './describeProblem';
 interface Step {
   title: string;
   detail?: string | null;
-  status: keyof typeof STEP_LOOKS;
+  status: keyof typeof STEP_APPEARANCES;
 }
 
 const MARKER_SIZE = 28;
 
-const STEP_LOOKS = {
+const STEP_APPEARANCES = {
   done: { icon: 'checkmark', tone: 'success' },
   active: { icon: 'sync-outline', tone: 'accent' },
   upcoming: { icon: 'time-outline', tone: 'neutral' },
@@ -103,7 +103,7 @@ export function Timeline({ record }: { record: TransactionRecord }) {
         return (
           <Row key={title} accessible gap="md" align="stretch">
             <Column align="center">
-              <IconTile {...STEP_LOOKS[status]} size={MARKER_SIZE} />
+              <IconTile {...STEP_APPEARANCES[status]} size={MARKER_SIZE} />
               {!isLast && <View style={styles.connector} />}
             </Column>
             <Column grows style={[styles.text, !isLast && styles.spaced]}>

@@ -2,26 +2,25 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationButton } from '@/components/ConfirmationButton';
 import { PriceChangeList } from '@/components/PriceChangeList';
+import { ReadOnlyLineRow } from '@/components/ReadOnlyLineRow';
 import { StateBadge } from '@/components/StateBadge';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { CardList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { calculateExtension } from '@/domain/decimals';
-import { applyTypeSign } from '@/domain/totals';
+import { getDisplayedTotal } from '@/domain/totals';
 import { listActions } from '@/domain/transactionStates';
 import { usePermission } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTransactionRecord } from '@/hooks/useTransactionRecord';
 import { useTransactionStarter } from '@/hooks/useTransactionStarter';
 import type { TransactionRecord } from '@/lib/db/schema';
-import { joinDetails } from '@/lib/formatters';
+import { describeTransaction } from '@/lib/describeTransaction';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ActionButtons } from './ActionButtons';
@@ -42,28 +41,19 @@ function TransactionContent({
   onDeleted: () => void;
 }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber, formatPrice } = useFormatters();
+  const { formatMoney } = useFormatters();
   const actions = listActions(record);
   return (
     <CardList
       rows={record.lines}
       getKey={(line) => line.id}
       getSectionTitle={() => t('common.lineCount', { count: record.lines.length })}
-      renderRow={(line) => (
-        <ListRow
-          title={line.description}
-          subtitle={joinDetails(
-            line.itemCode,
-            `${formatNumber(line.qty)} × ${formatPrice(line.unitPrice)}`,
-          )}
-          value={formatMoney(calculateExtension(line.qty, line.unitPrice))}
-        />
-      )}
+      renderRow={(line) => <ReadOnlyLineRow line={line} />}
       header={
         <Card>
           <Row gap="sm" justify="space-between" wraps>
             <Text variant="pageTitle" isNumeric>
-              {formatMoney(applyTypeSign(record.type, record.bookedTotal ?? record.totals.total))}
+              {formatMoney(getDisplayedTotal(record))}
             </Text>
             <StateBadge state={record.state} />
           </Row>
@@ -95,9 +85,7 @@ export function TransactionDetail({ localId, hasBackButton, onClose }: Transacti
       header={
         <Header
           title={
-            record
-              ? [t(`common.types.${record.type}`), erpNumber].filter(Boolean).join(' ')
-              : t('common.tabs.Transactions')
+            record ? describeTransaction(record.type, erpNumber) : t('common.tabs.Transactions')
           }
           subtitle={record?.customerName}
           hasBackButton={hasBackButton}

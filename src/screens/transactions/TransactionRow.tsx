@@ -8,10 +8,11 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TYPE_ICONS } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import { applyTypeSign } from '@/domain/totals';
+import { getDisplayedTotal } from '@/domain/totals';
 import { listActions } from '@/domain/transactionStates';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TransactionSummary } from '@/lib/db/transactionList';
+import { describeTransaction } from '@/lib/describeTransaction';
 import { joinDetails } from '@/lib/formatters';
 
 import { ActionButtons } from './ActionButtons';
@@ -27,7 +28,7 @@ export function TransactionRow({ record, isSelected, onPress }: TransactionRowPr
   const { t } = useTranslation();
   const { formatMoney, formatTime } = useFormatters();
   const { type, state, erpNumber } = record;
-  const typeName = t(`common.types.${type}`);
+
   const problem = describeProblem(record);
   // New prices are accepted on the detail screen, which lists them.
   const quickActions = listActions(record).filter(
@@ -39,11 +40,11 @@ export function TransactionRow({ record, isSelected, onPress }: TransactionRowPr
         title={record.customerName}
         subtitle={
           state === 'synced'
-            ? `${typeName} ${erpNumber}`
-            : joinDetails(typeName, formatTime(record.savedAt))
+            ? describeTransaction(type, erpNumber)
+            : joinDetails(t(`common.types.${type}`), formatTime(record.savedAt))
         }
         leading={<IconTile icon={TYPE_ICONS[type]} tone={STATE_TONES[state]} />}
-        value={formatMoney(applyTypeSign(type, record.bookedTotal ?? record.totals.total))}
+        value={formatMoney(getDisplayedTotal(record))}
         badge={<StateBadge state={state} />}
         isSelected={isSelected}
         onPress={onPress}

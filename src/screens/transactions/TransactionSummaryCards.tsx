@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { CardChargeRow, OfflinePaymentRow } from '@/components/PaymentRows';
@@ -7,7 +6,7 @@ import { SignatureCard } from '@/components/SignatureCard';
 import { TotalsCard } from '@/components/TotalsCard';
 import { RowCard } from '@/components/ui/Card';
 import { AmountRow, FactRow } from '@/components/ui/FactRow';
-import { applyTypeSign } from '@/domain/totals';
+import { compareBookedTotal } from '@/domain/totals';
 import { useCardCharges } from '@/hooks/useCardCharges';
 import { useReferenceData } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -48,20 +47,20 @@ export function TransactionSummaryCards({ record }: { record: TransactionRecord 
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const charges = useCardCharges(record.localId) ?? [];
-  const { type, totals, bookedTotal, payment, signature } = record;
-  const isBookedAsSaved = bookedTotal !== null && Big(bookedTotal).eq(totals.total);
+  const { type, totals, payment, signature } = record;
+  const { isEstimate, differingTotal } = compareBookedTotal(record);
   return (
     <>
       <TotalsCard
         type={type}
         totals={totals}
         lineCount={record.lines.length}
-        isEstimate={record.isEstimate && !isBookedAsSaved}
+        isEstimate={isEstimate}
       >
-        {bookedTotal !== null && !isBookedAsSaved && (
+        {differingTotal && (
           <AmountRow
             label={t('transactions.bookedTotal')}
-            value={formatMoney(applyTypeSign(type, bookedTotal))}
+            value={formatMoney(differingTotal)}
             valueColor="warning"
           />
         )}

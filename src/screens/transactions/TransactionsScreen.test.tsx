@@ -7,7 +7,7 @@ import {
 } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
 import { pressButton, pressTab } from '@dev/testing/userActions';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { UserRow } from '@/lib/api/generated';
 import { customerBalances, customers, signatures, transactions } from '@/lib/db/schema';
@@ -40,7 +40,7 @@ async function openTransactions(
       await database.insert(transactions).values(records);
     },
   });
-  await userEvent.press(screen.getByRole('tab', { name: 'Transactions' }));
+  await pressTab('Transactions');
   return async () => (await database.select().from(transactions).orderBy(transactions.localId))[0];
 }
 
@@ -134,14 +134,12 @@ test('a signature that the server refused is shown on its transaction', async ()
   await renderApp({
     async seedDatabase(database) {
       await database.insert(transactions).values(buildTransaction({ signature: SIGNATURE }));
-      await database
-        .insert(signatures)
-        .values({
-          ...SIGNATURE,
-          customerId: '01-BAYVIEW',
-          state: 'failed',
-          errorCode: 'signature_too_large',
-        });
+      await database.insert(signatures).values({
+        ...SIGNATURE,
+        customerId: '01-BAYVIEW',
+        state: 'failed',
+        errorCode: 'signature_too_large',
+      });
     },
   });
   await pressTab('Transactions');

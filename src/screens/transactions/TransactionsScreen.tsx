@@ -17,14 +17,12 @@ import { useCanCreateTransaction } from '@/hooks/useCanCreateTransaction';
 import { useCompany } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { useLocalList, useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalList } from '@/hooks/useLocalQuery';
+import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import { useTransactionStarter } from '@/hooks/useTransactionStarter';
-import {
-  countUnsyncedTransactions,
-  listTransactions,
-  type TransactionSummary,
-} from '@/lib/db/transactionList';
+import { useUnsyncedCounts } from '@/hooks/useUnsyncedCounts';
+import { listTransactions, type TransactionSummary } from '@/lib/db/transactionList';
 import type { TabParamList } from '@/navigation/types';
 
 import { TransactionDetail } from './TransactionDetail';
@@ -46,8 +44,10 @@ export function TransactionsScreen({
   const canCreate = useCanCreateTransaction();
   const filter = route.params?.filter ?? 'all';
   const [searchText, setSearchText] = useState('');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const { data: counts } = useLocalQuery(['unsyncedCounts'], countUnsyncedTransactions);
+  const { selectedId, selectRecord, clearSelection } = useSplitSelection((localId) =>
+    navigation.navigate('TransactionDetail', { localId }),
+  );
+  const counts = useUnsyncedCounts();
   const query = useLocalList(['transactions', filter, searchText], (database, page) =>
     listTransactions(database, { filter, searchText }, page),
   );
@@ -139,11 +139,7 @@ export function TransactionsScreen({
           <TransactionRow
             record={record}
             isSelected={record.localId === shownId}
-            onPress={() =>
-              isTablet
-                ? setSelectedId(record.localId)
-                : navigation.navigate('TransactionDetail', { localId: record.localId })
-            }
+            onPress={() => selectRecord(record.localId)}
           />
         )}
       />
@@ -154,7 +150,7 @@ export function TransactionsScreen({
       key={shownId}
       localId={shownId}
       hasBackButton={false}
-      onClose={() => setSelectedId(null)}
+      onClose={clearSelection}
     />
   );
   return <SplitView list={list} detail={detail} />;

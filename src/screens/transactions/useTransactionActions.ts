@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import type { CreditCheck } from '@/domain/credit';
 import type { TransactionAction } from '@/domain/transactionStates';
 import { useAccount } from '@/hooks/useAccount';
@@ -12,12 +13,9 @@ import { runCreditCheck } from '@/lib/db/credit';
 import { acceptPriceChanges } from '@/lib/db/priceAcceptance';
 import type { TransactionSummary } from '@/lib/db/transactionList';
 import { deleteTransaction, requeueTransaction } from '@/lib/db/transactions';
-import { describeError } from '@/lib/describeError';
 import { playWarningHaptic } from '@/lib/device/haptics';
 import { requestConfirmation } from '@/stores/confirmation';
 import { clearDraft, getDraft } from '@/stores/draft';
-
-export type TransactionActions = ReturnType<typeof useTransactionActions>;
 
 export function useTransactionActions(record: TransactionSummary, onDeleted?: () => void) {
   const { t } = useTranslation();
@@ -71,7 +69,7 @@ export function useTransactionActions(record: TransactionSummary, onDeleted?: ()
   const { mutate: runAction } = useMutation({
     mutationFn: (action: keyof typeof handlers) => handlers[action](),
     onMutate: () => setFailedCheck(null),
-    onError: (error) => toast.error(describeError(error)),
+    onError: showErrorToast,
   });
   return { runAction, failedCheck, dismissCheck: () => setFailedCheck(null) };
 }

@@ -20,7 +20,7 @@ import { getShipDays } from './draftRenewal';
 import { type EditorContext, enqueueTask } from './editQueue';
 
 /** `storedDraft` is the draft that was open before, which is now among the saved drafts. */
-export interface Opening {
+export interface OpenResult {
   storedDraft: Draft | null;
 }
 
@@ -66,7 +66,7 @@ async function replaceDraft(
   draft: Draft,
   saleItems: SaleItems = new Map(),
   notices: DraftNotice[] = [],
-): Promise<Opening> {
+): Promise<OpenResult> {
   if (draft.lines.length > MAX_LINE_COUNT)
     throw new AppError('too_many_lines', `${draft.lines.length} lines exceed ${MAX_LINE_COUNT}.`);
   const storedDraft = await storeOpenDraft(database);
@@ -74,11 +74,14 @@ async function replaceDraft(
   return { storedDraft };
 }
 
-export function openNewDraft(context: EditorContext, options: NewDraftOptions): Promise<Opening> {
+export function openNewDraft(
+  context: EditorContext,
+  options: NewDraftOptions,
+): Promise<OpenResult> {
   return enqueueTask(async () => replaceDraft(context, await createDraft(context, options)));
 }
 
-export function openReorder(context: EditorContext, source: ReorderSource): Promise<Opening> {
+export function openReorder(context: EditorContext, source: ReorderSource): Promise<OpenResult> {
   return enqueueTask(async () => {
     const { customerId, shipToCode } = source;
     const draft = await createDraft(context, { customerId, shipToCode, type: 'order' });
@@ -89,7 +92,10 @@ export function openReorder(context: EditorContext, source: ReorderSource): Prom
 }
 
 /** The ERP changes only the quote's type, PO and ship date, so its lines keep their prices. */
-export function openQuoteConversion(context: EditorContext, quote: DocumentRow): Promise<Opening> {
+export function openQuoteConversion(
+  context: EditorContext,
+  quote: DocumentRow,
+): Promise<OpenResult> {
   return enqueueTask(async () => {
     const { customerId, number, po, shipToCode, warehouse, salespersonCode, freight } = quote;
     const draft = await createDraft(context, { customerId, type: 'order' });
@@ -119,7 +125,7 @@ export function openQuoteConversion(context: EditorContext, quote: DocumentRow):
 export function openSavedTransaction(
   context: EditorContext,
   localId: string,
-): Promise<Opening | null> {
+): Promise<OpenResult | null> {
   return enqueueTask(async () => {
     // The autosaved copy is newer than the saved one.
     if (getDraft()?.localId === localId && !(await isSubmitted(context.database, localId)))

@@ -11,7 +11,7 @@ import { setDraftContent, useDraftStore } from '../draft';
 import { useSettings } from '../settings';
 import { type EditorContext, enqueueEdit } from './editQueue';
 
-interface Renewal {
+interface RenewalResult {
   hasChanges: boolean;
   problem: DraftProblem | null;
 }
@@ -25,7 +25,7 @@ export function getShipDays(company: Company): number {
  * opening and before Review, because a pull or midnight can come at any time. Each change becomes
  * a notice.
  */
-export function renewDraft({ database, user }: EditorContext): Promise<Renewal | null> {
+export function renewDraft({ database, user }: EditorContext): Promise<RenewalResult | null> {
   return enqueueEdit(
     async (draft) => {
       const company = await loadCompany(database);

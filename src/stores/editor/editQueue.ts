@@ -1,6 +1,7 @@
 import type { Draft } from '@/domain/draft';
 import type { UserRow } from '@/lib/api/generated';
 import type { Database } from '@/lib/db/database';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 import { getDraft } from '../draft';
 
@@ -9,17 +10,15 @@ export interface EditorContext {
   user: UserRow;
 }
 
-let queueTail: Promise<unknown> = Promise.resolve();
+const runInOrder = createTaskQueue();
 let pendingTaskCount = 0;
 
 /** Runs `task` after every earlier one, so that a slow price query never reorders edits. */
 export function enqueueTask<Result>(task: () => Result | Promise<Result>): Promise<Result> {
   pendingTaskCount += 1;
-  const result = queueTail.then(task).finally(() => {
+  return runInOrder(task).finally(() => {
     pendingTaskCount -= 1;
   });
-  queueTail = Promise.allSettled([result]).then(() => undefined);
-  return result;
 }
 
 /** Applies an edit that needs no query: at once, unless an earlier task is still running. */

@@ -22,7 +22,7 @@ import { getDraft, setDraftContent, updateDraft, useDraftStore } from '../draft'
 import { applyEdit, enqueueEdit } from './editQueue';
 
 /** What to do for an item that already has a line. */
-export type DuplicateMode = 'addLine' | 'addQuantity' | 'setQuantity';
+type DuplicateMode = 'addLine' | 'addQuantity' | 'setQuantity';
 
 export interface AddResult {
   /** The lines that were created or changed. */

@@ -5,10 +5,10 @@ import { parseQuery, type QueryWord } from '@/domain/search';
 import type { Database } from '../database';
 import journal from '../migrations/meta/_journal.json';
 import { buildChangeTriggers, getStaleTableName } from './changeTriggers';
-import { SOURCES, type Source, type SourceName } from './sources';
+import { type Source, type SourceName, SOURCES } from './sources';
 
 /** Stores and matches text. Each of its tables shares its rowids with one source table. */
-export interface SearchEngine {
+interface SearchEngine {
   createTable(database: Database, table: string): Promise<unknown>;
   /** `selectRows` is a SELECT of rowid and text, in rowid order. */
   insertRows(database: Database, table: string, selectRows: string): Promise<unknown>;

@@ -16,13 +16,13 @@ import { joinDetails } from '@/lib/formatters';
 
 import { AdminScreen } from '../AdminScreen';
 import { useAdminPages } from '../useAdminData';
-import { ACTIONS, CATEGORIES, type Category, listActions } from './auditActions';
+import { AUDIT_ACTIONS, type AuditCategory, CATEGORIES, listAuditActions } from './auditActions';
 import { describeDetails } from './describeDetails';
 
 function EventRow({ event }: { event: AuditEventRow }) {
   const { t } = useTranslation();
   const { formatTime, formatMoney } = useFormatters();
-  const { icon, tone } = ACTIONS[event.action];
+  const { icon, tone } = AUDIT_ACTIONS[event.action];
   const details = describeDetails(event.details, formatMoney);
   const actor = event.actorUserName && t('admin.audit.actor', { userName: event.actorUserName });
   return (
@@ -48,8 +48,8 @@ function EventRow({ event }: { event: AuditEventRow }) {
 export function AuditLogScreen() {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
-  const [filter, setFilter] = useState<Category | 'all'>('all');
-  const action = filter === 'all' ? [] : listActions(filter);
+  const [filter, setFilter] = useState<AuditCategory | 'all'>('all');
+  const action = filter === 'all' ? [] : listAuditActions(filter);
   const query = useAdminPages(
     ['auditLog', filter],
     (client, beforeId) => listAuditEvents({ client, query: { action, beforeId } }),

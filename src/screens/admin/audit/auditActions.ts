@@ -5,9 +5,12 @@ import type { AuditEventRow } from '@/lib/api/generated';
 export const CATEGORIES = ['signIns', 'changes', 'credit', 'mail'] as const;
 
 type AuditAction = AuditEventRow['action'];
-export type Category = (typeof CATEGORIES)[number];
+export type AuditCategory = (typeof CATEGORIES)[number];
 
-export const ACTIONS: Record<AuditAction, { category: Category; icon: IconName; tone: Tone }> = {
+export const AUDIT_ACTIONS: Record<
+  AuditAction,
+  { category: AuditCategory; icon: IconName; tone: Tone }
+> = {
   signed_in: { category: 'signIns', icon: 'log-in-outline', tone: 'success' },
   sign_in_failed: { category: 'signIns', icon: 'warning-outline', tone: 'danger' },
   signed_out: { category: 'signIns', icon: 'log-out-outline', tone: 'neutral' },
@@ -27,8 +30,8 @@ export const ACTIONS: Record<AuditAction, { category: Category; icon: IconName; 
   credit_overridden: { category: 'credit', icon: 'hand-left-outline', tone: 'warning' },
 };
 
-export function listActions(category: Category): AuditAction[] {
+export function listAuditActions(category: AuditCategory): AuditAction[] {
   // `Object.keys` loses the record's key type.
-  const actions = Object.keys(ACTIONS) as AuditAction[];
-  return actions.filter((action) => ACTIONS[action].category === category);
+  const actions = Object.keys(AUDIT_ACTIONS) as AuditAction[];
+  return actions.filter((action) => AUDIT_ACTIONS[action].category === category);
 }

@@ -1,10 +1,9 @@
 import {
   buildResponse,
-  fillField,
   openAdministration,
-  pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
+import { fillField, pressButtons } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 test('codes are saved in upper case, and ship days as a number', async () => {

@@ -1,10 +1,9 @@
 import {
   buildResponse,
-  fillField,
   openAdministration,
-  pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
+import { fillField, pressButtons } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 const openForm = () => openAdministration(/^Sage 100 connection/, 'Edit connection');

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { FactRow } from '@/components/ui/FactRow';
 import { Header } from '@/components/ui/Header';
 import { IconTile } from '@/components/ui/IconTile';
@@ -16,7 +16,7 @@ import {
   type MirrorReport,
   requestErpRefresh,
 } from '@/lib/api/generated';
-import { describeError, describeErrorCode } from '@/lib/describeError';
+import { describeErrorCode } from '@/lib/describeError';
 import type { ScreenProps } from '@/navigation/types';
 
 import { useErpReport } from '../adminQueries';
@@ -34,7 +34,7 @@ function RefreshButton({ isScanPending }: { isScanPending: boolean }) {
       icon="refresh"
       label={t(isScanPending ? 'admin.erp.refreshing' : 'admin.erp.refreshNow')}
       isLoading={isPending || isScanPending}
-      onPress={() => mutate(undefined, { onError: (error) => toast.error(describeError(error)) })}
+      onPress={() => mutate(undefined, { onError: showErrorToast })}
     />
   );
 }

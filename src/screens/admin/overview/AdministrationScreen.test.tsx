@@ -4,9 +4,9 @@ import {
   buildSubmissionPage,
   ERP_REPORT,
   openAdministration,
-  pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
+import { pressButtons } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 test('the overview counts what needs attention', async () => {

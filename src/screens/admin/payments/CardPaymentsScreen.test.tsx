@@ -1,9 +1,9 @@
 import {
   buildResponse,
   openAdministration,
-  pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
+import { pressButtons } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import type { UnresolvedPaymentRow } from '@/lib/api/generated';

@@ -5,13 +5,14 @@ import { toast } from 'sonner-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { Header } from '@/components/ui/Header';
 import { IconTile } from '@/components/ui/IconTile';
 import { CardList } from '@/components/ui/RecordList';
 import { Row } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { UnresolvedPaymentRow } from '@/lib/api/generated';
-import { describeError } from '@/lib/describeError';
+import { describeTransaction } from '@/lib/describeTransaction';
 import { joinDetails } from '@/lib/formatters';
 import { requestConfirmation } from '@/stores/confirmation';
 
@@ -52,7 +53,7 @@ function PaymentItem({ payment, onApprove }: PaymentItemProps) {
     if (!isConfirmed) return;
     await mutateAsync({ outcome }).then(
       () => toast.success(t('admin.payments.resolved')),
-      (error: unknown) => toast.error(describeError(error)),
+      showErrorToast,
     );
   }
 
@@ -69,7 +70,7 @@ function PaymentItem({ payment, onApprove }: PaymentItemProps) {
       diagnostic={joinDetails(
         formatDateTime(payment.createdAt),
         t('admin.payments.card', { lastFourDigits }),
-        `${t(`common.types.${payment.transactionType}`)} ${payment.orderNumber ?? ''}`.trim(),
+        describeTransaction(payment.transactionType, payment.orderNumber),
         authorizationNumber && t('admin.payments.authorization', { authorizationNumber }),
       )}
     >

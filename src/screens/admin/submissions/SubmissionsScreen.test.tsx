@@ -3,9 +3,9 @@ import {
   buildResponse,
   buildSubmissionPage,
   openAdministration,
-  pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
+import { pressButtons } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import type { AdminSubmission } from '@/lib/api/generated';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import {
   type AdminSubmission,
   resolveSubmission,
   type SubmissionResolution,
 } from '@/lib/api/generated';
-import { describeError } from '@/lib/describeError';
 import { requestConfirmation } from '@/stores/confirmation';
 
 import { useAdminMutation } from '../useAdminData';
@@ -48,7 +48,7 @@ export function useResolveSubmission() {
     if (action !== 'retry' && !(await confirmAction(submission, action))) return;
     await mutateAsync({ submission, action }).then(
       () => toast.success(t(`admin.submissions.${action === 'cancel' ? 'cancelled' : 'requeued'}`)),
-      (error: unknown) => toast.error(describeError(error)),
+      showErrorToast,
     );
   };
 }

@@ -4,13 +4,13 @@ import { toast } from 'sonner-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { Header } from '@/components/ui/Header';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { CardList } from '@/components/ui/RecordList';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type DeviceSession, revokeSession } from '@/lib/api/generated';
-import { describeError } from '@/lib/describeError';
 import type { ScreenProps } from '@/navigation/types';
 import { requestConfirmation } from '@/stores/confirmation';
 
@@ -35,10 +35,7 @@ function DeviceRow({ session }: { session: DeviceSession }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await mutateAsync().then(
-      () => toast.success(t('admin.devices.revoked')),
-      (error: unknown) => toast.error(describeError(error)),
-    );
+    await mutateAsync().then(() => toast.success(t('admin.devices.revoked')), showErrorToast);
   }
 
   return (

@@ -1,12 +1,11 @@
 import { buildErrorResponse } from '@dev/api/routes';
 import {
   buildResponse,
-  fillField,
   openAdministration,
-  pressButtons,
   renderWithResponses,
 } from '@dev/testing/administration';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButtons, pressTab } from '@dev/testing/userActions';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 async function fillNewUser() {
   await openAdministration(/^Users/, 'New user');
@@ -19,7 +18,7 @@ test("choosing the portal role replaces the permissions with that role's", async
   const { sentBodies } = await renderWithResponses({ 'POST /admin/users': buildResponse({}) });
   await fillNewUser();
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Portal' }));
+  await pressTab('Portal');
   await pressButtons('Create user');
 
   await screen.findByText('User created');

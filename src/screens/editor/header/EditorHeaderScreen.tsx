@@ -16,6 +16,7 @@ import { AMOUNT_LIMITS, type DecimalLimits } from '@/domain/decimalInput';
 import type { Draft } from '@/domain/draft';
 import { usePermission, useUser } from '@/hooks/useAccount';
 import { useReferenceData } from '@/hooks/useCompany';
+import { listReferenceOptions } from '@/lib/db/reference';
 import { updateDraft } from '@/stores/draft';
 import { changeWarehouse } from '@/stores/editor/headerEdits';
 
@@ -60,10 +61,7 @@ function CustomerCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const { chooseCustomer } = useLockedEdits(draft);
   const isPortalUser = useUser().role === 'portal';
-  const options = useReferenceData().salespeople.map(({ id, name }) => ({
-    value: id,
-    label: name || id,
-  }));
+  const options = listReferenceOptions(useReferenceData().salespeople);
   const { salespersonCode } = draft;
   return (
     <Card>

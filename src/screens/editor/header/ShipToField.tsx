@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import { SelectField } from '@/components/ui/SelectField';
 import type { Draft } from '@/domain/draft';
 import { useAccount } from '@/hooks/useAccount';
-import { reportEditError } from '@/hooks/useEditorContext';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { findCustomer, listShipTos } from '@/lib/db/customers';
 import { joinDetails } from '@/lib/formatters';
@@ -27,7 +27,7 @@ export function ShipToField({ draft: { customerId, shipToCode } }: { draft: Draf
       ]}
       value={shipToCode}
       hint={address ? joinDetails(address.address1, address.city, address.phone) : undefined}
-      onChange={(code) => changeShipTo(database, code).catch(reportEditError)}
+      onChange={(code) => changeShipTo(database, code).catch(showErrorToast)}
     />
   );
 }

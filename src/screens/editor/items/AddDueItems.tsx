@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Draft } from '@/domain/draft';
 import type { ItemQuantity } from '@/domain/draftLines';
 import { useAccount } from '@/hooks/useAccount';
-import { reportEditError, reportRefusals } from '@/hooks/useEditorContext';
+import { reportRefusals } from '@/hooks/useEditorContext';
 import { addItems, removeLines } from '@/stores/editor/lineEdits';
 
 /** Offers the due items that have no line yet, and then the way to take them out again. */
@@ -57,7 +58,7 @@ export function AddDueItems({ draft, dueItems }: { draft: Draft; dueItems: ItemQ
         isCompact
         icon="add"
         label={t('editor.due.addAll')}
-        onPress={() => addMissingItems().catch(reportEditError)}
+        onPress={() => addMissingItems().catch(showErrorToast)}
       />
     </Card>
   );

@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { QuantityStepper } from '@/components/ui/QuantityStepper';
 import { findPriceTier } from '@/domain/pricing';
 import type { SaleItem } from '@/domain/saleItem';
 import { useAccount } from '@/hooks/useAccount';
-import { reportEditError, reportRefusals } from '@/hooks/useEditorContext';
+import { reportRefusals } from '@/hooks/useEditorContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/lib/formatters';
 import { useDraftStore } from '@/stores/draft';
@@ -40,7 +41,7 @@ export const ItemQuantityRow = memo(function ItemQuantityRow({
     if (qty === '0') return removeLines(({ itemCode }) => itemCode === item.id);
     addItems(database, [{ itemCode: item.id, qty }], 'setQuantity').then(
       reportRefusals,
-      reportEditError,
+      showErrorToast,
     );
   }
 

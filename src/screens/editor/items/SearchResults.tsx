@@ -3,6 +3,7 @@ import { toast } from 'sonner-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { NoMatchesState } from '@/components/ui/EmptyState';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordList } from '@/components/ui/RecordList';
@@ -10,7 +11,7 @@ import { findPriceTier } from '@/domain/pricing';
 import type { SaleItem } from '@/domain/saleItem';
 import { useAccount } from '@/hooks/useAccount';
 import { useCompany } from '@/hooks/useCompany';
-import { reportEditError, reportRefusals } from '@/hooks/useEditorContext';
+import { reportRefusals } from '@/hooks/useEditorContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeRestriction } from '@/lib/describeAvailability';
 import { joinDetails } from '@/lib/formatters';
@@ -74,7 +75,7 @@ export function SearchResults({ draft, query, onQueryChange }: ItemSearchProps) 
           }
           value={formatPrice(findPriceTier(item.tiers, '1').unitPrice)}
           badge={renderBadge(item)}
-          onPress={() => addLine(item).catch(reportEditError)}
+          onPress={() => addLine(item).catch(showErrorToast)}
         />
       )}
     />

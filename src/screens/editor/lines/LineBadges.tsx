@@ -38,7 +38,7 @@ export function LineBadges({ line, type }: { line: DraftLine; type: TransactionT
         <Badge tone="warning" label={describeShortStock(availableQty, formatters)} />
       )}
       {line.dropShip && <Badge label={t('editor.line.dropShip')} />}
-      {line.itemType !== 'regular' && <Badge label={t(`editor.itemTypes.${line.itemType}`)} />}
+      {line.itemType !== 'regular' && <Badge label={t(`items.types.${line.itemType}`)} />}
     </Row>
   );
 }

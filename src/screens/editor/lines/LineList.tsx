@@ -2,14 +2,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadOnlyLineRow } from '@/components/ReadOnlyLineRow';
 import { Banner } from '@/components/ui/Banner';
-import { ListRow } from '@/components/ui/ListRow';
 import { CardList } from '@/components/ui/RecordList';
 import { ScrollContent } from '@/components/ui/Screen';
-import { calculateExtension } from '@/domain/decimals';
 import type { Draft, DraftLine } from '@/domain/draft';
-import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/lib/formatters';
 import { useDraftStore } from '@/stores/draft';
 
 import { HeaderSummary } from '../header/HeaderSummary';
@@ -17,17 +14,6 @@ import { NoticeList } from '../NoticeList';
 import { SavedRecordBanner } from '../SavedRecordBanner';
 import { EmptyLines } from './EmptyLines';
 import { LineRow } from './LineRow';
-
-function QuotedLineRow({ line: { description, itemCode, qty, unitPrice } }: { line: DraftLine }) {
-  const { formatMoney, formatNumber, formatPrice } = useFormatters();
-  return (
-    <ListRow
-      title={description}
-      subtitle={joinDetails(itemCode, `${formatNumber(qty)} × ${formatPrice(unitPrice)}`)}
-      value={formatMoney(calculateExtension(qty, unitPrice))}
-    />
-  );
-}
 
 /** Scrolls to a single added line, and to new notices. */
 function useAutomaticScroll(lineCount: number) {
@@ -71,7 +57,7 @@ export function LineList({ draft }: { draft: Draft }) {
       getKey={(line) => line.id}
       header={header}
       renderRow={(line) =>
-        quoteNumber ? <QuotedLineRow line={line} /> : <LineRow line={line} type={type} />
+        quoteNumber ? <ReadOnlyLineRow line={line} /> : <LineRow line={line} type={type} />
       }
     />
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { showErrorToast } from '@/components/ui/errorToast';
 import { showUndoToast } from '@/components/ui/undoToast';
 import type { DraftLine } from '@/domain/draft';
 import { useAccount } from '@/hooks/useAccount';
-import { reportEditError } from '@/hooks/useEditorContext';
 import { changeLine, removeLine } from '@/stores/editor/lineEdits';
 
 export function useLineActions() {
@@ -13,7 +13,7 @@ export function useLineActions() {
   function removeWithUndo(line: DraftLine) {
     const restoreLine = removeLine(database, line);
     showUndoToast(t('editor.line.removed', { name: line.description }), () =>
-      restoreLine().catch(reportEditError),
+      restoreLine().catch(showErrorToast),
     );
   }
 

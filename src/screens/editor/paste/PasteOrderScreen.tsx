@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { showErrorToast } from '@/components/ui/errorToast';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -13,7 +14,7 @@ import type { Draft } from '@/domain/draft';
 import type { PastedChoice } from '@/domain/pastedOrder';
 import { useAccount } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { reportEditError, reportRefusals } from '@/hooks/useEditorContext';
+import { reportRefusals } from '@/hooks/useEditorContext';
 import { matchPastedOrder } from '@/lib/db/pastedOrder';
 import { describeError } from '@/lib/describeError';
 import { addItems } from '@/stores/editor/lineEdits';
@@ -33,10 +34,10 @@ function PasteOrder({ draft }: { draft: Draft }) {
   const hasText = text.trim() !== '';
   const releaseGuard = useDiscardGuard(hasText);
 
-  const matching = useMutation({
+  const matchMutation = useMutation({
     mutationFn: () => matchPastedOrder(database, draft, text),
   });
-  const adding = useMutation({
+  const addMutation = useMutation({
     mutationFn(choices: PastedChoice[]) {
       const requests = choices.map(({ item, qty }) => ({ itemCode: item.id, qty }));
       return addItems(database, requests, 'addLine');
@@ -46,21 +47,21 @@ function PasteOrder({ draft }: { draft: Draft }) {
       releaseGuard();
       navigation.goBack();
     },
-    onError: reportEditError,
+    onError: showErrorToast,
   });
 
-  if (matching.data?.length) {
+  if (matchMutation.data?.length) {
     return (
       <PastePreview
         draft={draft}
-        lines={matching.data}
-        isAdding={adding.isPending || adding.isSuccess}
-        onEdit={matching.reset}
-        onAdd={adding.mutate}
+        lines={matchMutation.data}
+        isAdding={addMutation.isPending || addMutation.isSuccess}
+        onEdit={matchMutation.reset}
+        onAdd={addMutation.mutate}
       />
     );
   }
-  const matchingError = matching.error && describeError(matching.error);
+  const matchError = matchMutation.error && describeError(matchMutation.error);
   return (
     <Screen
       header={<Header title={t('editor.paste.title')} subtitle={draft.customerName} />}
@@ -68,8 +69,8 @@ function PasteOrder({ draft }: { draft: Draft }) {
         <Button
           label={t('editor.paste.preview')}
           isDisabled={!hasText}
-          isLoading={matching.isPending}
-          onPress={matching.mutate}
+          isLoading={matchMutation.isPending}
+          onPress={matchMutation.mutate}
         />
       }
     >
@@ -78,7 +79,7 @@ function PasteOrder({ draft }: { draft: Draft }) {
           <TextField
             label={t('editor.paste.label')}
             hint={t('editor.paste.hint')}
-            error={matching.isSuccess ? t('editor.paste.noRows') : matchingError}
+            error={matchMutation.isSuccess ? t('editor.paste.noRows') : matchError}
             placeholder={t('editor.paste.example')}
             value={text}
             multiline

@@ -5,8 +5,8 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Tone } from '@/constants/theme';
-import { calculateExtension } from '@/domain/decimals';
 import { QUANTITY_LIMITS } from '@/domain/decimalInput';
+import { calculateExtension } from '@/domain/decimals';
 import type { PastedChoice, PastedLine } from '@/domain/pastedOrder';
 import { findPriceTier } from '@/domain/pricing';
 import { useDecimalInput } from '@/hooks/useDecimalInput';
@@ -22,7 +22,7 @@ interface PastedLineRowProps {
   onChoose: () => void;
 }
 
-const LOOKS: Record<PastedLine['status'], { icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCES: Record<PastedLine['status'], { icon: IconName; tone: Tone }> = {
   matched: { icon: 'checkmark', tone: 'success' },
   ambiguous: { icon: 'help', tone: 'warning' },
   noQuantity: { icon: 'help', tone: 'warning' },
@@ -44,7 +44,7 @@ export function PastedLineRow({ line, choice, isDuplicate, onChoose }: PastedLin
       <ListRow
         title={item.description || item.id}
         subtitle={joinDetails(`${formatNumber(qty)} × ${item.id}`, item.unit)}
-        leading={<IconTile {...LOOKS.matched} />}
+        leading={<IconTile {...STATUS_APPEARANCES.matched} />}
         value={formatMoney(calculateExtension(qty, findPriceTier(item.tiers, qty).unitPrice))}
         badge={isDuplicate && <Badge tone="warning" label={t('editor.paste.duplicate')} />}
         onPress={onPress}
@@ -64,7 +64,7 @@ export function PastedLineRow({ line, choice, isDuplicate, onChoose }: PastedLin
     <ListRow
       title={line.text}
       subtitle={joinDetails(t('editor.paste.row', { number: line.rowNumber }), describeProblem())}
-      leading={<IconTile {...LOOKS[line.status]} />}
+      leading={<IconTile {...STATUS_APPEARANCES[line.status]} />}
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     />

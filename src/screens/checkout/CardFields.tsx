@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+
+import type { CardForm } from './useCardForm';
+
+/** Autofill is off, so that the rep's phone never offers to keep a customer's card. */
+const CARD_DIGITS_INPUT = {
+  inputMode: 'numeric',
+  autoComplete: 'off',
+  importantForAutofill: 'no',
+} as const;
+
+export function CardFields({ control }: Pick<CardForm, 'control'>) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <FormTextField
+        control={control}
+        name="amount"
+        label={t('checkout.payment.amount')}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+      <FormTextField
+        control={control}
+        name="cardNumber"
+        label={t('checkout.card.number')}
+        {...CARD_DIGITS_INPUT}
+      />
+      <Row gap="md" align="flex-start">
+        <Column grows>
+          <FormTextField
+            control={control}
+            name="expiry"
+            label={t('checkout.card.expiry')}
+            placeholder={t('checkout.card.expiryFormat')}
+            {...CARD_DIGITS_INPUT}
+          />
+        </Column>
+        <Column grows>
+          <FormTextField
+            control={control}
+            name="securityCode"
+            label={t('checkout.card.securityCode')}
+            {...CARD_DIGITS_INPUT}
+          />
+        </Column>
+      </Row>
+      <FormTextField
+        control={control}
+        name="cardholderName"
+        label={t('checkout.card.holder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={100}
+      />
+      <FormTextField
+        control={control}
+        name="postalCode"
+        label={t('checkout.card.postalCode')}
+        autoCapitalize="characters"
+        maxLength={10}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('checkout.card.privacy')}
+      </Text>
+    </Card>
+  );
+}
