@@ -2,6 +2,7 @@
 
 import logging
 from asyncio import CancelledError
+from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
@@ -21,7 +22,10 @@ async def run_worker(settings: Settings) -> None:
     """Run the jobs until the task is cancelled."""
     engine = create_database_engine(settings.database_url)
     logging.getLogger("apscheduler.executors.default").addFilter(is_not_cancellation)
-    scheduler = AsyncIOScheduler(job_defaults={"coalesce": True, "misfire_grace_time": None})
+    # Intervals need no local time zone, whose look-up fails for a POSIX value of `TZ`.
+    scheduler = AsyncIOScheduler(
+        timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+    )
     # The second instance finds the refresh lock taken and returns, instead of being logged as
     # skipped each second of a long scan.
     scheduler.add_job(
