@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAgingSlices } from '@/hooks/useAgingSlices';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { DocumentFilter } from '@/lib/db/documentFilters';
 import type { DocumentSummary } from '@/lib/db/documents';
 
@@ -53,6 +54,7 @@ export function DocumentTotals({ filter, summary }: DocumentTotalsProps) {
 function AgingCard({ filter, summary }: DocumentTotalsProps) {
   const { t } = useTranslation();
   const { formatMoney, formatWholeMoney, formatNumber } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { slices, summary: chartLabel } = useAgingSlices(summary);
   const { documentCount, postedBalance, unpostedBalance } = summary;
   return (
@@ -73,7 +75,7 @@ function AgingCard({ filter, summary }: DocumentTotalsProps) {
           />
         )}
       </Row>
-      <Row gap="lg">
+      <Row gap="lg" wraps={hasLargeText} justify={hasLargeText ? 'center' : undefined}>
         <DonutChart label={chartLabel} slices={slices}>
           <Text variant="heading" isNumeric maxFontSizeMultiplier={1.2}>
             {formatNumber(documentCount)}
@@ -82,7 +84,7 @@ function AgingCard({ filter, summary }: DocumentTotalsProps) {
             {t('documents.totals.invoiceUnit', { count: documentCount })}
           </Text>
         </DonutChart>
-        <Column grows style={styles.legend}>
+        <Column grows style={hasLargeText ? styles.legendBelow : styles.legend}>
           <Text variant="label">{t('documents.totals.daysPastDue')}</Text>
           {slices.map(({ bucket, amount, color }) => (
             <Row key={bucket} accessible gap="xs" justify="space-between">
@@ -98,4 +100,7 @@ function AgingCard({ filter, summary }: DocumentTotalsProps) {
   );
 }
 
-const styles = StyleSheet.create({ legend: { maxWidth: 320, gap: 2 } });
+const styles = StyleSheet.create({
+  legend: { maxWidth: 320, gap: 2 },
+  legendBelow: { minWidth: '100%' },
+});

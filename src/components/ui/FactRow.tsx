@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { type ColorName, sizes, spacing } from '@/constants/theme';
 
-import { Row } from './Stack';
+import { AdaptiveRow, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,12 +15,12 @@ interface AmountRowProps {
 /** One line of a sum, inside a `Card`. */
 export function AmountRow({ label, value, valueColor }: AmountRowProps) {
   return (
-    <Row accessible gap="md" justify="space-between">
-      <Text style={styles.shrinking}>{label}</Text>
+    <AdaptiveRow accessible gap="md">
+      <Text>{label}</Text>
       <Text variant="rowTitle" color={valueColor} isNumeric>
         {value}
       </Text>
-    </Row>
+    </AdaptiveRow>
   );
 }
 

@@ -41,7 +41,7 @@ export function PageHeader({ title, actions, children }: PageHeaderProps) {
     <HeaderBar>
       <Row gap="sm" style={styles.titleRow}>
         <Column grows>
-          <Text role="heading" variant="pageTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="pageTitle" numberOfLines={1}>
             {title}
           </Text>
         </Column>

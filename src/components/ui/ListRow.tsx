@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,29 +41,37 @@ export function ListRow({
   const styles = useStyles();
   // A narrow row drops its tile to keep the title and the value readable.
   const isCrowded = useIsNarrow() && Boolean(value);
+  const hasLargeText = useHasLargeText();
+  const Summary = hasLargeText ? Row : Column;
+  const summary = Boolean(value || badge) && (
+    <Summary
+      wraps={hasLargeText}
+      align={hasLargeText ? 'center' : 'flex-end'}
+      style={hasLargeText ? styles.summaryBelow : styles.summary}
+    >
+      {value ? (
+        <Text variant="rowTitle" align="right" isNumeric>
+          {value}
+        </Text>
+      ) : null}
+      {badge}
+    </Summary>
+  );
   const content = (
     <>
       {!isCrowded && leading}
       <Column grows>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={hasLargeText ? 4 : 2}>
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && summary}
       </Column>
-      {value || badge ? (
-        <Column align="flex-end" style={styles.summary}>
-          {value ? (
-            <Text variant="rowTitle" align="right" isNumeric>
-              {value}
-            </Text>
-          ) : null}
-          {badge}
-        </Column>
-      ) : null}
+      {!hasLargeText && summary}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
@@ -89,5 +98,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.md,
   },
   selected: { backgroundColor: colors.surfaceMuted },
+  summaryBelow: { columnGap: spacing.sm },
   summary: { gap: 2, maxWidth: '50%' },
 }));

@@ -1,6 +1,8 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -25,3 +27,30 @@ export function Column({ gap, align, justify, grows, wraps, style, ...props }: S
 export function Row({ align = 'center', style, ...props }: StackProps) {
   return <Column align={align} style={[{ flexDirection: 'row' }, style]} {...props} />;
 }
+
+/** A row that becomes a column with large text. Its first child takes the remaining width. */
+export function AdaptiveRow({
+  align,
+  children,
+  ...props
+}: Pick<StackProps, 'gap' | 'align' | 'style' | 'accessible'> & {
+  children: [ReactNode, ReactNode];
+}) {
+  const [leading, trailing] = children;
+  const hasLargeText = useHasLargeText();
+  const Container = hasLargeText ? Column : Row;
+  return (
+    <Container
+      {...props}
+      gap={hasLargeText ? 'xs' : props.gap}
+      align={hasLargeText ? 'flex-start' : align}
+    >
+      <Column grows={!hasLargeText} style={styles.leading}>
+        {leading}
+      </Column>
+      {trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({ leading: { maxWidth: '100%', pointerEvents: 'box-none' } });

@@ -11,6 +11,13 @@ interface TextProps extends NativeTextProps {
   isNumeric?: boolean;
 }
 
+/** Text that is already large grows less, so that an amount stays on one line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  figure: 1.3,
+  pageTitle: 1.4,
+  heading: 1.6,
+};
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -22,7 +29,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

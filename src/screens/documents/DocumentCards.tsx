@@ -36,7 +36,7 @@ export function DocumentHero({ document }: { document: DocumentRow }) {
           </Text>
           <Badge {...badge} />
         </Row>
-        <Text variant="figure" color="onHero" isNumeric maxFontSizeMultiplier={1.3}>
+        <Text variant="figure" color="onHero" isNumeric>
           {formatMoney(isPaid ? total : balance)}
         </Text>
         <Text variant="caption" color="onHeroSecondary">

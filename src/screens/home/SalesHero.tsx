@@ -41,7 +41,7 @@ export function SalesHero({ now }: { now: Date }) {
           <Text variant="caption" color="onHeroSecondary">
             {greeting}
           </Text>
-          <Text variant="figure" color="onHero" isNumeric maxFontSizeMultiplier={1.3}>
+          <Text variant="figure" color="onHero" isNumeric>
             {formatMoney(today?.amount ?? '0')}
           </Text>
           <Text variant="caption" color="onHeroSecondary">

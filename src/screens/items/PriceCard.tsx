@@ -44,7 +44,7 @@ export function PriceCard({ details: { item, saleItem, customer }, qty, choice }
           choice={choice}
         />
         <Row wraps align="baseline" style={styles.priceRow}>
-          <Text variant="figure" color="onHero" isNumeric maxFontSizeMultiplier={1.4}>
+          <Text variant="figure" color="onHero" isNumeric>
             {formatPrice(tier.unitPrice)}
           </Text>
           {Big(tier.unitPrice).lt(item.priceBase) && (

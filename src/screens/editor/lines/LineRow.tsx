@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { QuantityStepper } from '@/components/ui/QuantityStepper';
-import { Column, Row } from '@/components/ui/Stack';
+import { AdaptiveRow, Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { calculateExtension } from '@/domain/decimals';
@@ -42,18 +42,17 @@ export const LineRow = memo(function LineRow({
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
       <Column gap="xs" style={styles.content}>
-        <Row gap="md" align="flex-start" style={styles.inert}>
-          <Column grows>
-            <Text variant="rowTitle" numberOfLines={2}>
-              {line.description}
-            </Text>
-          </Column>
+        <AdaptiveRow gap="md" align="flex-start" style={styles.inert}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {line.description}
+          </Text>
+
           <Text variant="rowTitle" isNumeric>
             {formatMoney(calculateExtension(line.qty, line.unitPrice))}
           </Text>
-        </Row>
-        <Row gap="sm" align="flex-start" style={styles.transparent}>
-          <Column grows gap="xs" style={styles.inert}>
+        </AdaptiveRow>
+        <AdaptiveRow gap="sm" align="flex-start" style={styles.transparent}>
+          <Column gap="xs" style={styles.inert}>
             <Text variant="caption" color="textSecondary" isNumeric>
               {joinDetails(line.itemCode, formatPrice(line.unitPrice))}
             </Text>
@@ -66,7 +65,7 @@ export const LineRow = memo(function LineRow({
             ignoresMinusSign={type === 'creditMemo'}
             onChange={(qty) => changeQuantity(line, qty)}
           />
-        </Row>
+        </AdaptiveRow>
         {isNarrow && <View style={styles.inert}>{badges}</View>}
       </Column>
     </View>
