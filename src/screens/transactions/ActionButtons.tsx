@@ -44,4 +44,4 @@ export function ActionButtons({ record, actions, fillsWidth, onDeleted }: Action
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });
