@@ -32,6 +32,19 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [
+            { pattern: '@dev/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // TypeScript checks what these rules check, faster and with the packages' own types.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

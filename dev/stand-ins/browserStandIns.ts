@@ -35,8 +35,6 @@ export const browserStandIns = {
   // Network
   subscribeToConnectivity,
 
-  // Sync
-
   // Search and scanning
   searchIndex: scanSearchIndex,
   requestCameraPermission: requestBrowserCameraPermission,

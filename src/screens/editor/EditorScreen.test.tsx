@@ -1,13 +1,13 @@
 import { createTestCamera } from '@dev/testing/camera';
 import { buildPurchase, requireDraft, seedPricedCatalog } from '@dev/testing/editor';
-import { buildDraft, buildLine, buildUser } from '@dev/testing/factories';
+import { buildCompanySettings, buildDraft, buildLine, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton, pressTab } from '@dev/testing/userActions';
+import { fillField, pressButton, pressTab } from '@dev/testing/userActions';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { getToday } from '@/domain/dates';
 import type { Draft } from '@/domain/draft';
-import { itemAliases, purchaseHistory, transactions } from '@/lib/db/schema';
+import { companySettings, itemAliases, purchaseHistory, transactions } from '@/lib/db/schema';
 import { setDraftContent, updateDraft } from '@/stores/draft';
 
 const VANILLA_LINE = buildLine({
@@ -207,4 +207,39 @@ test('Save as draft moves the draft to Transactions and leaves the editor', asyn
 
   await screen.findByRole('tab', { name: 'Home' });
   expect(await database.select().from(transactions)).toMatchObject([{ state: 'draft' }]);
+});
+
+test.each([
+  ['Drop ship', { dropShip: true }],
+  ['Discountable', { discountable: false }],
+])('the switch "%s" changes its line to %j', async (label, expectedLine) => {
+  await openEditor();
+  await pressButton('Edit Vanilla Syrup');
+  const option = await screen.findByRole('switch', { name: label });
+
+  fireEvent(option, 'valueChange', !option.props.value);
+
+  expect(requireDraft().lines).toMatchObject([expectedLine]);
+});
+
+test("the header shows the ship-to's phone", async () => {
+  await openEditor();
+
+  await pressButton(/^Ships/);
+
+  expect(await screen.findByText(/555-0142/)).toBeOnTheScreen();
+});
+
+test('an item is added twice without a question when the company turns the warning off', async () => {
+  await openEditor({}, {
+    async seedDatabase(database) {
+      await seedPricedCatalog(database);
+      await database.insert(companySettings).values(buildCompanySettings({ warnDuplicateItems: false }));
+    },
+  });
+  await fillField('Add item', 'vanilla');
+
+  await pressButton(/Added/);
+
+  expect(await screen.findByText('$16.00')).toBeOnTheScreen();
 });
