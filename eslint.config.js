@@ -41,7 +41,7 @@ module.exports = defineConfig([
             { pattern: '@/**', group: 'internal' },
           ],
           pathGroupsExcludedImportTypes: [],
-          
+
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import type { ManagedUser } from '../src/lib/api/generated';
 import { en } from '../src/locales/en';
 import { es } from '../src/locales/es';
-import type { ManagedUser } from '../src/lib/api/generated';
 import { signOut } from './support/administration';
 import { ApiDriver } from './support/ApiDriver';
 import { expect, test } from './support/fixtures';

@@ -1,11 +1,11 @@
 import type { DeviceServices } from '@/lib/device/services';
 
-import { BrowserCameraPreview, requestBrowserCameraPermission } from './browserCamera';
 import { openCalendarEventForm } from './browserCalendar';
+import { BrowserCameraPreview, requestBrowserCameraPermission } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { scanSearchIndex } from './scanSearchIndex';
 import { browserPrinter } from './browserPrinter';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
+import { scanSearchIndex } from './scanSearchIndex';
 
 function subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void {
   const notifyListener = () => listener(navigator.onLine);

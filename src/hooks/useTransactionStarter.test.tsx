@@ -1,9 +1,8 @@
-import { buildPurchase, seedPricedCatalog } from '@dev/testing/editor';
+import { seedPricedCatalog } from '@dev/testing/editor';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton, pressButtons } from '@dev/testing/userActions';
+import { pressButtons } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 
-import { purchaseHistory } from '@/lib/db/schema';
 import { useSettings } from '@/stores/settings';
 
 afterEach(() => act(() => useSettings.setState({ itemListDefault: 'none' })));

@@ -14,6 +14,9 @@ import { SubmissionsScreen } from '@/screens/admin/submissions/SubmissionsScreen
 import { DevicesScreen } from '@/screens/admin/users/DevicesScreen';
 import { EditUserScreen, NewUserScreen } from '@/screens/admin/users/UserFormScreens';
 import { UsersScreen } from '@/screens/admin/users/UsersScreen';
+import { PaymentScreen } from '@/screens/checkout/PaymentScreen';
+import { ReviewScreen } from '@/screens/checkout/ReviewScreen';
+import { SignatureScreen } from '@/screens/checkout/SignatureScreen';
 import { ContactDetailScreen } from '@/screens/contacts/ContactDetail';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { CustomerDetailScreen } from '@/screens/customers/CustomerDetail';
@@ -33,9 +36,6 @@ import { ItemDetailScreen } from '@/screens/items/ItemDetail';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SyncSheet } from '@/screens/sync/SyncSheet';
-import { PaymentScreen } from '@/screens/checkout/PaymentScreen';
-import { ReviewScreen } from '@/screens/checkout/ReviewScreen';
-import { SignatureScreen } from '@/screens/checkout/SignatureScreen';
 import { TransactionDetailScreen } from '@/screens/transactions/TransactionDetail';
 
 import { TabNavigator } from './TabNavigator';

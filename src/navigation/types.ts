@@ -2,9 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { HotlistKind } from '@/domain/hotlists';
+import type { Totals } from '@/domain/totals';
 import type { SubmissionCounts } from '@/lib/api/generated';
 import type { PendingCustomer } from '@/lib/db/schema';
-import type { Totals } from '@/domain/totals';
 import type { TransactionFilter } from '@/lib/db/transactionList';
 
 export type ItemSource = 'lastPurchases' | 'all' | 'hotlists';

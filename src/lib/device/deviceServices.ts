@@ -2,10 +2,10 @@ import { Appearance } from 'react-native';
 
 import { fts5SearchIndex } from '@/lib/db/search/fts5';
 
-import { playChime } from './chime';
-import { CameraPreview, requestCameraPermission } from './camera';
 import { authenticateOwner } from './authentication';
 import { openCalendarEventForm } from './calendar';
+import { CameraPreview, requestCameraPermission } from './camera';
+import { playChime } from './chime';
 import { subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { printer } from './printer';

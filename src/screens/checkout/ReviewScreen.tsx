@@ -1,6 +1,6 @@
-import { useDraftTotals } from '@/hooks/useDraftTotals';
 import type { Draft } from '@/domain/draft';
 import { useCardCharges } from '@/hooks/useCardCharges';
+import { useDraftTotals } from '@/hooks/useDraftTotals';
 import { useDraft } from '@/stores/draft';
 
 import { Review } from './Review';

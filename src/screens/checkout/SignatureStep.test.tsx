@@ -15,7 +15,9 @@ async function reviewSignedOrder({ isSubmitted }: { isSubmitted: boolean }) {
       await seedPricedCatalog(database);
       await database.insert(transactions).values(record);
       if (!isSubmitted) return;
-      await database.insert(signatures).values({ ...SIGNATURE, customerId: record.customerId, state: 'synced' });
+      await database
+        .insert(signatures)
+        .values({ ...SIGNATURE, customerId: record.customerId, state: 'synced' });
     },
   });
   await pressTab('Transactions');

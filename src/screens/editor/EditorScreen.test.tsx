@@ -231,12 +231,17 @@ test("the header shows the ship-to's phone", async () => {
 });
 
 test('an item is added twice without a question when the company turns the warning off', async () => {
-  await openEditor({}, {
-    async seedDatabase(database) {
-      await seedPricedCatalog(database);
-      await database.insert(companySettings).values(buildCompanySettings({ warnDuplicateItems: false }));
+  await openEditor(
+    {},
+    {
+      async seedDatabase(database) {
+        await seedPricedCatalog(database);
+        await database
+          .insert(companySettings)
+          .values(buildCompanySettings({ warnDuplicateItems: false }));
+      },
     },
-  });
+  );
   await fillField('Add item', 'vanilla');
 
   await pressButton(/Added/);
