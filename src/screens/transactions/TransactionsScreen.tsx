@@ -3,8 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NeverSyncedState } from '@/components/NeverSyncedState';
-import { EmptyState, NoMatchesState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { PageHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,6 +23,7 @@ import { useUnsyncedCounts } from '@/hooks/useUnsyncedCounts';
 import { listTransactions, type TransactionSummary } from '@/lib/db/transactionList';
 import type { TabParamList } from '@/navigation/types';
 
+import { NoTransactionsState } from './NoTransactionsState';
 import { TransactionDetail } from './TransactionDetail';
 import { TransactionRow } from './TransactionRow';
 
@@ -69,37 +68,6 @@ export function TransactionsScreen({
     return ageInDays === 1 ? t('transactions.sections.yesterday') : formatDate(savedAt);
   }
 
-  function renderEmptyState() {
-    if (!hasSynced) return <NeverSyncedState />;
-    if (searchText.trim()) return <NoMatchesState onClear={() => setSearchText('')} />;
-    if (filter !== 'all') {
-      const action = {
-        label: t('transactions.showAll'),
-        onPress: () => tabNavigation.setParams({ filter: 'all' }),
-      };
-      return (
-        <EmptyState
-          icon="checkmark-done-outline"
-          tone="success"
-          title={t('transactions.emptyFilter.title')}
-          message={t(`transactions.emptyFilter.${filter}`)}
-          action={action}
-        />
-      );
-    }
-    const action = canCreate
-      ? ({ label: t('common.newTransaction'), icon: 'add', onPress: startTransaction } as const)
-      : undefined;
-    return (
-      <EmptyState
-        icon="receipt-outline"
-        title={t('transactions.empty.title')}
-        message={t('transactions.empty.message')}
-        action={action}
-      />
-    );
-  }
-
   const list = (
     <Screen
       header={
@@ -132,7 +100,14 @@ export function TransactionsScreen({
       <RecordList
         {...refreshProps}
         query={query}
-        emptyState={renderEmptyState()}
+        emptyState={
+          <NoTransactionsState
+            filter={filter}
+            searchText={searchText}
+            onClearSearch={() => setSearchText('')}
+            onShowAll={() => tabNavigation.setParams({ filter: 'all' })}
+          />
+        }
         getKey={(record) => record.localId}
         getSectionTitle={getSectionTitle}
         renderRow={(record) => (
