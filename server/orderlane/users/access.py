@@ -1,13 +1,16 @@
 """The one definition of what a user may reach."""
 
 from http import HTTPStatus
+from typing import Any
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    Select,
     SelectBase,
     SQLColumnExpression,
     Text,
+    any_,
     false,
     func,
     literal,
@@ -66,20 +69,24 @@ def select_item_codes(user: User) -> SelectBase:
     )
 
 
+def select_customer_column(user: User, column: IdColumn) -> Select[Any]:
+    """Select `column` of the live customers in the scope of `user`."""
+    values = select(column).where(~Customer.is_deleted).correlate(None)
+    if has_all_customers(user):
+        return values
+    # With an array PostgreSQL uses the primary key; with IN it scans every customer, on each pull.
+    customer_ids = func.array(select_customer_ids(user).scalar_subquery())
+    return values.where(Customer.id == any_(customer_ids))
+
+
 def select_bill_to_ids(user: User) -> SelectBase:
     """Select the bill-to customers whose price rules apply to customers in the scope of `user`."""
-    return (
-        select(Customer.national_account_id)
-        .where(~Customer.is_deleted, build_customer_filter(user, Customer.id))
-        .correlate(None)
-    )
+    return select_customer_column(user, Customer.national_account_id)
 
 
 def select_price_levels(user: User) -> SelectBase:
     """Select the price levels of customers in the scope of `user`, and of a new customer."""
-    customer_levels = select(Customer.price_level).where(
-        ~Customer.is_deleted, build_customer_filter(user, Customer.id)
-    )
+    customer_levels = select_customer_column(user, Customer.price_level)
     override_levels = select(PriceLevelOverride.price_level).where(
         ~PriceLevelOverride.is_deleted,
         build_pricing_customer_filter(user, PriceLevelOverride.customer_id),
