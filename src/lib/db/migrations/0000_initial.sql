@@ -156,10 +156,10 @@ CREATE TABLE `documents` (
 --> statement-breakpoint
 CREATE INDEX `documents_by_customer_id` ON `documents` (`customerId`);--> statement-breakpoint
 CREATE INDEX `documents_by_bill_to_customer_id` ON `documents` (`billToCustomerId`);--> statement-breakpoint
-CREATE INDEX `open_orders_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`) WHERE kind in ('order', 'quote');--> statement-breakpoint
-CREATE INDEX `open_orders_by_due_date` ON `documents` (`dueDate`,`number`,`date`,`kind`,`status`,`total`,`balance`) WHERE kind in ('order', 'quote');--> statement-breakpoint
-CREATE INDEX `open_invoices_by_due_date` ON `documents` (`dueDate`,`number`,`date`,`kind`,`status`,`total`,`balance`) WHERE kind in ('invoice', 'creditMemo') and status <> 'paid';--> statement-breakpoint
-CREATE INDEX `paid_invoices_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`) WHERE status = 'paid';--> statement-breakpoint
+CREATE INDEX `open_orders_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`,`po`,`customerId`) WHERE kind in ('order', 'quote');--> statement-breakpoint
+CREATE INDEX `open_orders_by_due_date` ON `documents` (`dueDate`,`number`,`date`,`kind`,`status`,`total`,`balance`,`po`,`customerId`) WHERE kind in ('order', 'quote');--> statement-breakpoint
+CREATE INDEX `open_invoices_by_due_date` ON `documents` (`dueDate`,`number`,`date`,`kind`,`status`,`total`,`balance`,`po`,`customerId`) WHERE kind in ('invoice', 'creditMemo') and status <> 'paid';--> statement-breakpoint
+CREATE INDEX `paid_invoices_by_date` ON `documents` (`date`,`number`,`dueDate`,`kind`,`status`,`total`,`balance`,`po`,`customerId`) WHERE status = 'paid';--> statement-breakpoint
 CREATE TABLE `hotlist_changes` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`hotlistId` text NOT NULL,

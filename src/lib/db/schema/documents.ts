@@ -33,9 +33,9 @@ export const documents = sqliteTable(
     localId: text(),
     lines: text({ mode: 'json' }).$type<DocumentRow['lines']>().notNull(),
   },
-  ({ customerId, billToCustomerId, date, dueDate, number, kind, status, total, balance }) => {
-    // A list's filters and totals read only its index, and not the rows with their lines.
-    const filteredColumns = [kind, status, total, balance];
+  ({ customerId, billToCustomerId, date, dueDate, number, kind, status, total, balance, po }) => {
+    // A list's filters, search and totals read only its index, and not the rows with their lines.
+    const filteredColumns = [kind, status, total, balance, po, customerId];
     return [
       index('documents_by_customer_id').on(customerId),
       index('documents_by_bill_to_customer_id').on(billToCustomerId),
