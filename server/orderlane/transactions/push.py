@@ -89,13 +89,12 @@ async def wait_for_results(
     session: AsyncSession,
     listener: RevisionListener,
     results: list[SubmissionRow],
-    timeout_seconds: float,
+    deadline: float,
 ) -> list[SubmissionRow]:
-    """Return `results` once the worker has answered each queued one, or at the timeout."""
+    """Return `results` once the worker has answered each queued one, or at `deadline`."""
     queued_ids = [result.id for result in results if is_awaiting_worker(result)]
     if not queued_ids:
         return results
-    deadline = asyncio.get_running_loop().time() + timeout_seconds
     with listener.subscribe(set(queued_ids)) as revision_event, suppress(TimeoutError):
         while await has_unanswered_submission(session, queued_ids):
             async with asyncio.timeout_at(deadline):

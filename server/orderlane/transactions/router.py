@@ -1,5 +1,7 @@
 """The routes by which a device writes."""
 
+import asyncio
+
 from fastapi import APIRouter, Request
 
 from orderlane.auth.dependencies import CurrentUser
@@ -25,10 +27,12 @@ async def push_changes(
     user: CurrentUser,
     settings: AppSettings,
 ) -> PushResponse:
+    # The time spent on the revision lock counts, so that the answer precedes the app's timeout.
+    deadline = asyncio.get_running_loop().time() + settings.push_timeout_seconds
     results = await store_push(session, user, push)
     await session.commit()
     listener = request.app.state.revision_listener
-    results = await wait_for_results(session, listener, results, settings.push_timeout_seconds)
+    results = await wait_for_results(session, listener, results, deadline)
     return PushResponse(results=results)
 
 
