@@ -105,7 +105,6 @@ async function removeCreditLimits({ deployment: { sage }, random }: Environment)
 /** The seed fixes each actor's choices. Real processes decide how they interleave. */
 export async function runSimulation(deployment: Deployment, options: SimulationOptions) {
   const { seed, deviceCount, transactionCount, transactionsPerRound, timeoutMs } = options;
-  const deadline = Date.now() + timeoutMs;
   const ledger = new Ledger();
   const office = await Office.setUp(deployment, options.refreshIntervalSeconds);
   const environment = { deployment, office, ledger, random: new Random(seed) };
@@ -121,6 +120,7 @@ export async function runSimulation(deployment: Deployment, options: SimulationO
     device.network = createFaultyNetwork(networkRandom, ledger, lateRequests);
     actors.push({ device, ledger, random: new Random(`${seed} user ${index}`) });
   }
+  const deadline = Date.now() + timeoutMs;
   for (let roundIndex = 0; ledger.transactions.size < transactionCount; roundIndex++) {
     if (Date.now() > deadline) break;
     await runRound(environment, actors, roundIndex, transactionsPerRound);
