@@ -1,3 +1,4 @@
+import { ESPRESSO, SYRUP } from './support/checkoutSteps';
 import {
   addItem,
   getQuantityField,
@@ -8,9 +9,6 @@ import {
   tapSearchResult,
 } from './support/editorSteps';
 import { expect, test, VIEWPORTS } from './support/fixtures';
-
-const ESPRESSO = 'Espresso Roast, 5 lb';
-const VANILLA = 'Vanilla Syrup, 750 ml';
 
 test.beforeEach(async ({ app }) => {
   await app.signIn();
@@ -53,15 +51,15 @@ test('acceptance 7: a relaunch offers the draft with its quantity of 5', async (
 test("Quick entry's return key moves down, and 0 removes a line with Undo", async ({ app }) => {
   await startOrder(app, 'Alder Grove Market');
   await addItem(app, ESPRESSO);
-  await addItem(app, VANILLA);
+  await addItem(app, SYRUP);
   await tapMenuAction(app, 'Quick entry');
   await expect(app.getButton('Done')).toBeVisible();
 
   await getQuantityField(app, ESPRESSO).fill('0');
   await app.page.keyboard.press('Enter');
 
-  await expect(getQuantityField(app, VANILLA)).toBeFocused();
-  await getQuantityField(app, VANILLA).fill('12');
+  await expect(getQuantityField(app, SYRUP)).toBeFocused();
+  await getQuantityField(app, SYRUP).fill('12');
   await expect(app.getText('1 line · estimate')).toBeVisible();
   await app.getText('Undo').click();
   await expect(app.getText('$138.00')).toBeVisible();

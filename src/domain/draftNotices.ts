@@ -9,7 +9,7 @@ export const draftNoticeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('shortStock'), ...itemFields, availableQty: z.string() }),
   z.object({ kind: z.literal('shipDate'), oldDate: z.string(), newDate: z.string() }),
   z.object({ kind: z.literal('discount'), oldPercent: z.string(), newPercent: z.string() }),
-  z.object({ kind: z.literal('signature') }),
+  z.object({ kind: z.enum(['freight', 'signature']) }),
 ]);
 
 export type DraftNotice = z.infer<typeof draftNoticeSchema>;

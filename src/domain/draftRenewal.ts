@@ -41,6 +41,7 @@ export function listRenewalNotices(previous: Draft, renewed: Draft): DraftNotice
     const [oldPercent, newPercent] = [previous.discountPct, renewed.discountPct];
     notices.unshift({ kind: 'discount', oldPercent, newPercent });
   }
+  if (!Big(renewed.freight).eq(previous.freight)) notices.unshift({ kind: 'freight' });
   if (previous.signature && !renewed.signature) notices.unshift({ kind: 'signature' });
   return notices;
 }

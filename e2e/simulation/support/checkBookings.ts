@@ -46,9 +46,9 @@ function checkSyncedRecord(
   if (!expectedVersions.some((draft) => isBookingOf(document, draft, cardAmount))) {
     return { outcome, violation: `differs from the ERP's ${JSON.stringify(document)}` };
   }
-  const isResultRight =
+  const isResultCorrect =
     record.erpNumber === document.number && Big(record.bookedTotal ?? -1).eq(document.total);
-  return { outcome, violation: !isResultRight && 'shows another number or total than the ERP' };
+  return { outcome, violation: !isResultCorrect && 'shows another number or total than the ERP' };
 }
 
 function checkUnsyncedRecord(record: TransactionRecord, isBooked: boolean): Verdict {
@@ -93,12 +93,12 @@ async function checkCustomer(entry: CustomerEntry, sage: SageControl): Promise<V
     .get();
   const state = record?.state ?? (entry.isDeleted ? 'deleted' : 'lost');
   const erpIds = erpRows.map((row) => `${row.ARDivisionNo}-${row.CustomerNo}`);
-  const isRight =
+  const isConsistent =
     ['synced', 'failed', 'deleted'].includes(state) &&
     isDeepStrictEqual(erpIds, state === 'synced' ? [record?.erpNumber] : []);
   return {
     outcome: `customer ${state}`,
-    violation: !isRight && `is ${state}, and the ERP has [${erpIds}]`,
+    violation: !isConsistent && `is ${state}, and the ERP has [${erpIds}]`,
   };
 }
 

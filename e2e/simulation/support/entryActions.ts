@@ -104,7 +104,7 @@ async function chargeCard({ device, random, ledger }: Actor, draft: Draft): Prom
     ...{ expiryMonth: 12, expiryYear: 2099, securityCode: '123' },
     ...{ cardholderName: '', postalCode: '' },
   };
-  const tapPay = () =>
+  const submitPayment = () =>
     payByCard(device.account, {
       localId: draft.localId,
       idempotencyKey: randomUUID(),
@@ -112,7 +112,7 @@ async function chargeCard({ device, random, ledger }: Actor, draft: Draft): Prom
       card,
     });
   try {
-    if ((await tapPay()).status === 'pending') await tapPay();
+    if ((await submitPayment()).status === 'pending') await submitPayment();
   } catch (error) {
     // After a refusal or a network error, the user saves the transaction as it is.
     if (toAppError(error).code === 'unexpected') throw error;

@@ -2,11 +2,11 @@ import { checkBookings } from './checkBookings';
 import { checkMirror } from './checkMirror';
 import type { Deployment } from './Deployment';
 import { httpAdapter } from './Device';
-import { ERP_EDITS, FAULTS } from './disturbances';
 import { drainQueues, listUnansweredRecords } from './drainQueues';
 import { type Actor, enterTransaction } from './entryActions';
 import { createFaultyNetwork } from './faultyNetwork';
 import { followUpCustomers, followUpTransaction } from './followUpActions';
+import { ERP_EDITS, FAULTS } from './injections';
 import { Ledger } from './Ledger';
 import { Office } from './Office';
 import {
@@ -62,19 +62,19 @@ async function runUserSession(actor: Actor, transactionCount: number): Promise<v
 }
 
 /** The faults take turns, so that even a short run has each of them. */
-async function applyDisturbances(environment: Environment, roundIndex: number): Promise<void> {
+async function applyInjections(environment: Environment, roundIndex: number): Promise<void> {
   const faults = Object.entries(FAULTS);
-  const disturbances = [
+  const injections = [
     ...faults.filter((_, index) => index === roundIndex % faults.length),
     ...environment.random.drawSample(Object.entries(ERP_EDITS), 2),
   ];
-  for (const [name, applyDisturbance] of disturbances) {
-    await applyDisturbance(environment);
+  for (const [name, applyInjection] of injections) {
+    await applyInjection(environment);
     environment.ledger.countEvent(name);
   }
 }
 
-/** Runs the devices, the disturbances and the administrator at the same time. */
+/** Runs the devices, the injections and the administrator at the same time. */
 async function runRound(
   environment: Environment,
   actors: Actor[],
@@ -83,7 +83,7 @@ async function runRound(
 ): Promise<void> {
   await Promise.all([
     ...actors.map((actor) => runUserSession(actor, transactionCount)),
-    applyDisturbances(environment, roundIndex),
+    applyInjections(environment, roundIndex),
     resolveSubmissions(environment, ['hold', 'failed', 'review']).catch(ignoreRefusal),
   ]);
   await environment.deployment.sage.setFaults({});

@@ -16,6 +16,7 @@ const COLLAPSED_COUNT = 5;
 const ICONS: Record<DraftNotice['kind'], IconName> = {
   price: 'pricetag-outline',
   discount: 'pricetag-outline',
+  freight: 'car-outline',
   inactive: 'close-circle-outline',
   blocked: 'ban-outline',
   shortStock: 'cube-outline',

@@ -129,3 +129,11 @@ test('a line without a warehouse is a problem when warehouses are forced', async
 
   expect(problem?.kind).toBe('lineWarehouse');
 });
+
+test('freight that a user may no longer set is removed with a notice', async () => {
+  const context = await openDraft({ freight: '12' }, buildUser({ permissions: ['create_order'] }));
+
+  await renewDraft(context);
+
+  expect(useDraftStore.getState().notices).toEqual([{ kind: 'freight' }]);
+});

@@ -4,7 +4,7 @@ import type { SageControl, SageRow } from '../../support/SageControl';
 import { VOLATILE_ITEM_CODES } from './entryActions';
 import type { Environment } from './officeActions';
 
-type Disturbance = (environment: Environment) => Promise<unknown>;
+type Injection = (environment: Environment) => Promise<unknown>;
 
 const CREATE_OPERATIONS = [
   'CreateSalesOrder',
@@ -32,7 +32,7 @@ async function updateRandomRow(
 }
 
 /** Each starts with a round, and the ERP's faults are cleared when the round ends. */
-export const FAULTS: Record<string, Disturbance> = {
+export const FAULTS: Record<string, Injection> = {
   async killWorker({ deployment, random }) {
     await deployment.sage.setFaults(SLOW_CALL);
     await sleep(random.drawInteger(300, 1200));
@@ -67,7 +67,7 @@ export const FAULTS: Record<string, Disturbance> = {
 };
 
 /** What the office does in the ERP while devices sync. */
-export const ERP_EDITS: Record<string, Disturbance> = {
+export const ERP_EDITS: Record<string, Injection> = {
   changeItemPrice({ deployment, random }) {
     const ItemCode = random.drawElement(VOLATILE_ITEM_CODES);
     const StandardUnitPrice = `${random.drawInteger(30, 60)}.95`;
