@@ -40,12 +40,16 @@ export const test = base.extend<Fixtures>({
     await use(new AppDriver(page, t, server.url));
     expect(uncaughtErrors).toEqual([]);
   },
-  capture: ({ page }, use, { project }) =>
+  capture: ({ page, t }, use, { project }) =>
     use(async (name, sizes = ['phone', 'small', 'tablet']) => {
       const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
       for (const size of sizes) {
         await page.setViewportSize(VIEWPORTS[size]);
         await page.waitForTimeout(SETTLE_TIME_MS);
+        await page
+          .getByRole('progressbar', { name: t('common.loading') })
+          .first()
+          .waitFor({ state: 'hidden' });
         await page.screenshot({ path: `screenshots/${project.name}/${name}.${size}.png` });
       }
       await page.setViewportSize(initialViewport);

@@ -91,7 +91,11 @@ export function Header({ title, subtitle, actions, hasBackButton = true, childre
           {actions}
         </Row>
       </Row>
-      {children}
+      {children ? (
+        <Column gap="md" style={styles.controls}>
+          {children}
+        </Column>
+      ) : null}
     </HeaderBar>
   );
 }
@@ -105,5 +109,6 @@ const useStyles = createStyles((colors) => ({
     paddingBottom: spacing.md,
   },
   titleRow: { minHeight: sizes.touchTarget },
+  controls: { width: '100%', maxWidth: sizes.contentWidth - 2 * spacing.lg, alignSelf: 'center' },
   side: { minWidth: sizes.touchTarget },
 }));

@@ -28,7 +28,7 @@ export function Row({ align = 'center', style, ...props }: StackProps) {
   return <Column align={align} style={[{ flexDirection: 'row' }, style]} {...props} />;
 }
 
-/** A row that becomes a column with large text. Its first child takes the remaining width. */
+/** A row that becomes a column with large text. Its first child, text, takes the spare width. */
 export function AdaptiveRow({
   align,
   children,
@@ -53,4 +53,4 @@ export function AdaptiveRow({
   );
 }
 
-const styles = StyleSheet.create({ leading: { maxWidth: '100%', pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({ leading: { maxWidth: '100%', pointerEvents: 'none' } });
