@@ -37,4 +37,6 @@ module.exports = {
   ],
   // With a cold cache, a file's first test also transforms the modules that load lazily.
   testTimeout: 120_000,
+  // A worker's heap grows with each file that renders the app.
+  workerIdleMemoryLimit: '1GB',
 };
