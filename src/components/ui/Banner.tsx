@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { radii, sizes, spacing, type Tone, tones } from '@/constants/theme';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,7 @@ const ICONS: Record<Tone, IconName> = {
 
 export function Banner({ message, tone = 'accent', icon = ICONS[tone], action }: BannerProps) {
   const { foreground, background } = tones[tone];
+  useErrorAnnouncement(tone === 'danger' ? message : null);
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: useColors()[background] }]}>
       <Icon name={icon} color={foreground} />

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { radii, spacing } from '@/constants/theme';
 import { useKeyboardScroll } from '@/hooks/useKeyboardScroll';
 import { createStyles } from '@/hooks/useTheme';
+import { useIsAppLocked } from '@/stores/appLock';
 
 import { ModalLayer } from './ModalLayer';
 import { Column } from './Stack';
@@ -22,6 +23,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   useKeyboardScroll(() => scrollRef.current);
+  if (useIsAppLocked()) return null;
   return (
     <ModalLayer onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

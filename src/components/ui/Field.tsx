@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { radii, sizes, spacing, typography } from '@/constants/theme';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Column } from './Stack';
@@ -20,6 +21,7 @@ export function Field({
   canShrink,
   children,
 }: FieldProps & { canShrink?: boolean; children: ReactNode }) {
+  useErrorAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs" style={{ flexShrink: canShrink ? 1 : 0 }}>
       <Text variant="label" aria-hidden>

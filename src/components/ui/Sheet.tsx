@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
+import { useIsAppLocked } from '@/stores/appLock';
 
 import { ModalLayer } from './ModalLayer';
 
@@ -41,7 +42,8 @@ export function Sheet({ isOpen, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - sizes.sheetWidth) / 2);
-  if (!isOpen) return null;
+  const isAppLocked = useIsAppLocked();
+  if (!isOpen || isAppLocked) return null;
   return (
     <ModalLayer onRequestClose={onClose}>
       <GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { pressButtons } from '@dev/testing/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { requestConfirmation } from '@/stores/confirmation';
 import { useSettings } from '@/stores/settings';
 
 const LOCK_TITLE = 'Orderlane is locked';
@@ -101,4 +102,19 @@ test('the lock does not turn off for someone who cannot pass it', async () => {
 
   await waitFor(() => expect(screen.getByLabelText('App lock')).toBeEnabled());
   expect(useSettings.getState().isAppLockEnabled).toBe(true);
+});
+
+test('a dialog that opens while the app is locked waits for the unlock', async () => {
+  const authenticateOwner = await launchApp(true, 'refused');
+  await screen.findByText(LOCK_TITLE);
+  await act(
+    async () =>
+      void requestConfirmation({ title: 'Reminder', message: '', confirmLabel: 'Got it' }),
+  );
+  expect(screen.queryByText('Reminder', { includeHiddenElements: true })).toBeNull();
+  authenticateOwner.mockResolvedValue('confirmed');
+
+  await pressButtons('Unlock');
+
+  expect(await screen.findByText('Reminder')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useIsAppLocked } from '@/stores/appLock';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
@@ -16,6 +17,11 @@ export function AppLockGuard({ children }: { children: ReactNode }) {
     () => isEnabled && !useSession.getState().hasEnteredPassword,
   );
   const unlockApp = useCallback(() => setIsLocked(false), []);
+
+  useLayoutEffect(() => {
+    useIsAppLocked.setState(isLocked);
+    return () => useIsAppLocked.setState(false);
+  }, [isLocked]);
 
   useEffect(() => {
     if (!isEnabled || isLocked) return;
