@@ -20,14 +20,23 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'params' in body;
 }
 
+/** A request for text gets its error as text too, which is HTML when a proxy sent it. */
+function parseBody(data: unknown): unknown {
+  if (typeof data !== 'string') return data;
+  try {
+    return JSON.parse(data);
+  } catch {
+    return null;
+  }
+}
+
 export function toAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   if (!isAxiosError(error)) return new AppError('unexpected', String(error));
   const { response } = error;
-  if (response && isErrorBody(response.data)) {
-    const { code, message, params } = response.data;
-    return new AppError(code, message, params, response.status);
-  }
+  const body = parseBody(response?.data);
+  if (response && isErrorBody(body))
+    return new AppError(body.code, body.message, body.params, response.status);
   return new AppError(error.code === 'ETIMEDOUT' ? 'timeout' : 'server_unreachable', error.message);
 }
 

@@ -1,3 +1,4 @@
+import { buildErrorResponse } from '@dev/api/routes';
 import { buildCustomer, buildItem, buildUser } from '@dev/testing/factories';
 import { createSyncFixture, loadStates, queueOrders } from '@dev/testing/sync';
 
@@ -119,4 +120,14 @@ test('a quick sync is not a first sync, and does not date the stock that it left
   await runSync({ scope: 'transactions' });
 
   expect(await loadCompany(database)).toMatchObject({ hasSynced: false, erpRefreshedAt: null });
+});
+
+test.each([
+  [401, 'session_expired'],
+  [503, 'database_unavailable'],
+] as const)('a pull that is answered with %d ends with the code %s', async (status, code) => {
+  const { api, syncAll } = await createSyncFixture();
+  api.intercept = () => buildErrorResponse(status, code);
+
+  expect(await syncAll()).toMatchObject({ error: { code } });
 });
