@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { i18n } from '../../src/locales';
@@ -13,6 +13,10 @@ export const VIEWPORTS = {
   tablet: { width: 1180, height: 820 },
 };
 
+type Size = keyof typeof VIEWPORTS;
+
+const ALL_SIZES: Size[] = ['phone', 'small', 'tablet'];
+
 /** Long enough for a sheet's animation and a list's layout after a resize. */
 const SETTLE_TIME_MS = 600;
 
@@ -22,7 +26,25 @@ interface Fixtures {
   t: TFunction;
   app: AppDriver;
   /** Saves a screenshot at each of `sizes`, and restores the viewport. */
-  capture: (name: string, sizes?: (keyof typeof VIEWPORTS)[]) => Promise<void>;
+  capture: (name: string, sizes?: Size[]) => Promise<void>;
+  /** Captures a screen while it shows its skeleton, which `capture` waits out. */
+  captureLoading: (name: string) => Promise<void>;
+}
+
+async function saveScreenshots(
+  page: Page,
+  pathPrefix: string,
+  sizes: Size[],
+  waitUntilReady: () => Promise<void>,
+): Promise<void> {
+  const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
+  for (const size of sizes) {
+    await page.setViewportSize(VIEWPORTS[size]);
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await waitUntilReady();
+    await page.screenshot({ path: `screenshots/${pathPrefix}.${size}.png` });
+  }
+  await page.setViewportSize(initialViewport);
 }
 
 export const test = base.extend<Fixtures>({
@@ -41,18 +63,16 @@ export const test = base.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
   capture: ({ page, t }, use, { project }) =>
-    use(async (name, sizes = ['phone', 'small', 'tablet']) => {
-      const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
-      for (const size of sizes) {
-        await page.setViewportSize(VIEWPORTS[size]);
-        await page.waitForTimeout(SETTLE_TIME_MS);
-        await page
-          .getByRole('progressbar', { name: t('common.loading') })
-          .first()
-          .waitFor({ state: 'hidden' });
-        await page.screenshot({ path: `screenshots/${project.name}/${name}.${size}.png` });
-      }
-      await page.setViewportSize(initialViewport);
+    use((name, sizes = ALL_SIZES) => {
+      const skeleton = page.getByRole('progressbar', { name: t('common.loading') }).first();
+      return saveScreenshots(page, `${project.name}/${name}`, sizes, () =>
+        skeleton.waitFor({ state: 'hidden' }),
+      );
+    }),
+  captureLoading: ({ page, t }, use, { project }) =>
+    use((name) => {
+      const skeleton = page.getByRole('progressbar', { name: t('common.loading') }).last();
+      return saveScreenshots(page, `${project.name}/${name}`, ALL_SIZES, () => skeleton.waitFor());
     }),
 });
 
