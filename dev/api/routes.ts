@@ -9,6 +9,7 @@ import type {
   ErrorCode,
   LoginRequestWritable,
   LoginResponse,
+  PulledChanges,
   PullResponse,
   PushRequest,
   PushResponse,
@@ -68,11 +69,23 @@ function createSession({ userName, password }: LoginRequestWritable): ApiRespons
   return { status: 200, body: { token: TOKEN, user } satisfies LoginResponse };
 }
 
+function compactRows(changes: PulledChanges = {}) {
+  const tables: [string, object[]][] = Object.entries(changes);
+  const fieldNames: PullResponse['fieldNames'] = {};
+  const compactChanges: PullResponse['compactChanges'] = {};
+  for (const [name, rows] of tables) {
+    const names = Object.keys(rows[0] ?? {});
+    fieldNames[name] = names;
+    compactChanges[name] = rows.map((row) => names.map((field) => Reflect.get(row, field)));
+  }
+  return { changes: {}, fieldNames, compactChanges };
+}
+
+/** Answers in the compact form, which the app asks for. */
 function pullChanges(state: ApiState, since: string | null): PullResponse {
   const pageIndex = Number(since ?? 0);
   const nextIndex = Math.min(pageIndex + 1, state.pages.length);
   return {
-    changes: {},
     deletions: [],
     startedResets: [],
     finishedResets: [],
@@ -80,6 +93,7 @@ function pullChanges(state: ApiState, since: string | null): PullResponse {
     documentsRevision: state.revision,
     erpRefreshedAt: '2027-03-12T17:00:00Z',
     ...state.pages[pageIndex],
+    ...compactRows(state.pages[pageIndex]?.changes),
     cursor: String(nextIndex),
     hasMore: nextIndex < state.pages.length,
     remainingCount: countRowsFrom(state, nextIndex),

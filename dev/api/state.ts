@@ -6,7 +6,9 @@ import type {
   SubmissionRow,
 } from '@/lib/api/generated';
 
-export type CannedPage = Partial<Omit<PullResponse, 'cursor' | 'hasMore' | 'remainingCount'>>;
+export type CannedPage = Partial<
+  Omit<PullResponse, 'cursor' | 'hasMore' | 'remainingCount' | 'fieldNames' | 'compactChanges'>
+>;
 export type PushedRecord = PushedCustomer | PushedTransaction;
 
 /** What the in-memory API serves and what it has received. Tests read and change it directly. */

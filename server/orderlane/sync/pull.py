@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
+from pydantic_core import from_json, to_json
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,13 +21,14 @@ class Page:
     row_count: int = 0
     is_full: bool = False
     rows_json: dict[str, str] = field(default_factory=dict)
+    field_names: dict[str, list[str]] = field(default_factory=dict)
     deletions: list[TableDeletions] = field(default_factory=list)
     started_resets: list[str] = field(default_factory=list)
     finished_resets: list[str] = field(default_factory=list)
 
 
 class SerializedPage(NamedTuple):
-    """`body` is the JSON of the `PullResponse`."""
+    """`body` is the JSON of the compact `PullResponse`."""
 
     metadata: PullMetadata
     body: bytes
@@ -44,6 +46,7 @@ async def fill_page(snapshot: Snapshot, tables: Sequence[SyncedTable], page_size
             page.row_count += table_page.row_count
             if table_page.rows_json:
                 page.rows_json[table.name] = table_page.rows_json
+                page.field_names[table.name] = table.field_names
             if table_page.deleted_ids:
                 page.deletions.append(
                     TableDeletions(table=table.name, ids=list(table_page.deleted_ids))
@@ -69,10 +72,20 @@ def get_documents_revision(snapshot: Snapshot) -> int | None:
 
 
 def serialize_response(metadata: PullMetadata, rows_json: dict[str, str]) -> str:
-    """Return a `PullResponse` without parsing the JSON that PostgreSQL built."""
+    """Return a compact `PullResponse` without parsing the JSON that PostgreSQL built."""
     changes = ",".join(f'"{name}":{rows}' for name, rows in rows_json.items())
     metadata_members = metadata.model_dump_json(by_alias=True).removeprefix("{")
-    return f'{{"changes":{{{changes}}},{metadata_members}'
+    return f'{{"changes":{{}},"compactChanges":{{{changes}}},{metadata_members}'
+
+
+def expand_rows(compact_body: bytes) -> bytes:
+    """Return the `PullResponse` that has the rows of `compact_body` as objects, in `changes`."""
+    response = from_json(compact_body)
+    changes = {
+        table: [dict(zip(response["fieldNames"][table], row, strict=True)) for row in rows]
+        for table, rows in response["compactChanges"].items()
+    }
+    return to_json(response | {"changes": changes, "compactChanges": {}})
 
 
 async def pull_page(
@@ -91,6 +104,7 @@ async def pull_page(
         has_more=has_more,
         remaining_count=remaining_count,
         pending_count=0 if has_more else await snapshot.count_changes(SYNCED_TABLES),
+        field_names=page.field_names,
         deletions=page.deletions,
         started_resets=page.started_resets,
         finished_resets=page.finished_resets,

@@ -35,6 +35,9 @@ class PullMetadata(ApiModel):
     has_more: bool
     remaining_count: int = Field(description="An estimate of the rows on the following pages.")
     pending_count: int = Field(description="On the last page, the changes outside `scope`.")
+    field_names: dict[str, list[str]] = Field(
+        description="By table name, the fields of the rows on this page."
+    )
     deletions: list[TableDeletions]
     started_resets: list[TableName] = Field(
         description="Tables that are sent again: mark their rows stale before applying this page."
@@ -54,4 +57,12 @@ CHANGE_FIELDS: dict[str, Any] = {
     for table in SYNCED_TABLES
 }
 PulledChanges = create_model("PulledChanges", **CHANGE_FIELDS)
-PullResponse = create_model("PullResponse", __base__=PullMetadata, changes=(PulledChanges, ...))
+PullResponse = create_model(
+    "PullResponse",
+    __base__=PullMetadata,
+    changes=(PulledChanges, Field(description="Empty with `compact=true`.")),
+    compact_changes=(
+        dict[str, list[list[Any]]],
+        Field(description="With `compact=true`, each row as an array in `fieldNames` order."),
+    ),
+)

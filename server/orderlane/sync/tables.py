@@ -95,7 +95,7 @@ class SyncedTable:
 
     @cached_property
     def field_names(self) -> list[str]:
-        return list(self.schema.model_fields)
+        return [to_camel(name) for name in self.schema.model_fields]
 
 
 def list_memo_filters(model: type[Memo | ExtraField]) -> list[RowFilter]:

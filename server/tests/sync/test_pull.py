@@ -7,6 +7,7 @@ from sqlalchemy import text, update
 from orderlane.customers.models import Customer
 from orderlane.documents.models import Document
 from orderlane.items.models import Item, PriceRule
+from orderlane.reference.models import Warehouse
 from orderlane.sync.reset import reset_sync
 from orderlane.sync.revisions import allocate_revision
 from orderlane.sync.schemas import PullResponse
@@ -35,6 +36,18 @@ async def test_the_page_of_every_table_matches_its_schema(session, create_device
 
     assert len(page["changes"]) == 25
     assert page == PullResponse.model_validate(page).model_dump(mode="json", by_alias=True)
+
+
+async def test_a_compact_page_has_its_rows_as_arrays(session, client, create_device):
+    await save_row(session, Warehouse, "000", name='Main "A"')
+    device = await create_device()
+
+    response = await client.get("/sync/pull", params={"compact": True}, headers=device.headers)
+
+    page = response.json()
+    assert page["changes"] == {}
+    assert page["fieldNames"]["warehouses"] == ["id", "name"]
+    assert page["compactChanges"]["warehouses"] == [["000", 'Main "A"']]
 
 
 async def test_a_decimal_arrives_as_an_exact_string(session, create_device):

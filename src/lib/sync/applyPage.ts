@@ -8,7 +8,7 @@ import { applySubmissions } from './applySubmission';
 import { deleteRows, upsertRows } from './bulkWrite';
 import type { RecordResult, SyncScope } from './report';
 import { finishReset, markRowsFresh, startReset } from './resets';
-import { selectStagedRows, type StagedPage } from './stagedPage';
+import { getStagedRows, type StagedPage } from './stagedPage';
 import { STORED_TABLE_NAMES, type StoredTableName, SYNCED_TABLES } from './tables';
 
 async function applyTableChanges(
@@ -18,8 +18,9 @@ async function applyTableChanges(
 ): Promise<void> {
   if (page.startedResets.includes(tableName)) await startReset(database, tableName);
   if (page.rowCounts[tableName]) {
-    await upsertRows(database, SYNCED_TABLES[tableName], selectStagedRows(tableName));
-    await markRowsFresh(database, tableName);
+    const rows = getStagedRows(page, tableName);
+    await upsertRows(database, SYNCED_TABLES[tableName], rows);
+    await markRowsFresh(database, tableName, rows);
   }
   const deletedIds = [
     ...(page.deletions.find(({ table }) => table === tableName)?.ids ?? []),

@@ -2,6 +2,7 @@ import { getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/database';
 
+import type { StagedRows } from './stagedPage';
 import type { SyncedTable } from './tables';
 
 /** Binds any number of ids as one parameter, for the right side of `IN`. */
@@ -9,8 +10,12 @@ function selectIds(ids: string[]): SQL {
   return sql`(SELECT value FROM json_each(${JSON.stringify(ids)}))`;
 }
 
-/** Upserts `rows`, a subquery of JSONB objects whose keys are the column names of `table`. */
-export async function upsertRows(database: Database, table: SyncedTable, rows: SQL): Promise<void> {
+/** The field names of `rows` are the column names of `table`. */
+export async function upsertRows(
+  database: Database,
+  table: SyncedTable,
+  rows: StagedRows,
+): Promise<void> {
   const names = Object.values(getTableColumns(table)).map((column) => column.name);
   const joinColumns = (buildSql: (name: string) => string, columnNames = names) =>
     sql.raw(columnNames.map(buildSql).join(', '));
@@ -19,7 +24,7 @@ export async function upsertRows(database: Database, table: SyncedTable, rows: S
   // Without `WHERE true`, SQLite reads ON CONFLICT as a join condition.
   await database.run(sql`
     INSERT OR FAIL INTO ${table} (${joinColumns((name) => `"${name}"`)})
-    SELECT ${joinColumns((name) => `value ->> '$.${name}'`)} FROM ${rows} WHERE true
+    SELECT ${joinColumns(rows.selectField)} FROM ${rows.source} WHERE true
     ON CONFLICT (id) DO UPDATE SET ${joinColumns((name) => `"${name}" = excluded."${name}"`, valueNames)}
   `);
 }

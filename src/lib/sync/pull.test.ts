@@ -4,7 +4,7 @@ import { createSyncFixture, loadStates, queueOrders } from '@dev/testing/sync';
 
 import { loadCompany } from '@/lib/db/company';
 import type { Database } from '@/lib/db/database';
-import { customers, items, users } from '@/lib/db/schema';
+import { customers, items, users, warehouses } from '@/lib/db/schema';
 import { findTransaction } from '@/lib/db/transactions';
 
 import { loadCursor } from './pull';
@@ -31,6 +31,15 @@ test('text, decimals, booleans, nulls and lists are stored as they were sent', a
 
   expect(await database.select().from(items)).toEqual([item]);
   expect(await database.select().from(users)).toEqual([buildUser()]);
+});
+
+test('fields are matched by name, whatever their order or number on the server', async () => {
+  const warehouse = { region: 'West', name: 'Main', id: '000' };
+  const { database, syncAll } = await createSyncFixture([{ changes: { warehouses: [warehouse] } }]);
+
+  await syncAll();
+
+  expect(await database.select().from(warehouses)).toEqual([{ id: '000', name: 'Main' }]);
 });
 
 test('a later page updates and deletes rows', async () => {

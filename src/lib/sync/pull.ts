@@ -20,7 +20,7 @@ async function downloadPage(
 ): Promise<string> {
   const { data } = await pullChanges({
     client,
-    query: { since, scope },
+    query: { since, scope, compact: true },
     responseType: 'text',
     timeout: PAGE_TIMEOUT_MS,
   });

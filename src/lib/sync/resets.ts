@@ -3,7 +3,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '@/lib/db/database';
 import { staleRows } from '@/lib/db/schema';
 
-import { selectStagedRows } from './stagedPage';
+import type { StagedRows } from './stagedPage';
 import { type StoredTableName, SYNCED_TABLES } from './tables';
 
 /** Marks every row of a table stale. The rows stay readable until the reset finishes. */
@@ -15,11 +15,15 @@ export async function startReset(database: Database, tableName: StoredTableName)
   );
 }
 
-/** Removes the staged page's rows from the stale ones. */
-export async function markRowsFresh(database: Database, tableName: StoredTableName): Promise<void> {
+/** Removes `rows` from the stale ones. */
+export async function markRowsFresh(
+  database: Database,
+  tableName: StoredTableName,
+  rows: StagedRows,
+): Promise<void> {
   const isInTable = eq(staleRows.tableName, tableName);
   if (!(await database.select().from(staleRows).where(isInTable).limit(1).get())) return;
-  const ids = sql`(SELECT value ->> '$.id' FROM ${selectStagedRows(tableName)})`;
+  const ids = sql`(SELECT ${sql.raw(rows.selectField('id'))} FROM ${rows.source})`;
   await database.delete(staleRows).where(and(isInTable, inArray(staleRows.id, ids)));
 }
 

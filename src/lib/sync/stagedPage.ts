@@ -6,22 +6,37 @@ import type { Database } from '@/lib/db/database';
 
 import type { StoredTableName } from './tables';
 
-/** What JavaScript needs of a page. The other rows stay in SQLite, which parses them once. */
+/** What JavaScript needs of a page. The other rows stay in SQLite, which parses them. */
 export interface StagedPage
-  extends Omit<PullResponse, 'changes'>, Required<Pick<PulledChanges, 'users' | 'submissions'>> {
+  extends
+    Omit<PullResponse, 'changes' | 'compactChanges'>,
+    Required<Pick<PulledChanges, 'users' | 'submissions'>> {
   rowCounts: Partial<Record<StoredTableName, number>>;
 }
 
+/** One table's part of the staged page. */
+export interface StagedRows {
+  /** A subquery with one row for each staged row. */
+  source: SQL;
+  /** Returns the expression for a field of a row of `source`; NULL when the server lacks it. */
+  selectField(fieldName: string): string;
+}
+
 const SUMMARY = sql`json_set(
-  jsonb_remove(body, '$.changes'),
-  '$.users', json(coalesce(body -> '$.changes.users', '[]')),
-  '$.submissions', json(coalesce(body -> '$.changes.submissions', '[]')),
+  jsonb_remove(body, '$.compactChanges'),
+  '$.users', json(coalesce(body -> '$.compactChanges.users', '[]')),
+  '$.submissions', json(coalesce(body -> '$.compactChanges.submissions', '[]')),
   '$.rowCounts', (
-    SELECT json_group_object(key, json_array_length(body, fullkey)) FROM json_each(body, '$.changes')
+    SELECT json_group_object(key, json_array_length(body, '$.compactChanges.' || key))
+    FROM json_each(body, '$.fieldNames')
   )
 )`;
 
-/** Stores `responseText` in a temporary table, in place of the previous page. */
+function expandRows(rows: unknown[][], fieldNames: string[] = []): object[] {
+  return rows.map((row) => Object.fromEntries(fieldNames.map((name, index) => [name, row[index]])));
+}
+
+/** Stores `responseText`, a compact `PullResponse`, in a temporary table in place of the last. */
 export async function stagePage(database: Database, responseText: string): Promise<StagedPage> {
   await database.run(sql`CREATE TEMP TABLE IF NOT EXISTS staged_page (body blob)`);
   await database.run(sql`
@@ -32,14 +47,24 @@ export async function stagePage(database: Database, responseText: string): Promi
     sql`SELECT ${SUMMARY} FROM staged_page WHERE json_type(body, '$.cursor') = 'text'`,
   );
   if (!row) throw new AppError('server_unreachable', 'The response to /sync/pull has no cursor.');
-  return JSON.parse(row[0]);
+  const summary = JSON.parse(row[0]);
+  return {
+    ...summary,
+    users: expandRows(summary.users, summary.fieldNames.users),
+    submissions: expandRows(summary.submissions, summary.fieldNames.submissions),
+  };
 }
 
-/** Returns a subquery whose `value` column holds the staged rows of `tableName`, as JSONB. */
-export function selectStagedRows(tableName: StoredTableName): SQL {
-  // OFFSET keeps SQLite from inlining the subquery, which would parse a row for each column.
-  return sql`(
-    SELECT jsonb(value) AS value FROM staged_page, json_each(body, ${`$.changes.${tableName}`})
-    LIMIT -1 OFFSET 0
-  )`;
+export function getStagedRows(page: StagedPage, tableName: StoredTableName): StagedRows {
+  return {
+    // OFFSET keeps SQLite from inlining the subquery, which would parse a row for each field.
+    source: sql`(
+      SELECT jsonb(value) AS value
+      FROM staged_page, json_each(body, ${`$.compactChanges.${tableName}`}) LIMIT -1 OFFSET 0
+    )`,
+    selectField(fieldName) {
+      const index = page.fieldNames[tableName]?.indexOf(fieldName) ?? -1;
+      return index < 0 ? 'NULL' : `value ->> '$[${index}]'`;
+    },
+  };
 }
