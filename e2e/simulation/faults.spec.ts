@@ -19,4 +19,5 @@ test('no transaction is lost, doubled or mispriced under random faults', async (
 
   expect(result.violations).toEqual([]);
   expect(result.outcomeCounts.synced).toBeGreaterThan(30);
+  expect(result.outcomeCounts['conversion synced']).toBeGreaterThan(0);
 });

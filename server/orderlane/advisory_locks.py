@@ -29,8 +29,13 @@ async def open_locked_session(
                 return
             async with AsyncSession(connection, expire_on_commit=False) as session:
                 yield session
-            await connection.execute(select(func.pg_advisory_unlock(lock_key)))
+            await connection.execute(select(func.pg_advisory_unlock_all()))
         except BaseException:
             # Closing the connection releases the lock, which must not return to the pool.
             await connection.invalidate()
             raise
+
+
+async def acquire_additional_lock(locked_session: AsyncSession, lock_name: str) -> None:
+    """Wait for the lock, which is held until the `open_locked_session` block ends."""
+    await locked_session.execute(select(func.pg_advisory_lock(build_lock_key(lock_name))))

@@ -52,6 +52,7 @@ class ErrorCode(StrEnum):
     INVOICES_UNAVAILABLE = "invoices_unavailable"
     QUOTE_NOT_FOUND = "quote_not_found"
     QUOTE_CHANGED = "quote_changed"
+    QUOTE_CONVERSION_PENDING = "quote_conversion_pending"
     OUTCOME_UNKNOWN = "outcome_unknown"
     SUBMISSION_CHANGED = "submission_changed"
     ERP_RECORD_NOT_FOUND = "erp_record_not_found"

@@ -6,7 +6,9 @@ import type { Device } from './Device';
 export interface LedgerEntry {
   device: Device;
   localId: string;
+  /** A conversion has the PO number of its quote. */
   po: string;
+  isConversion: boolean;
   /** Each content that was saved, the latest last. */
   versions: Draft[];
   isDeleted: boolean;
@@ -46,8 +48,10 @@ export class Ledger {
   recordSave(device: Device, draft: Draft): void {
     const { localId, po } = draft;
     if (!this.transactions.has(localId)) {
-      const entry = { device, localId, po, versions: [], isDeleted: false, cardAmount: null };
-      this.transactions.set(localId, entry);
+      this.transactions.set(localId, {
+        ...{ device, localId, po, isConversion: draft.quoteNumber !== null },
+        ...{ versions: [], isDeleted: false, cardAmount: null },
+      });
     }
     this.getEntry(localId).versions.push(draft);
   }

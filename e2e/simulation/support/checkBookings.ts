@@ -9,6 +9,7 @@ import { pendingCustomers, type TransactionRecord } from '@/lib/db/schema';
 import { findTransaction } from '@/lib/db/transactions';
 
 import type { SageControl } from '../../support/SageControl';
+import { attributeDocuments } from './attributeDocuments';
 import { type ErpDocument, formatLine, groupRows, loadErpDocuments } from './erpDocuments';
 import type { CustomerEntry, Ledger, LedgerEntry } from './Ledger';
 
@@ -108,10 +109,18 @@ export async function checkBookings(ledger: Ledger, sage: SageControl) {
   const approvals = await sage.findRows('CardAuthorization', { ApprovalIndicator: 'A' });
   const charges = groupRows(approvals, (row) => row.Amount);
   const verdicts = new Map<string, Verdict>();
-  for (const entry of ledger.transactions.values()) {
-    const chargeCount = entry.cardAmount ? (charges.get(entry.cardAmount)?.length ?? 0) : 0;
-    const verdict = await checkTransaction(entry, documents.get(entry.po) ?? [], chargeCount);
-    verdicts.set(`${entry.po} (${entry.localId})`, verdict);
+  const countCharges = ({ cardAmount }: LedgerEntry) =>
+    cardAmount ? (charges.get(cardAmount)?.length ?? 0) : 0;
+  for (const [po, entries] of groupRows([...ledger.transactions.values()], (entry) => entry.po)) {
+    const shares = await attributeDocuments(entries, documents.get(po) ?? [], countCharges);
+    for (const { entry, documents: ownDocuments, label } of shares) {
+      const { outcome, violation } = await checkTransaction(
+        entry,
+        ownDocuments,
+        countCharges(entry),
+      );
+      verdicts.set(`${po} (${entry.localId})`, { outcome: label + outcome, violation });
+    }
   }
   for (const entry of ledger.customers.values()) {
     verdicts.set(entry.name, await checkCustomer(entry, sage));

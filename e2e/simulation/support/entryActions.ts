@@ -16,6 +16,7 @@ import { saveTransaction } from '@/lib/db/transactions';
 import type { Device } from './Device';
 import { buildDraft, estimateDraftTotals, submitDraft } from './drafts';
 import type { Ledger } from './Ledger';
+import { drawQuoteConversion } from './quoteConversions';
 import type { Random } from './Random';
 
 export interface Actor {
@@ -28,6 +29,7 @@ export interface Actor {
 export const VOLATILE_ITEM_CODES = ['COF-ESP-5', 'MLK-OAT-12', 'SYR-VAN'];
 export const VALID_POSTAL_CODE = '97201';
 const REJECTED_POSTAL_CODE = '00000';
+const QUOTE_CONVERSION_PERCENT = 12;
 const QUANTITIES = ['1', '2', '3', '2.5', '6', '12', '25', '48'];
 const PIXEL_PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -122,11 +124,12 @@ async function chargeCard({ device, random, ledger }: Actor, draft: Draft): Prom
 /** Enters and saves a transaction of any type, some with a payment or a signature. */
 export async function enterTransaction(actor: Actor): Promise<void> {
   const { device, random, ledger } = actor;
-  const draft = await drawDraft(actor);
+  const isConversion = random.drawBoolean(QUOTE_CONVERSION_PERCENT);
+  const draft = (isConversion && (await drawQuoteConversion(actor))) || (await drawDraft(actor));
   if (draft.lines.length === 0) return;
   const isPayable =
     ['order', 'invoice'].includes(draft.type) && device.user.permissions.includes('create_payment');
-  if (isPayable && random.drawBoolean(20)) {
+  if (isPayable && random.drawBoolean(draft.quoteNumber ? 50 : 20)) {
     const method = random.drawElement(['cash', 'check'] as const);
     draft.payment = { method, amount: '1.25', checkNumber: method === 'check' ? '4417' : '' };
   }

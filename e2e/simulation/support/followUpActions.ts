@@ -24,6 +24,7 @@ type FollowUp = (actor: Actor, record: TransactionRecord) => Promise<unknown>;
 /** A user looks at the top of the Transactions list. */
 const VISIBLE_RECORD_COUNT = 20;
 const DELETION_CONFIRMED_PERCENT = 40;
+const PRICES_ACCEPTED_PERCENT = 80;
 
 const editRecord: FollowUp = async ({ device, random, ledger }, { localId }) => {
   const { database } = device;
@@ -32,7 +33,9 @@ const editRecord: FollowUp = async ({ device, random, ledger }, { localId }) => 
   const stored = draftSchema.parse(record);
   const lines = stored.lines.map((line) => ({ ...line, qty: `${random.drawInteger(1, 60)}` }));
   const saleItems = await loadDraftItems(database, stored, lines);
-  const draft = applyDraftChanges(stored, { lines: repriceLines(lines, saleItems) });
+  // The editor locks the lines of a conversion.
+  const changes = stored.quoteNumber ? {} : { lines: repriceLines(lines, saleItems) };
+  const draft = applyDraftChanges(stored, changes);
   if (await submitDraft(database, draft)) ledger.recordSave(device, draft);
 };
 
@@ -78,6 +81,21 @@ export async function followUpTransaction(actor: Actor): Promise<void> {
     if (action === 'delete' && !random.drawBoolean(DELETION_CONFIRMED_PERCENT)) continue;
     await FOLLOW_UPS[action](actor, record);
     ledger.countEvent(action);
+  }
+}
+
+/** Accepts the ERP's prices on most records that it refused for a changed price. */
+export async function followUpPriceChanges(actor: Actor): Promise<void> {
+  const { device, random, ledger } = actor;
+  const records = await device.database
+    .select()
+    .from(transactions)
+    .where(eq(transactions.errorCode, 'price_changed'));
+  for (const record of records) {
+    if (!listActions(record).includes('acceptPrices')) continue;
+    if (!random.drawBoolean(PRICES_ACCEPTED_PERCENT)) continue;
+    await acceptPrices(actor, record);
+    ledger.countEvent('acceptPrices');
   }
 }
 

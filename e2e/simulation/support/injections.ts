@@ -9,6 +9,7 @@ type Injection = (environment: Environment) => Promise<unknown>;
 const CREATE_OPERATIONS = [
   'CreateSalesOrder',
   'CreateSalesOrder',
+  'UpdateSalesOrder',
   'SO_InvoiceHeaderSPECIAL',
   'CreateCustomer',
   'PreAuthorizeCreditCard',

@@ -74,7 +74,8 @@ export async function resolvePayments({ deployment, office, ledger }: Environmen
 export async function expireAttempts({ deployment }: Environment): Promise<void> {
   await deployment.queryRows(`
     UPDATE submissions SET attempted_at = now() - interval '1 hour', retry_at = now()
-    WHERE state = 'queued' AND error_code = 'outcome_unknown' RETURNING id`);
+    WHERE state = 'queued' AND error_code = 'outcome_unknown' AND attempted_at IS NOT NULL
+    RETURNING id`);
   await deployment.queryRows(`
     UPDATE card_payments SET created_at = now() - interval '1 hour'
     WHERE status = 'pending' AND created_at < now() - interval '20 seconds' RETURNING id`);

@@ -5,7 +5,7 @@ import { httpAdapter } from './Device';
 import { drainQueues, listUnansweredRecords } from './drainQueues';
 import { type Actor, enterTransaction } from './entryActions';
 import { createFaultyNetwork } from './faultyNetwork';
-import { followUpCustomers, followUpTransaction } from './followUpActions';
+import { followUpCustomers, followUpPriceChanges, followUpTransaction } from './followUpActions';
 import { ERP_EDITS, FAULTS } from './injections';
 import { Ledger } from './Ledger';
 import { Office } from './Office';
@@ -43,6 +43,7 @@ async function runUserSession(actor: Actor, transactionCount: number): Promise<v
     if (random.drawBoolean(30)) await followUpTransaction(actor);
   }
   await followUpCustomers(actor);
+  await followUpPriceChanges(actor);
   if (random.drawBoolean(KILL_PERCENT)) {
     device.statementCountUntilKill = random.drawInteger(0, 40 + 4 * transactionCount);
   }
@@ -129,6 +130,8 @@ export async function runSimulation(deployment: Deployment, options: SimulationO
   const devices = actors.map((actor) => actor.device);
   for (const device of devices) device.network = httpAdapter;
   await Promise.all(lateRequests);
+  await drainQueues(environment, devices);
+  for (const actor of actors) await followUpPriceChanges(actor);
   await drainQueues(environment, devices);
   await office.runFullScan();
   for (const worker of deployment.workers) await worker.kill();

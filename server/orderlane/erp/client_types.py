@@ -33,6 +33,7 @@ class OrderSummary:
 
     lines: list[PricedLine]
     total: Decimal
+    has_payment: bool
 
 
 @dataclass(frozen=True)

@@ -14,6 +14,8 @@ from orderlane.transactions.models import Submission
 
 # A submission of this age can come from a backup that was taken before it was booked.
 KEY_SEARCH_AGE = timedelta(minutes=1)
+# The ERP can still commit a call for this long after the call has timed out.
+LATE_COMMIT_PERIOD = timedelta(minutes=5)
 
 
 def get_record_kind(submission: Submission) -> RecordKind:

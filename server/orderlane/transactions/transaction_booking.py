@@ -1,6 +1,6 @@
 """Creates a pushed order, quote, invoice or credit memo in the ERP, exactly once."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from functools import partial
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,6 +18,7 @@ from orderlane.payments.attachment import (
 )
 from orderlane.transactions.approval import approve_transaction
 from orderlane.transactions.attempts import (
+    LATE_COMMIT_PERIOD,
     begin_attempt,
     create_under_number,
     end_attempt,
@@ -29,8 +30,6 @@ from orderlane.transactions.models import Submission
 from orderlane.transactions.reservations import reserve_order_number
 from orderlane.transactions.schemas import PushedTransaction
 from orderlane.users.models import User
-
-INVOICE_SEARCH_PERIOD = timedelta(minutes=5)
 
 
 async def book_transaction(
@@ -89,7 +88,7 @@ async def create_invoice_once(
         if record := await erp.search_record(kind, submission.id):
             return record.number
         message = "The create call got no answer, and no invoice has the idempotency key."
-        if datetime.now(UTC) - submission.attempted_at < INVOICE_SEARCH_PERIOD:
+        if datetime.now(UTC) - submission.attempted_at < LATE_COMMIT_PERIOD:
             raise DependencyPendingError(ErrorCode.OUTCOME_UNKNOWN, message)
         raise OutcomeUnknownError(message)
     # An outage that is detected before the attempt needs no review.

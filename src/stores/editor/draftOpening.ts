@@ -1,10 +1,10 @@
-import Big from 'big.js';
 import { randomUUID } from 'expo-crypto';
 
 import { addCalendarDays, getToday } from '@/domain/dates';
-import { type Draft, type DraftLine, draftSchema, type TransactionType } from '@/domain/draft';
+import { type Draft, draftSchema, type TransactionType } from '@/domain/draft';
 import { MAX_LINE_COUNT } from '@/domain/draftLines';
 import type { DraftNotice } from '@/domain/draftNotices';
+import { buildQuoteConversion } from '@/domain/quoteConversion';
 import { buildReorder, type PastLine } from '@/domain/reorder';
 import type { SaleItems } from '@/domain/saleItem';
 import { listAllowedTypes } from '@/domain/transactionTypes';
@@ -91,33 +91,14 @@ export function openReorder(context: EditorContext, source: ReorderSource): Prom
   });
 }
 
-/** The ERP changes only the quote's type, PO and ship date, so its lines keep their prices. */
 export function openQuoteConversion(
   context: EditorContext,
   quote: DocumentRow,
 ): Promise<OpenResult> {
   return enqueueTask(async () => {
-    const { customerId, number, po, shipToCode, warehouse, salespersonCode, freight } = quote;
-    const draft = await createDraft(context, { customerId, type: 'order' });
+    const draft = await createDraft(context, { customerId: quote.customerId, type: 'order' });
     const saleItems = await loadDraftItems(context.database, draft, quote.lines);
-    const lines = quote.lines
-      .filter((line) => Big(line.qty).gt(0))
-      .map(({ itemCode, description, unit, qty, unitPrice, warehouse }): DraftLine => ({
-        id: randomUUID(),
-        itemCode,
-        description,
-        unit,
-        qty,
-        unitPrice,
-        warehouse,
-        itemType: saleItems.get(itemCode)?.type ?? 'regular',
-        taxClass: saleItems.get(itemCode)?.taxClass ?? '',
-        isPriceOverridden: false,
-        discountable: false,
-        dropShip: false,
-      }));
-    const header = { quoteNumber: number, po, shipToCode, warehouse, salespersonCode, freight };
-    return replaceDraft(context, { ...draft, ...header, lines });
+    return replaceDraft(context, buildQuoteConversion(quote, saleItems, draft, randomUUID));
   });
 }
 

@@ -78,7 +78,10 @@ def parse_order_summary(order: Element) -> OrderSummary:
         for line in parse_lines(order)
         if (qty := line.get_decimal("QuantityOrdered")) > 0
     ]
-    return OrderSummary(lines, parse_totals(parse_record(order)).total)
+    header = parse_record(order)
+    has_card_payment = order.find("{*}Payments/{*}SalesOrderPayment") is not None
+    has_payment = has_card_payment or header.get_decimal("DepositAmt") > 0
+    return OrderSummary(lines, parse_totals(header).total, has_payment)
 
 
 def parse_preview(order: Element, content: TransactionContent) -> Recalculation:

@@ -20,6 +20,9 @@ function useReason(submission: AdminSubmission): string {
   const { formatMoney, formatPrice } = useFormatters();
   const { state, errorCode, errorParams, reservedNumber, priceChanges } = submission;
   const { exposure, creditLimit } = errorParams;
+  if (state === 'review' && errorParams.quoteNumber) {
+    return t('admin.submissions.reasons.reviewPayment', { number: errorParams.quoteNumber });
+  }
   if (state === 'review') {
     return reservedNumber
       ? t('admin.submissions.reasons.reviewNumber', { number: reservedNumber })
