@@ -194,3 +194,33 @@ async def test_a_second_refresh_does_not_start_while_one_runs(sage, engine, mirr
         await mirror.scan()
 
     assert sage.operation_counts == {}
+
+
+async def test_a_refresh_that_becomes_due_runs_during_the_full_scan(
+    company, config, mirror, run_after_first_page
+):
+    await mirror.scan()
+
+    async def create_order_and_end_interval():
+        add_order(company)
+        config.refresh_interval_seconds = 0
+
+    # The scan reads stock after orders.
+    run_after_first_page("IM_ItemWarehouse", create_order_and_end_interval)
+    await mirror.scan()
+
+    assert await mirror.list_values(Document.number) == ["0000001"]
+
+
+async def test_refreshes_during_a_full_scan_leave_it_only_the_real_deletions(
+    company, config, mirror
+):
+    for code in "AB":
+        add_item(company, code, DateUpdated="2020-01-01")
+    await mirror.scan()
+    company.delete_rows("CI_Item", ItemCode="A")
+    config.refresh_interval_seconds = 0
+
+    await mirror.scan()
+
+    assert await mirror.list_values(Item.id) == ["B"]

@@ -3,22 +3,18 @@
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from dataclasses import replace
 from datetime import UTC, date, datetime, timedelta
 
-from sqlalchemy import case, func, select, text
+from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from orderlane.advisory_locks import open_locked_session
 from orderlane.config import Settings
-from orderlane.customers.models import CustomerBalance
-from orderlane.documents.models import Document
-from orderlane.documents.schemas import INVOICE_KINDS
 from orderlane.erp.connection import ErpConfig, find_erp_config
-from orderlane.erp.datasets import Dataset, MirrorWarning, ReadRequest
+from orderlane.erp.datasets import MirrorWarning
 from orderlane.erp.errors import ErpCredentialsRequiredError, ErpUnavailableError
-from orderlane.erp.mirror.datasets import refresh_dataset
+from orderlane.erp.mirror.passes import refresh_updated_rows, scan_all_rows
 from orderlane.erp.mirror.status import (
     is_full_scan_due,
     is_price_scan_due,
@@ -27,7 +23,7 @@ from orderlane.erp.mirror.status import (
     record_failure,
     record_success,
 )
-from orderlane.erp.mirror.targets import INCREMENTAL_DATASETS
+from orderlane.erp.models import MirrorStatus
 from orderlane.erp.reader import open_erp_reader
 from orderlane.error_codes import ErrorCode
 
@@ -48,47 +44,25 @@ async def open_refresh_session(engine: AsyncEngine) -> AsyncIterator[AsyncSessio
             await session.commit()
 
 
-async def build_read_request(
-    session: AsyncSession, today: date, updated_since: date | None
-) -> ReadRequest:
-    invoices = await session.execute(
-        select(Document.number, func.sum(case((Document.status == "open", Document.balance))))
-        .where(
-            Document.kind.in_(INVOICE_KINDS),
-            Document.status != "paid",
-            ~Document.is_deleted,
-        )
-        .group_by(Document.number)
-    )
-    customers = await session.execute(
-        select(CustomerBalance.id, CustomerBalance.balance).where(
-            CustomerBalance.balance != 0, ~CustomerBalance.is_deleted
-        )
-    )
-    return ReadRequest(today, updated_since, dict(invoices.all()), dict(customers.all()))
-
-
 async def refresh_datasets(
-    session: AsyncSession, config: ErpConfig, today: date, updated_since: date | None
+    session: AsyncSession, config: ErpConfig, status: MirrorStatus, today: date, is_full_scan: bool
 ) -> list[MirrorWarning]:
-    request = await build_read_request(session, today, updated_since)
-    requests = dict.fromkeys(INCREMENTAL_DATASETS if updated_since else Dataset, request)
-    if is_price_scan_due(await load_mirror_status(session)):
-        requests[Dataset.CATALOG] = replace(request, updated_since=None)
-    warnings = []
+    refreshed_at = status.last_refresh_at
+    updated_since = refreshed_at.astimezone().date() - UPDATE_OVERLAP if refreshed_at else None
     async with open_erp_reader(config) as reader:
-        for dataset, dataset_request in requests.items():
-            warnings += await refresh_dataset(session, reader, dataset, dataset_request)
-    return warnings
+        if is_full_scan or updated_since is None:
+            return await scan_all_rows(session, reader, config, today, updated_since)
+        return await refresh_updated_rows(
+            session, reader, today, updated_since, reads_whole_catalog=is_price_scan_due(status)
+        )
 
 
 async def run_refresh(session: AsyncSession, config: ErpConfig, now: datetime) -> None:
     status = await load_mirror_status(session)
-    updated_since = None
-    if status.last_refresh_at and not is_full_scan_due(status, config, now):
-        updated_since = status.last_refresh_at.astimezone().date() - UPDATE_OVERLAP
+    is_full_scan = is_full_scan_due(status, config, now)
+    today = now.astimezone().date()
     try:
-        warnings = await refresh_datasets(session, config, now.astimezone().date(), updated_since)
+        warnings = await refresh_datasets(session, config, status, today, is_full_scan)
     except ErpUnavailableError as error:
         logger.warning("The mirror refresh failed: %s", error)
         await session.rollback()
@@ -98,7 +72,7 @@ async def run_refresh(session: AsyncSession, config: ErpConfig, now: datetime) -
         await session.rollback()
         await record_failure(session, ErrorCode.INTERNAL_ERROR, type(error).__name__)
     else:
-        await record_success(session, status, now, warnings, is_full_scan=updated_since is None)
+        await record_success(session, status, now, warnings, is_full_scan)
     await session.commit()
 
 
