@@ -1,7 +1,7 @@
 import { renderApp } from '@dev/testing/renderApp';
 import { pressButtons } from '@dev/testing/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 
 import { requestConfirmation } from '@/stores/confirmation';
 import { useSettings } from '@/stores/settings';
@@ -11,6 +11,7 @@ const LOCK_TITLE = 'Orderlane is locked';
 let appStateListeners: Set<(state: AppStateStatus) => void>;
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   appStateListeners = new Set();
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
@@ -31,13 +32,16 @@ async function launchUnlockedApp() {
   authenticateOwner.mockResolvedValue('refused');
 }
 
+function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  return act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+}
+
 async function returnFromBackground(elapsedMs: number) {
-  const notifyListeners = (state: AppStateStatus) =>
-    act(async () => [...appStateListeners].forEach((listener) => listener(state)));
   const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
-  await notifyListeners('background');
+  await setAppState('background');
   clock.mockReturnValue(elapsedMs);
-  await notifyListeners('active');
+  await setAppState('active');
   clock.mockRestore();
 }
 
@@ -117,4 +121,32 @@ test('a dialog that opens while the app is locked waits for the unlock', async (
   await pressButtons('Unlock');
 
   expect(await screen.findByText('Reminder')).toBeOnTheScreen();
+});
+
+describe('the app switcher', () => {
+  const hasCover = () => screen.queryByTestId('appSwitcherCover') !== null;
+
+  test('shows a cover in place of the data, on iOS', async () => {
+    await launchUnlockedApp();
+
+    await setAppState('inactive');
+
+    expect(hasCover()).toBe(Platform.OS === 'ios');
+  });
+
+  test('leaves no cover after a return to the app', async () => {
+    await launchUnlockedApp();
+
+    await returnFromBackground(1000);
+
+    expect(hasCover()).toBe(false);
+  });
+
+  test('shows no cover with the lock off', async () => {
+    await launchApp(false, 'confirmed');
+
+    await setAppState('inactive');
+
+    expect(hasCover()).toBe(false);
+  });
 });

@@ -1,10 +1,11 @@
 import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { useIsAppLocked } from '@/stores/appLock';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
+import { AppSwitcherCover } from './AppSwitcherCover';
 import { LockScreen } from './LockScreen';
 
 /** A call, the map or the camera's permission dialog takes the app away for less than this. */
@@ -36,5 +37,11 @@ export function AppLockGuard({ children }: { children: ReactNode }) {
     return () => subscription.remove();
   }, [isEnabled, isLocked]);
 
-  return isLocked ? <LockScreen onUnlock={unlockApp} /> : children;
+  if (isLocked) return <LockScreen onUnlock={unlockApp} />;
+  return (
+    <>
+      {children}
+      {isEnabled && Platform.OS === 'ios' && <AppSwitcherCover />}
+    </>
+  );
 }
