@@ -92,6 +92,7 @@ export const radii = { tile: 12, control: 14, card: 20, hero: 22, sheet: 28, pil
 export const sizes = {
   touchTarget: 44,
   control: 52,
+  tabBar: 58,
   contentWidth: 720,
   sheetWidth: 560,
   listPaneWidth: 380,

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { createStyles } from '@/hooks/useTheme';
 
@@ -77,7 +77,7 @@ const useStyles = createStyles((colors) => ({
     borderRightColor: colors.border,
     borderRightWidth: 1,
   },
-  tab: { minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tab: { minHeight: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 3 },
   // Each tab grows from the width of its label, so that the longest label keeps a margin at 320 dp.
   barTab: { flexGrow: 1, paddingHorizontal: spacing.sm },
   railTab: { alignSelf: 'stretch' },

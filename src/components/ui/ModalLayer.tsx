@@ -1,7 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+
+import { registerLayer } from '@/stores/toastPlacement';
 
 import { Column } from './Stack';
 
@@ -28,6 +30,7 @@ function WindowLayer({ onRequestClose, children }: ModalLayerProps) {
 
 /** A transparent layer over the whole screen and any earlier layer, open while it is rendered. */
 export function ModalLayer({ onRequestClose, children }: ModalLayerProps) {
+  useEffect(() => registerLayer(), []);
   // The layer covers the tab bar, so its content must clear the bottom safe area itself.
   const content = (
     <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>

@@ -1,5 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type RefreshControlProps, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +17,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useKeyboardScroll } from '@/hooks/useKeyboardScroll';
 import { createStyles } from '@/hooks/useTheme';
+import { registerFooter } from '@/stores/toastPlacement';
 
 import { Column } from './Stack';
 
@@ -42,14 +52,27 @@ export function Screen({ header, footer, children }: ScreenProps) {
       <ContentInsetContext value={footer ? 0 : bottomInset}>
         <Column grows>{children}</Column>
       </ContentInsetContext>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
-          <Column gap="sm" style={styles.footerContent}>
-            {footer}
-          </Column>
-        </View>
-      ) : null}
+      {footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
     </KeyboardAvoidingView>
+  );
+}
+
+function Footer({ bottomInset, children }: { bottomInset: number; children: ReactNode }) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (isFocused) return registerFooter(height - bottomInset);
+  }, [isFocused, height, bottomInset]);
+  return (
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+    >
+      <Column gap="sm" style={styles.footerContent}>
+        {children}
+      </Column>
+    </View>
   );
 }
 
