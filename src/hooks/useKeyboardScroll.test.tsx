@@ -21,11 +21,11 @@ function showKeyboard(inputBounds: { top: number; bottom: number }, containsInpu
 }
 
 test('a field under the keyboard scrolls into view with room for its error', () => {
-  expect(showKeyboard({ top: 500, bottom: 550 })).toHaveBeenCalledWith({ y: 240 });
+  expect(showKeyboard({ top: 500, bottom: 550 })).toHaveBeenCalledWith({ y: 240, animated: true });
 });
 
 test('a field taller than the viewport scrolls only to its first line', () => {
-  expect(showKeyboard({ top: 200, bottom: 900 })).toHaveBeenCalledWith({ y: 150 });
+  expect(showKeyboard({ top: 200, bottom: 900 })).toHaveBeenCalledWith({ y: 150, animated: true });
 });
 
 test('a visible field does not scroll', () => {

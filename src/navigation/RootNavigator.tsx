@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CustomerRequestHost } from '@/components/CustomerRequestHost';
 import { useColors, useThemeName } from '@/hooks/useTheme';
@@ -47,9 +48,10 @@ export function RootNavigator() {
   const { background, surface, border, text, accent } = useColors();
   const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = { ...baseTheme.colors, background, card: surface, border, text, primary: accent };
+  const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={{ ...baseTheme, colors }} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         {/* Customers, contacts and documents */}

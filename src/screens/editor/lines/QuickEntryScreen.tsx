@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -67,6 +68,7 @@ const QuickEntryRow = memo(function QuickEntryRow({
 
 function QuickEntryList({ lines, type }: { lines: DraftLine[]; type: TransactionType }) {
   const list = useRef<FlashListRef<DraftLine>>(null);
+  const isMotionReduced = useReducedMotion();
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const registerInput = useCallback(
     (lineId: string, input: TextInput | null) => void inputs.set(lineId, input),
@@ -80,9 +82,9 @@ function QuickEntryList({ lines, type }: { lines: DraftLine[]; type: Transaction
       const nextLine = currentLines[index];
       if (!nextLine) return Keyboard.dismiss();
       inputs.get(nextLine.id)?.focus();
-      void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+      void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
     },
-    [inputs],
+    [inputs, isMotionReduced],
   );
   return (
     <CardList
