@@ -65,20 +65,30 @@ async def wait_for_refresh(sessions: SessionFactory) -> None:
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
-async def announce_start(sessions: SessionFactory, sage: SageStandIn, api_url: str) -> None:
+def describe_phone_setup(environment: Environment) -> str:
+    if environment.host == LOOPBACK_HOST:
+        return "A phone cannot reach this address. For a phone, run `npm run dev:lan` instead."
+    return (
+        "For a phone on this network: scan the QR code with Expo Go for SDK 57, and sign in with\n"
+        f"the server address IP:{environment.port}, where IP is the address in Expo's exp:// line."
+    )
+
+
+async def announce_start(
+    sessions: SessionFactory, sage: SageStandIn, environment: Environment
+) -> None:
     await wait_for_refresh(sessions)
     sage.is_ready = True
     lines = [
         "Orderlane is ready.",
-        f"  Server address     {api_url}",
+        f"  Server address     http://localhost:{environment.port}",
         f"  Sage 100 stand-in  {sage.url}",
         f"  Received mail      {sage.url}/control/mail",
         *(
             f"  {login.role + ' login':19}{login.user_name} / {login.password}"
             for login in load_logins()
         ),
-        "For a phone: run `npm run dev:lan`, scan Expo's QR code with Expo Go, and sign in with",
-        "the IP address that Expo prints and the server's port.",
+        describe_phone_setup(environment),
     ]
     print("\n".join(lines), flush=True)
 
@@ -100,7 +110,7 @@ async def serve(environment: Environment, settings: Settings, sage: SageStandIn)
     async with mail_sink, asyncio.TaskGroup() as group:
         tasks = [
             group.create_task(run_worker(settings)),
-            group.create_task(announce_start(sessions, sage, f"http://localhost:{config.port}")),
+            group.create_task(announce_start(sessions, sage, environment)),
         ]
         # Uvicorn raises the signal again after its shutdown, which would skip the cleanup below.
         for signal_number in [signal.SIGINT, signal.SIGTERM]:
