@@ -4,7 +4,6 @@ import { renderConnectedApp } from '@dev/testing/renderConnectedApp';
 import { loadStates, queueOrders, startTestApi } from '@dev/testing/sync';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
-import { toast } from 'sonner-native';
 
 import type { Database } from '@/lib/db/database';
 import { syncState } from '@/lib/db/schema';
@@ -21,10 +20,8 @@ function setAppState(state: AppStateStatus) {
 
 beforeEach(() => useSettings.setState({ sendAutomatically: true }));
 
-afterEach(() => act(async () => void toast.dismiss()));
-
-test('reconnecting sends the queue, with a toast for the ERP number and no chime', async () => {
-  const { services, setConnected } = await renderConnectedApp(await startTestApi(), {
+test('reconnecting sends the queue, with a toast for the ERP number', async () => {
+  const { setConnected } = await renderConnectedApp(await startTestApi(), {
     isConnected: false,
     seedDatabase,
   });
@@ -32,6 +29,13 @@ test('reconnecting sends the queue, with a toast for the ERP number and no chime
   await setConnected(true);
 
   expect(await screen.findByText('Order 0001184 was sent')).toBeOnTheScreen();
+});
+
+test('an automatic send plays no chime', async () => {
+  const { services } = await renderConnectedApp(await startTestApi(), { seedDatabase });
+
+  await screen.findByText('Order 0001184 was sent');
+
   expect(services.playChime).not.toHaveBeenCalled();
 });
 

@@ -22,5 +22,13 @@ test.each([
   jest.mocked(authenticateAsync).mockResolvedValue(result);
 
   expect(await authenticateOwner('Unlock')).toBe(expectedOutcome);
+});
+
+test('the prompt has its message, and keeps the passcode as a fallback', async () => {
+  jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.SECRET);
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+
+  await authenticateOwner('Unlock');
+
   expect(authenticateAsync).toHaveBeenLastCalledWith({ promptMessage: 'Unlock' });
 });

@@ -11,10 +11,12 @@ function renderPreview() {
   return { cameraProps, onCodeDetected };
 }
 
-test('passes the torch and the retail symbologies to expo-camera', () => {
-  const { cameraProps } = renderPreview();
-  expect(cameraProps.enableTorch).toBe(true);
-  expect(cameraProps.barcodeScannerSettings.barcodeTypes).toEqual(
+test('turns the torch on', () => {
+  expect(renderPreview().cameraProps.enableTorch).toBe(true);
+});
+
+test('scans the retail symbologies', () => {
+  expect(renderPreview().cameraProps.barcodeScannerSettings.barcodeTypes).toEqual(
     expect.arrayContaining(['upc_a', 'upc_e', 'ean8', 'ean13', 'itf14', 'code128']),
   );
 });
