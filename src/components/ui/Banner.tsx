@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { radii, sizes, spacing, type Tone, tones } from '@/constants/theme';
 import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -27,6 +28,22 @@ const ICONS: Record<Tone, IconName> = {
 export function Banner({ message, tone = 'accent', icon = ICONS[tone], action }: BannerProps) {
   const { foreground, background } = tones[tone];
   useErrorAnnouncement(tone === 'danger' ? message : null);
+  const hasLargeText = useHasLargeText();
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, !hasLargeText && styles.trailingAction]}
+    >
+      <Text
+        variant="label"
+        color={foreground}
+        align={hasLargeText ? undefined : 'right'}
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: useColors()[background] }]}>
       <Icon name={icon} color={foreground} />
@@ -39,14 +56,9 @@ export function Banner({ message, tone = 'accent', icon = ICONS[tone], action }:
         >
           {message}
         </Text>
+        {hasLargeText && actionButton}
       </Column>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" color={foreground} align="right" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!hasLargeText && actionButton}
     </Row>
   );
 }
@@ -54,11 +66,7 @@ export function Banner({ message, tone = 'accent', icon = ICONS[tone], action }:
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.control },
   message: { paddingVertical: spacing.md },
-  action: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    maxWidth: '40%',
-    justifyContent: 'center',
-  },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  trailingAction: { maxWidth: '40%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

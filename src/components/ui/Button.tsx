@@ -34,6 +34,9 @@ const PALETTES: Record<
   disabled: { content: 'textSecondary', fill: 'surfaceMuted' },
 };
 
+/** Half of a row fits a long word only up to this scale. */
+const SHARED_ROW_MAX_FONT_SCALE = 1.4;
+
 export function Button({
   label,
   onPress,
@@ -72,6 +75,7 @@ export function Button({
         variant={isCompact || variant === 'text' ? 'rowTitle' : 'button'}
         color={content}
         align="center"
+        maxFontSizeMultiplier={grows ? SHARED_ROW_MAX_FONT_SCALE : 2}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/constants/theme';
 import { useKeyboardScroll } from '@/hooks/useKeyboardScroll';
@@ -21,6 +22,8 @@ interface DialogProps {
 /** A centred dialog that stays above the keyboard. It is open while it is rendered. */
 export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const paddingVertical = Math.max(top, bottom, spacing.xl);
   const scrollRef = useRef<ScrollView>(null);
   useKeyboardScroll(() => scrollRef.current);
   if (useIsAppLocked()) return null;
@@ -30,7 +33,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.centered}
+          contentContainerStyle={[styles.centered, { paddingVertical }]}
         >
           <Column gap="lg" style={styles.dialog}>
             <Column gap="sm">

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { type ColorName, sizes, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
-import { AdaptiveRow, Row } from './Stack';
+import { AdaptiveRow, Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,20 +32,27 @@ export function FactRow({
   valueColor,
   onPress,
 }: AmountRowProps & { onPress?: () => void }) {
+  const hasLargeText = useHasLargeText();
+  const Container = hasLargeText ? Column : Row;
   const row = (
-    <Row accessible={!onPress} gap="lg" justify="space-between" style={styles.fact}>
-      <Text variant="caption" color="textSecondary" style={styles.label}>
+    <Container
+      accessible={!onPress}
+      gap={hasLargeText ? undefined : 'lg'}
+      justify="space-between"
+      style={styles.fact}
+    >
+      <Text variant="caption" color="textSecondary" style={!hasLargeText && styles.label}>
         {label}
       </Text>
       <Text
         variant="rowTitle"
         color={valueColor ?? (onPress ? 'accent' : 'text')}
-        align="right"
+        align={hasLargeText ? undefined : 'right'}
         style={styles.shrinking}
       >
         {value}
       </Text>
-    </Row>
+    </Container>
   );
   return onPress ? (
     <Touchable role="link" onPress={() => onPress()}>

@@ -66,13 +66,7 @@ export function Header({ title, subtitle, actions, hasBackButton = true, childre
           )}
         </Row>
         <Column grows>
-          <Text
-            role="heading"
-            variant="header"
-            align="center"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text role="heading" variant="header" align="center" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

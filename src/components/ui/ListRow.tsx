@@ -39,9 +39,9 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
-  // A narrow row drops its tile to keep the title and the value readable.
-  const isCrowded = useIsNarrow() && Boolean(value);
   const hasLargeText = useHasLargeText();
+  // A narrow row drops its tile to keep the title readable beside a value or a control.
+  const isCrowded = useIsNarrow() && Boolean(value || (hasLargeText && trailing));
   const Summary = hasLargeText ? Row : Column;
   const summary = Boolean(value || badge) && (
     <Summary

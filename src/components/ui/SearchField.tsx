@@ -30,7 +30,7 @@ export function SearchField({ trailing, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={200}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.4}
         placeholderTextColor={useColors().textSecondary}
         style={styles.input}
         {...inputProps}

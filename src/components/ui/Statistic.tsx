@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, radii } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useColors } from '@/hooks/useTheme';
 
 import { Column, Row } from './Stack';
@@ -39,8 +40,10 @@ export function Statistic({
   align,
   ...labelProps
 }: StatisticProps) {
+  // With large text, a statistic at the end of a row wraps to the start of the next line.
+  const hasLargeText = useHasLargeText();
   return (
-    <Column accessible align={align}>
+    <Column accessible align={hasLargeText ? undefined : align}>
       <LegendLabel {...labelProps} />
       <Text variant={variant} color={valueColor} isNumeric>
         {value}

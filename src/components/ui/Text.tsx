@@ -16,6 +16,7 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
   figure: 1.3,
   pageTitle: 1.4,
   heading: 1.6,
+  header: 1.4,
 };
 
 export function Text({

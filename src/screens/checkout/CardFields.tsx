@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { FieldPair } from '@/components/ui/FieldPair';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
 import type { CardForm } from './useCardForm';
@@ -29,27 +29,24 @@ export function CardFields({ control }: Pick<CardForm, 'control'>) {
         control={control}
         name="cardNumber"
         label={t('checkout.card.number')}
+        maxFontSizeMultiplier={1.4}
         {...CARD_DIGITS_INPUT}
       />
-      <Row gap="md" align="flex-start">
-        <Column grows>
-          <FormTextField
-            control={control}
-            name="expiry"
-            label={t('checkout.card.expiry')}
-            placeholder={t('checkout.card.expiryFormat')}
-            {...CARD_DIGITS_INPUT}
-          />
-        </Column>
-        <Column grows>
-          <FormTextField
-            control={control}
-            name="securityCode"
-            label={t('checkout.card.securityCode')}
-            {...CARD_DIGITS_INPUT}
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name="expiry"
+          label={t('checkout.card.expiry')}
+          placeholder={t('checkout.card.expiryFormat')}
+          {...CARD_DIGITS_INPUT}
+        />
+        <FormTextField
+          control={control}
+          name="securityCode"
+          label={t('checkout.card.securityCode')}
+          {...CARD_DIGITS_INPUT}
+        />
+      </FieldPair>
       <FormTextField
         control={control}
         name="cardholderName"

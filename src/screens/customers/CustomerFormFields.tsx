@@ -2,10 +2,10 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { FieldPair } from '@/components/ui/FieldPair';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
 import { SelectField } from '@/components/ui/SelectField';
-import { Column, Row } from '@/components/ui/Stack';
 import { useReferenceData } from '@/hooks/useCompany';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { type CustomerFields, listPriceLevels } from '@/lib/db/pendingCustomers';
@@ -54,14 +54,10 @@ export function AddressFields({ form }: FieldsProps) {
         <FormTextField {...buildProps('address1', 'address2')} />
         <FormTextField {...buildProps('address2', 'city')} />
         <FormTextField {...buildProps('city', 'addressState')} />
-        <Row gap="md" align="flex-start">
-          <Column grows>
-            <FormTextField {...buildProps('addressState', 'zip')} autoCapitalize="characters" />
-          </Column>
-          <Column grows>
-            <FormTextField {...buildProps('zip', 'country')} autoCapitalize="characters" />
-          </Column>
-        </Row>
+        <FieldPair>
+          <FormTextField {...buildProps('addressState', 'zip')} autoCapitalize="characters" />
+          <FormTextField {...buildProps('zip', 'country')} autoCapitalize="characters" />
+        </FieldPair>
         <FormTextField {...buildProps('country')} autoCapitalize="characters" />
       </Card>
     </Section>

@@ -14,7 +14,7 @@ export function DraftTotal({ draft }: { draft: Draft }) {
   const count = draft.lines.length;
   return (
     <Column accessible aria-live="polite">
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
         {joinDetails(t('common.lineCount', { count }), count > 0 && t('editor.estimate'))}
       </Text>
       <Text variant="heading" isNumeric numberOfLines={1} adjustsFontSizeToFit>

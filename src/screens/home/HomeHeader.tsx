@@ -35,7 +35,7 @@ export function HomeHeader({ now }: { now: Date }) {
       <Row gap="md">
         {!isTablet && <Logo />}
         <Column grows>
-          <Text role="heading" variant="header" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="header" numberOfLines={1}>
             {name || t('common.appName')}
           </Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>

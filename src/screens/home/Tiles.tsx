@@ -11,6 +11,7 @@ import { createStyles } from '@/hooks/useTheme';
 
 export const TILE_GAP = 10;
 const MIN_TILE_WIDTH = 104;
+const MIN_UTILITY_TILE_WIDTH = 139;
 
 export interface TileProps {
   label: string;
@@ -18,6 +19,9 @@ export interface TileProps {
   tone: Tone;
   onPress: () => void;
 }
+
+/** `Text` grows to twice its size at most, although iOS's scale goes beyond 3. */
+const useFontScale = () => Math.min(2, useWindowDimensions().fontScale);
 
 export function AreaTile({
   label,
@@ -27,7 +31,7 @@ export function AreaTile({
   columnCount,
 }: TileProps & { columnCount: number }) {
   const styles = useStyles();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
     <Touchable
       onPress={() => onPress()}
@@ -48,11 +52,12 @@ export function UtilityTile({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
+  const minWidth = MIN_UTILITY_TILE_WIDTH * useFontScale();
   return (
     <Touchable
       aria-label={badgeCount > 0 ? t('home.syncWithChanges', { count: badgeCount }) : label}
       onPress={() => onPress()}
-      style={[styles.tile, styles.utilityTile]}
+      style={[styles.tile, styles.utilityTile, { minWidth }]}
     >
       <IconTile icon={icon} tone="neutral" size={36} />
       <Text variant="label" style={styles.utilityLabel}>
@@ -84,7 +89,6 @@ const useStyles = createStyles((colors) => ({
   },
   utilityTile: {
     flexBasis: 0,
-    minWidth: 139,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: TILE_GAP,

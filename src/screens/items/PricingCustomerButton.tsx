@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
   },
   clearButton: {
     width: sizes.touchTarget,

@@ -11,10 +11,14 @@ import { spacing } from '@/constants/theme';
 import { usePermission } from '@/hooks/useAccount';
 import { useCompany, useReferenceData } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ItemDetails } from '@/lib/db/itemDetails';
 import { getReferenceName } from '@/lib/db/reference';
 
 const COLUMNS = ['onHand', 'onOrder', 'backOrdered'] as const;
+
+/** With large text the name takes a line of its own, above the quantities. */
+const useNameCellStyle = () => (useHasLargeText() ? styles.nameLine : styles.nameCell);
 
 function StockRow({
   row,
@@ -25,6 +29,7 @@ function StockRow({
 }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const nameCellStyle = useNameCellStyle();
   const warehouse = getReferenceName(useReferenceData().warehouses, row.warehouse);
   const isAvailable = Big(availableQty).gt(0);
   const availability = isAvailable
@@ -38,8 +43,8 @@ function StockRow({
     backOrdered: formatNumber(row.backOrdered),
   });
   return (
-    <Row accessible role="summary" aria-label={label} gap="xs" style={styles.row}>
-      <Column style={styles.nameCell}>
+    <Row wraps accessible role="summary" aria-label={label} gap="xs" style={styles.row}>
+      <Column style={nameCellStyle}>
         <Text variant="rowTitle">{warehouse}</Text>
         <Text variant="caption" color={isAvailable ? 'textSecondary' : 'warning'}>
           {availability}
@@ -65,6 +70,7 @@ export function StockTable({ details: { item, saleItem, stock } }: { details: It
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { erpRefreshedAt } = useCompany();
+  const nameCellStyle = useNameCellStyle();
   const canViewStock = usePermission('view_stock');
   if (!canViewStock || (item.type !== 'regular' && stock.length === 0)) return null;
   const title = erpRefreshedAt
@@ -76,8 +82,8 @@ export function StockTable({ details: { item, saleItem, stock } }: { details: It
         <Banner tone="neutral" message={t('items.stock.empty')} />
       ) : (
         <RowCard>
-          <Row aria-hidden gap="xs" align="flex-end" style={styles.row}>
-            <Text variant="caption" color="textSecondary" style={styles.nameCell}>
+          <Row wraps aria-hidden gap="xs" align="flex-end" style={styles.row}>
+            <Text variant="caption" color="textSecondary" style={nameCellStyle}>
               {t('items.stock.warehouse')}
             </Text>
             {COLUMNS.map((column) => (
@@ -109,5 +115,6 @@ export function StockTable({ details: { item, saleItem, stock } }: { details: It
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   nameCell: { flex: 3, minWidth: 96 },
+  nameLine: { width: '100%' },
   quantityCell: { flex: 2 },
 });
