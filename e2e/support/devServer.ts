@@ -20,6 +20,10 @@ export function createDatabaseName(): string {
   return `orderlane_e2e_${randomUUID().replaceAll('-', '')}`;
 }
 
+export function createDatabase(databaseName: string): void {
+  execFileSync('createdb', ['--maintenance-db', buildDatabaseUrl('postgres'), databaseName]);
+}
+
 export function dropDatabase(databaseName: string): void {
   execFileSync('dropdb', [
     '--force',

@@ -1,11 +1,17 @@
-import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
 import { expect } from '@playwright/test';
 
-import { buildDatabaseUrl, createDatabaseName, type DevServer, dropDatabase } from './devServer';
+import {
+  buildDatabaseUrl,
+  createDatabase,
+  createDatabaseName,
+  type DevServer,
+  dropDatabase,
+} from './devServer';
 import { test as base } from './fixtures';
 import { getServerPort } from './ports';
 
@@ -37,7 +43,7 @@ async function waitUntilServing(url: string): Promise<void> {
 async function startProductionServer(port: number, signatureDirectory: string): Promise<DevServer> {
   const databaseName = createDatabaseName();
   const databaseUrl = buildDatabaseUrl(databaseName);
-  execFileSync('createdb', ['--maintenance-db', buildDatabaseUrl('postgres'), databaseName]);
+  createDatabase(databaseName);
   const env = {
     ...process.env,
     DATABASE_URL: databaseUrl,

@@ -1,6 +1,7 @@
 import { requireDraft } from '@dev/testing/editor';
 import { buildDraft, buildLine, SIGNATURE } from '@dev/testing/factories';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 
 import type { Draft } from '@/domain/draft';
 
@@ -62,9 +63,8 @@ test('a failed autosave is reported', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full.'));
 
   updateDraft({ po: '7741' });
-  await new Promise(setImmediate);
 
-  expect(useDraftStore.getState().hasAutosaveFailed).toBe(true);
+  await waitFor(() => expect(useDraftStore.getState().hasAutosaveFailed).toBe(true));
 });
 
 test.each<Partial<Draft>>([

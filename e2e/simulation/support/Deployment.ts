@@ -5,7 +5,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { buildDatabaseUrl, createDatabaseName, dropDatabase } from '../../support/devServer';
+import {
+  buildDatabaseUrl,
+  createDatabase,
+  createDatabaseName,
+  dropDatabase,
+} from '../../support/devServer';
 import { SageControl } from '../../support/SageControl';
 import { PYTHON_PATH, ServerProcess } from './ServerProcess';
 import { waitUntil } from './waitUntil';
@@ -71,7 +76,7 @@ export class Deployment {
     callback: (deployment: Deployment) => Promise<Result>,
   ): Promise<Result> {
     const deployment = new Deployment(options);
-    await deployment.createDatabase();
+    createDatabase(deployment.databaseName);
     try {
       deployment.sageProcess.start();
       await deployment.runCommand(['migrate']);
@@ -121,7 +126,7 @@ export class Deployment {
 
   async restoreDatabase(dumpPath: string): Promise<void> {
     dropDatabase(this.databaseName);
-    await this.createDatabase();
+    createDatabase(this.databaseName);
     await runProgram('pg_restore', ['--dbname', this.databaseUrl, dumpPath]);
   }
 
@@ -130,10 +135,5 @@ export class Deployment {
     return [...this.apis, ...this.workers].flatMap(
       ({ errorOutput }) => errorOutput.match(/^Traceback.*\n(?:[ \t].*\n)+.*/gm) ?? [],
     );
-  }
-
-  private async createDatabase(): Promise<void> {
-    const maintenanceUrl = buildDatabaseUrl('postgres');
-    await runProgram('createdb', ['--maintenance-db', maintenanceUrl, this.databaseName]);
   }
 }

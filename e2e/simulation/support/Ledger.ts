@@ -49,8 +49,13 @@ export class Ledger {
     const { localId, po } = draft;
     if (!this.transactions.has(localId)) {
       this.transactions.set(localId, {
-        ...{ device, localId, po, isConversion: draft.quoteNumber !== null },
-        ...{ versions: [], isDeleted: false, cardAmount: null },
+        device,
+        localId,
+        po,
+        isConversion: draft.quoteNumber !== null,
+        versions: [],
+        isDeleted: false,
+        cardAmount: null,
       });
     }
     this.getEntry(localId).versions.push(draft);

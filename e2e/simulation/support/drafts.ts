@@ -23,8 +23,16 @@ export async function buildDraft(
   const { customerId, shipToCode, ...overrides } = options;
   const draft: Draft = {
     ...(await loadCustomerDefaults(database, user, customerId, shipToCode)),
-    ...{ localId: randomUUID(), type: 'order', orderDate: getToday(), shipDate: getToday() },
-    ...{ po: '', comment: '', freight: '0', quoteNumber: null, payment: null, signature: null },
+    localId: randomUUID(),
+    type: 'order',
+    orderDate: getToday(),
+    shipDate: getToday(),
+    po: '',
+    comment: '',
+    freight: '0',
+    quoteNumber: null,
+    payment: null,
+    signature: null,
     lines: [],
     ...overrides,
   };
@@ -45,7 +53,10 @@ export async function submitDraft(database: Database, draft: Draft): Promise<boo
   const totals = await estimateDraftTotals(database, draft);
   const isHeld = (await runCreditCheck(database, draft, totals.total))?.isApproved === false;
   return saveTransaction(database, {
-    ...{ draft, totals, isEstimate: true, language: 'en' },
+    draft,
+    totals,
+    isEstimate: true,
+    language: 'en',
     state: isHeld ? 'hold' : 'queued',
     errorCode: isHeld ? 'credit_limit_exceeded' : null,
   });

@@ -38,8 +38,17 @@ export async function enterCustomer({ device, random, ledger }: Actor): Promise<
   const localId = randomUUID();
   const name = `Smith & Sons <${ledger.allocateSerialNumber()}>`;
   await savePendingCustomer(device.database, localId, {
-    ...{ name, address1: '1 Main St', address2: '', city: 'Portland', addressState: 'OR' },
-    ...{ country: '', phone: '', email: '', taxSchedule: 'WA', termsCode: '30', priceLevel: '2' },
+    name,
+    address1: '1 Main St',
+    address2: '',
+    city: 'Portland',
+    addressState: 'OR',
+    country: '',
+    phone: '',
+    email: '',
+    taxSchedule: 'WA',
+    termsCode: '30',
+    priceLevel: '2',
     zip: random.drawBoolean(30) ? REJECTED_POSTAL_CODE : VALID_POSTAL_CODE,
     salespersonCode: device.user.salespersonCode,
   });
@@ -103,8 +112,11 @@ async function chargeCard({ device, random, ledger }: Actor, draft: Draft): Prom
   ledger.getEntry(draft.localId).cardAmount = amount;
   const card = {
     cardNumber: random.drawBoolean(85) ? '4111111111111111' : '4000000000000002',
-    ...{ expiryMonth: 12, expiryYear: 2099, securityCode: '123' },
-    ...{ cardholderName: '', postalCode: '' },
+    expiryMonth: 12,
+    expiryYear: 2099,
+    securityCode: '123',
+    cardholderName: '',
+    postalCode: '',
   };
   const submitPayment = () =>
     payByCard(device.account, {

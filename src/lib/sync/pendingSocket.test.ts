@@ -1,6 +1,6 @@
 import { subscribeToPendingCount } from './pendingSocket';
 
-function subscribe() {
+function createSubscription() {
   const sockets: WebSocket[] = [];
   const openWebSocket = jest.fn(() => {
     // Only the members that the subscription calls are needed.
@@ -16,11 +16,11 @@ function subscribe() {
     openWebSocket,
     onCount,
   });
-  function emit(handlerName: 'onopen' | 'onmessage' | 'onclose', event = {}) {
+  function emitEvent(handlerName: 'onopen' | 'onmessage' | 'onclose', event = {}) {
     const socket = sockets.at(-1);
     socket?.[handlerName]?.(event as never);
   }
-  return { sockets, openWebSocket, onCount, unsubscribe, emit };
+  return { sockets, openWebSocket, onCount, unsubscribe, emitEvent };
 }
 
 beforeEach(() => {
@@ -34,29 +34,29 @@ afterEach(() => {
 });
 
 test('the token travels in the first message, not in the address', () => {
-  const { sockets, openWebSocket, emit } = subscribe();
+  const { sockets, openWebSocket, emitEvent } = createSubscription();
 
-  emit('onopen');
+  emitEvent('onopen');
 
   expect(openWebSocket).toHaveBeenCalledWith('wss://sales.example/ws');
   expect(sockets[0]?.send).toHaveBeenCalledWith('{"token":"secret","cursor":"7"}');
 });
 
 test('only a pending message reports a count', () => {
-  const { onCount, emit } = subscribe();
+  const { onCount, emitEvent } = createSubscription();
 
   for (const data of ['<html>', '{"type":"other"}', '{"type":"pending","count":14}'])
-    emit('onmessage', { data });
+    emitEvent('onmessage', { data });
 
   expect(onCount.mock.calls).toEqual([[14]]);
 });
 
 test('the delay before reconnecting doubles', () => {
-  const { emit } = subscribe();
+  const { emitEvent } = createSubscription();
 
   const delays = [1, 2, 3].map(() => {
     const closedAt = Date.now();
-    emit('onclose', { code: 1006 });
+    emitEvent('onclose', { code: 1006 });
     jest.advanceTimersToNextTimer();
     return Date.now() - closedAt;
   });
@@ -65,7 +65,7 @@ test('the delay before reconnecting doubles', () => {
 });
 
 test('a silent connection is replaced', () => {
-  const { sockets } = subscribe();
+  const { sockets } = createSubscription();
 
   jest.advanceTimersByTime(76_000);
 
@@ -73,16 +73,16 @@ test('a silent connection is replaced', () => {
 });
 
 test('a revoked session does not reconnect', () => {
-  const { emit } = subscribe();
+  const { emitEvent } = createSubscription();
 
-  emit('onclose', { code: 4401 });
+  emitEvent('onclose', { code: 4401 });
 
   expect(jest.getTimerCount()).toBe(0);
 });
 
 test('unsubscribing cancels a waiting reconnection', () => {
-  const { emit, unsubscribe } = subscribe();
-  emit('onclose', { code: 1006 });
+  const { emitEvent, unsubscribe } = createSubscription();
+  emitEvent('onclose', { code: 1006 });
 
   unsubscribe();
 

@@ -1,8 +1,7 @@
 import logins from '@dev/logins.json';
 import { renderConnectedApp } from '@dev/testing/renderConnectedApp';
 import { loadStates, queueOrders, startTestApi } from '@dev/testing/sync';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { toast } from 'sonner-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 async function reconnectWithExpiredToken() {
   const { database, setConnected } = await renderConnectedApp(await startTestApi(), {
@@ -17,8 +16,6 @@ async function reconnectWithExpiredToken() {
   await setConnected(true);
   return { database, passwordField: await screen.findByLabelText('Password') };
 }
-
-afterEach(() => act(async () => void toast.dismiss()));
 
 test('field scenario 9: a 401 asks for the password and keeps the queue', async () => {
   const { database } = await reconnectWithExpiredToken();
