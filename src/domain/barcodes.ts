@@ -39,7 +39,9 @@ function listUpcECodes(upcA: string): string[] {
 
 /** Returns the 14-digit GTINs that `code` can stand for: eight digits are EAN-8 or UPC-E. */
 function parseGtins(code: string): string[] {
-  const digits = GS1_GTIN.exec(code)?.[1] ?? code;
+  // A label prints its digits in groups, and people type them so.
+  const joinedCode = code.replace(/[ -]/g, '');
+  const digits = GS1_GTIN.exec(joinedCode)?.[1] ?? joinedCode;
   const candidates = UPC_E.test(digits) ? [digits, expandUpcE(digits)] : [digits];
   return candidates.filter(isGtin).map((gtin) => gtin.padStart(14, '0'));
 }

@@ -1,11 +1,15 @@
+import { normalizeTypedText } from './typedText';
+
 export interface CardExpiry {
   expiryMonth: number;
   expiryYear: number;
 }
 
+const EXPIRY = /^(0?[1-9]|1[0-2])[\s/.-]*(?:20)?(\d{2})$/;
+
 /** Returns the digits of a number that passes the Luhn check, or null. */
 export function parseCardNumber(text: string): string | null {
-  const digits = text.replace(/[\s-]/g, '');
+  const digits = normalizeTypedText(text).replace(/[\s-]/g, '');
   if (!/^\d{12,19}$/.test(digits)) return null;
   const checksum = [...digits].reverse().reduce((sum, character, index) => {
     const value = Number(character) * (index % 2 === 1 ? 2 : 1);
@@ -16,7 +20,7 @@ export function parseCardNumber(text: string): string | null {
 
 /** Reads `0329`, `3/29` or `03-2029`. Returns null for other text and for a month before `today`. */
 export function parseCardExpiry(text: string, today: string): CardExpiry | null {
-  const [, month, year] = /^(0?[1-9]|1[0-2])[\s/.-]*(?:20)?(\d{2})$/.exec(text.trim()) ?? [];
+  const [, month, year] = EXPIRY.exec(normalizeTypedText(text).trim()) ?? [];
   if (!month || !year || `20${year}-${month.padStart(2, '0')}` < today.slice(0, 7)) return null;
   return { expiryMonth: Number(month), expiryYear: Number(`20${year}`) };
 }

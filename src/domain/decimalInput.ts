@@ -1,5 +1,7 @@
 import Big from 'big.js';
 
+import { normalizeTypedText } from './typedText';
+
 export type DecimalInputError =
   'empty' | 'invalid' | 'ambiguous' | 'zero' | 'tooLarge' | 'tooPrecise';
 export type DecimalInput =
@@ -19,7 +21,9 @@ export const AMOUNT_LIMITS: DecimalLimits = {
   allowsZero: true,
 };
 
-const IGNORED_CHARACTERS = /[\s$€£¥]/g;
+const OUTER_SPACES_AND_CURRENCY = /^[\s$€£¥]+|[\s$€£¥]+$/g;
+const SPACED_SEPARATOR = /\s*([.,])\s*/g;
+const SPACE_GROUPED_INTEGER = /^[1-9]\d{0,2}( \d{3})+(?=[.,]|$)/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(,\d{3})+$|^[1-9]\d{0,2}(\.\d{3})+$/;
 const ONE_GROUP_OF_THREE = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -31,9 +35,17 @@ function rejectInput(error: DecimalInputError): DecimalInput {
   return { value: null, error };
 }
 
+/** Any other space or symbol stays and is invalid, so that `12 50` is not read as 1250. */
+function removeDecoration(text: string): string {
+  return normalizeTypedText(text)
+    .replace(OUTER_SPACES_AND_CURRENCY, '')
+    .replace(SPACED_SEPARATOR, '$1')
+    .replace(SPACE_GROUPED_INTEGER, (integer) => integer.replaceAll(' ', ''));
+}
+
 /** Reads a number as people type it. `decimalSeparator` is the device's. */
 export function parseDecimalInput(text: string, decimalSeparator: string): DecimalInput {
-  const input = text.replace(IGNORED_CHARACTERS, '');
+  const input = removeDecoration(text);
   if (input === '') return rejectInput('empty');
   if (/^\d+$/.test(input)) return acceptValue(input);
 
@@ -59,7 +71,9 @@ export function parseLimitedDecimal(
   decimalSeparator: string,
   limits: DecimalLimits,
 ): DecimalInput {
-  const unsignedText = limits.ignoresMinusSign ? text.replace(/^\s*[-−]/, '') : text;
+  const unsignedText = limits.ignoresMinusSign
+    ? normalizeTypedText(text).replace(/^\s*-/, '')
+    : text;
   const input = parseDecimalInput(unsignedText, decimalSeparator);
   if (input.value === null) return input;
   const value = Big(input.value);

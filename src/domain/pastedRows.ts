@@ -1,3 +1,5 @@
+import { normalizeTypedText } from './typedText';
+
 /** One way to read a row: a possible item code, and the texts that can be its quantity. */
 export interface RowReading {
   code: string;
@@ -34,10 +36,8 @@ const NUMBER = /^[-+(]?[\d.,' ]*\d[\d.,]*[-)]?$/;
 const BARCODE = /^\d{8,}$/;
 
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u200b-\u200f\ufeff]/g, '')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+  return normalizeTypedText(text)
+    .replace(/[\u200c\u200d]/g, '')
     .replace(/×/g, ' x ')
     .replace(QUOTED_INNER_CELL, (cell) => cell.replace(/[\r\n]+/g, ' '));
 }

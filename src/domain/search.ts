@@ -1,3 +1,5 @@
+import { normalizeTypedText } from './typedText';
+
 /** A word of a query, split at its punctuation: `cof-es` is the token cof and the prefix es. */
 export interface QueryWord {
   wholeTokens: string[];
@@ -19,11 +21,13 @@ export function removeAccents(text: string): string {
 
 /** Returns no words for a `query` that has no letter or digit. */
 export function parseQuery(query: string): QueryWord[] {
-  return query.split(WORD_SEPARATOR).flatMap((word) => {
-    const wholeTokens = splitTokens(word);
-    const prefix = wholeTokens.pop();
-    return prefix ? [{ wholeTokens, prefix }] : [];
-  });
+  return normalizeTypedText(query)
+    .split(WORD_SEPARATOR)
+    .flatMap((word) => {
+      const wholeTokens = splitTokens(word);
+      const prefix = wholeTokens.pop();
+      return prefix ? [{ wholeTokens, prefix }] : [];
+    });
 }
 
 /** Applies the search index's rule to a `text` that is in memory. */

@@ -4,6 +4,7 @@ test.each([
   ['sales.example.com', 'https://sales.example.com'],
   [' Sales.Example.com : 8443/ ', 'https://sales.example.com:8443'],
   ['HTTPS://sales.example.com:443/api/', 'https://sales.example.com/api'],
+  ['\u200bsales. example．com：８４４３', 'https://sales.example.com:8443'],
   ['localhost:8000', 'http://localhost:8000'],
   ['192.168.1.20:8000', 'http://192.168.1.20:8000'],
   ['https://10.0.0.5', 'https://10.0.0.5'],
@@ -17,6 +18,7 @@ test.each([
 test.each([
   ['http://sales.example.com', 'insecure'],
   ['', 'invalid'],
+  ['sales example.com', 'invalid'],
   ['ftp://sales.example.com', 'invalid'],
   ['dana@example.com', 'invalid'],
   ['sales.example.com:99999', 'invalid'],

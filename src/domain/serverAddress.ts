@@ -1,7 +1,10 @@
+import { normalizeTypedText } from './typedText';
+
 type ServerAddress = { url: string; error: null } | { url: null; error: 'invalid' | 'insecure' };
 
 const ADDRESS =
   /^(?:(https?):\/\/)?(\[[\da-f:]+\]|[a-z\d](?:[a-z\d.-]*[a-z\d])?)(?::(\d{1,5}))?(\/[\w./~-]*)?$/i;
+const SPACED_PUNCTUATION = /\s*([.:/])\s*/g;
 const LOCAL_IPV4 = /^(127\.\d+|10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
 const LOCAL_IPV6 = /^\[(::1|f[cd][\da-f]{2}:.*)\]$/;
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' };
@@ -13,7 +16,9 @@ function isLocalHost(host: string): boolean {
 
 /** Only a loopback or private address may use http, and it does so by default. */
 export function parseServerAddress(text: string): ServerAddress {
-  const [, typedScheme, typedHost, port, path = ''] = ADDRESS.exec(text.replace(/\s/g, '')) ?? [];
+  // A space between two letters stays invalid: joining them would name another host.
+  const address = normalizeTypedText(text).trim().replace(SPACED_PUNCTUATION, '$1');
+  const [, typedScheme, typedHost, port, path = ''] = ADDRESS.exec(address) ?? [];
   if (!typedHost || Number(port) > MAX_PORT) return { url: null, error: 'invalid' };
 
   const host = typedHost.toLowerCase();

@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
 import { z } from 'zod';
 
+import { normalizeTypedText } from '@/domain/typedText';
+
 import { type AppErrorCode, toAppError } from './api/errors';
 import { describeError } from './describeError';
 
@@ -10,6 +12,7 @@ export function buildIntegerSchema(t: TFunction, min: number, max: number) {
   const message = t('common.integerRange', { min, max });
   return z
     .string()
+    .overwrite(normalizeTypedText)
     .trim()
     .regex(/^\d+$/, message)
     .transform(Number)

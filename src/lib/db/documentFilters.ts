@@ -1,4 +1,5 @@
 import { and, eq, inArray, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+import { normalizeTypedText } from '@/domain/typedText';
 
 import type { Database } from './database';
 import { customers, documents, IS_OPEN_INVOICE, IS_OPEN_ORDER, IS_PAID_INVOICE } from './schema';
@@ -61,6 +62,8 @@ export function matchDocuments(database: Database, searchIndex: SearchIndex, que
     customerId === undefined
       ? undefined
       : or(eq(documents.customerId, customerId), eq(documents.billToCustomerId, customerId)),
-    ...searchText.split(/\s+/).map((word) => matchWord(database, searchIndex, word)),
+    ...normalizeTypedText(searchText)
+      .split(/\s+/)
+      .map((word) => matchWord(database, searchIndex, word)),
   );
 }

@@ -49,10 +49,13 @@ describe('findItemsByBarcode', () => {
     expect(await scanCode(scannedCode)).toEqual(expectedMatch ? ['A'] : []);
   });
 
-  test('finds an item by its code in lower case', async () => {
-    const { scanCode } = await createCatalog([{ id: 'SYR-VAN' }]);
-    expect(await scanCode('syr-van')).toEqual(['SYR-VAN']);
-  });
+  test.each(['syr-van', 'SYR–VAN', '\u200bＳＹＲ－ＶＡＮ\u00a0', '0 36000 29145 2'])(
+    'finds an item by the typed code %j',
+    async (typedCode) => {
+      const { scanCode } = await createCatalog([{ id: 'SYR-VAN', alias: '036000291452' }]);
+      expect(await scanCode(typedCode)).toEqual(['SYR-VAN']);
+    },
+  );
 
   test('prefers the exact alias to another spelling of the GTIN', async () => {
     const { scanCode } = await createCatalog([

@@ -2,6 +2,7 @@ import { eq, inArray, or, sql } from 'drizzle-orm';
 
 import { cleanScannedCode, listEquivalentCodes } from '@/domain/barcodes';
 import { splitTokens } from '@/domain/search';
+import { normalizeTypedText } from '@/domain/typedText';
 import type { ItemRow } from '@/lib/api/generated';
 
 import type { Database } from './database';
@@ -39,8 +40,9 @@ export async function findItemsByBarcode(
   scannedCode: string,
 ): Promise<ItemRow[]> {
   const code = cleanScannedCode(scannedCode);
-  const exactItems = await findItemsByCodes(database, [code]);
-  const equivalentCodes = listEquivalentCodes(code);
+  const plainCode = normalizeTypedText(code).trim();
+  const exactItems = await findItemsByCodes(database, [...new Set([code, plainCode])]);
+  const equivalentCodes = listEquivalentCodes(plainCode);
   if (exactItems.length > 0 || equivalentCodes.length === 0) return exactItems;
   return findItemsByCodes(database, equivalentCodes);
 }
@@ -61,7 +63,7 @@ export async function searchItems(
   }
   const exactItems = await findItemsByBarcode(database, query);
   const windowStart = offset - (offset % SORT_WINDOW_SIZE);
-  const tokens = splitTokens(query);
+  const tokens = splitTokens(normalizeTypedText(query));
   const unpunctuatedCode = sql.raw(removeCodePunctuation('items.id'));
   const exactCodes = exactItems.map(({ id }) => id);
   const exactRowids = sql`SELECT rowid FROM ${items} WHERE ${inArray(items.id, exactCodes)}`;

@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Draft } from '@/domain/draft';
+import { normalizeTypedText } from '@/domain/typedText';
 import { useCompany } from '@/hooks/useCompany';
 import { useCustomer } from '@/hooks/useCustomer';
 import { updateDraft } from '@/stores/draft';
@@ -29,6 +30,7 @@ function RecipientDialog({
       z.object({
         address: z
           .string()
+          .overwrite(normalizeTypedText)
           .trim()
           .pipe(z.email(t('checkout.email.invalid'))),
       }),

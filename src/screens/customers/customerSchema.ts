@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { buildPhoneLink } from '@/domain/links';
+import { normalizeTypedText } from '@/domain/typedText';
 
-const cleanText = (text: string) => text.normalize().replace(/\s+/g, ' ').trim();
+const cleanText = (text: string) => normalizeTypedText(text).replace(/\s+/g, ' ').trim();
 
 function hasOnlyEmailAddresses(text: string): boolean {
   const addresses = text.split(/[;, ]+/).filter(Boolean);
