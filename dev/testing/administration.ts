@@ -61,6 +61,7 @@ export function buildSubmissionPage(...overrides: Partial<AdminSubmission>[]): A
     type: 'order',
     total: '48.00',
     reservedNumber: null,
+    signatureId: null,
     createdAt: '2027-03-12T17:00:00Z',
     actions: [],
     ...fields,

@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
+import { listSignatures, listUnresolvedPayments, resolvePayment } from '@/lib/api/generated';
+import { payByCard } from '@/lib/cardPayments';
 import * as schema from '@/lib/db/schema';
+import { queueOrderSignature } from '@/lib/db/signatures';
 import { requeueTransaction } from '@/lib/db/transactions';
 
 import { checkMirror } from './support/checkMirror';
 import type { Deployment } from './support/Deployment';
-import { httpAdapter } from './support/Device';
-import { submitOrder } from './support/drafts';
+import { httpAdapter, requestSession } from './support/Device';
+import { APPROVED_CARD_NUMBER, buildCard, buildSignature, submitOrder } from './support/drafts';
 import { findDocumentNumbers } from './support/erpDocuments';
 import { dropReply } from './support/faultyNetwork';
 import { expect, test } from './support/fixtures';
@@ -72,4 +77,84 @@ test('a hold that the office releases after a restore reaches the device as sync
 
   const [number] = await findDocumentNumbers(deployment.sage, 'HELD');
   expect(await device.loadStates()).toEqual({ HELD: `synced ${number}` });
+});
+
+test('an order whose card payment a restore lost is booked with it, after one charge', async ({
+  deployment,
+  office,
+}) => {
+  const { sage } = deployment;
+  const device = await office.addDevice('rep');
+  const dumpPath = await deployment.dumpDatabase();
+  const localId = await submitOrder(device, 'PAID');
+  const idempotencyKey = randomUUID();
+  const card = buildCard(APPROVED_CARD_NUMBER);
+  await payByCard(device.account, { localId, idempotencyKey, amount: '75.00', card });
+  await restoreAndReset(deployment, office, dumpPath);
+  await device.signIn();
+
+  await device.syncAll();
+  expect(await findDocumentNumbers(sage, 'PAID')).toEqual([]);
+  const { data: payments } = await listUnresolvedPayments({ client: office.client });
+  expect(payments).toMatchObject([{ amount: '75.00', lastFourDigits: '1111', isRecovered: true }]);
+  await resolvePayment({
+    client: office.client,
+    path: { payment_id: idempotencyKey },
+    body: { outcome: 'approved', authorizationNumber: 'A123', gatewayTransactionId: 'T456' },
+  });
+  await expect.poll(() => office.listSubmissions()).toEqual([]);
+  await device.syncAll();
+
+  const [number] = await findDocumentNumbers(sage, 'PAID');
+  expect(await device.loadStates()).toEqual({ PAID: `synced ${number}` });
+  expect(await sage.findRows('SO_SalesOrderPayment', { SalesOrderNo: `${number}` })).toMatchObject([
+    { TransactionAmt: '75.00', CreditCardTransactionID: 'T456' },
+  ]);
+  expect(await sage.findRows('CardAuthorization', {})).toHaveLength(1);
+});
+
+test('a user who is created again after a restore keeps the id that names their database', async ({
+  deployment,
+  office,
+}) => {
+  const dumpPath = await deployment.dumpDatabase();
+  const { user } = await requestSession(await office.addUser('rep'));
+  await restoreAndReset(deployment, office, dumpPath);
+
+  const session = await requestSession(await office.addUser('rep'));
+
+  expect(session.user.id).toBe(user.id);
+});
+
+test('a hold that a restore lost reaches the office again', async ({ deployment, office }) => {
+  const device = await office.addDevice('rep');
+  const dumpPath = await deployment.dumpDatabase();
+  const localId = await submitOrder(device, 'HELD', '01-NSHORE');
+  await requeueTransaction(device.database, localId);
+  await device.syncAll();
+  await restoreAndReset(deployment, office, dumpPath);
+  await device.signIn();
+
+  // The pull of the first sync detects the restore, and the second sync pushes.
+  await device.syncAll();
+  await device.syncAll();
+
+  expect(await office.listSubmissions()).toMatchObject([{ id: localId, state: 'hold' }]);
+});
+
+test('a signature that a restore lost is uploaded again', async ({ deployment, office }) => {
+  const device = await office.addDevice('rep');
+  const dumpPath = await deployment.dumpDatabase();
+  const signature = buildSignature('548.00');
+  const order = { customerId: '01-BAYVIEW', orderNumber: '0020011' };
+  await queueOrderSignature(device.database, order, signature);
+  await device.syncAll();
+  await restoreAndReset(deployment, office, dumpPath);
+  await device.signIn();
+
+  await device.syncAll();
+  await device.syncAll();
+
+  const { data: page } = await listSignatures({ client: office.client });
+  expect(page.signatures).toMatchObject([{ id: signature.id, signer: 'Luis Ortega' }]);
 });

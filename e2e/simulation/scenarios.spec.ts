@@ -20,7 +20,7 @@ test('field scenario 1: two retries after a lost reply end with the one order', 
   device.network = httpAdapter;
 
   const records = await device.database.select().from(transactions);
-  const pushed = records.map(buildPushedTransaction);
+  const pushed = records.map((record) => buildPushedTransaction(record, []));
   const body = { customers: [], transactions: pushed, hotlistChanges: [] };
   const [retry] = await Promise.all([
     pushChanges({ client: device.account.client, body }),

@@ -44,6 +44,7 @@ export function buildOrder(customerId: string, qty = 1): PushedTransaction {
     overrideCredit: false,
     quoteNumber: null,
     payment: null,
+    cardPayments: [],
     signatureId: null,
     confirmationEmail: null,
     language: 'en',
@@ -77,6 +78,21 @@ export class ApiDriver {
   pushOrders(...transactions: PushedTransaction[]): Promise<PushResponse> {
     const body = { customers: [], transactions, hotlistChanges: [] };
     return this.sendRequest('POST', '/sync/push', body);
+  }
+
+  /** Uploads `image` as the signature that `transaction` names. */
+  async uploadSignature(transaction: PushedTransaction, image: Blob): Promise<void> {
+    const body = new FormData();
+    body.append('signer', 'Luis Ortega');
+    body.append('signedAt', new Date().toISOString());
+    body.append('signedTotal', transaction.total);
+    body.append('customerId', transaction.customerId);
+    body.append('transactionLocalId', transaction.localId);
+    body.append('image', image);
+    const url = `${this.serverUrl}/signatures/${transaction.signatureId}`;
+    const headers = { Authorization: `Bearer ${this.token}` };
+    const response = await fetch(url, { method: 'PUT', headers, body });
+    if (!response.ok) throw new Error(`PUT ${url} answered ${response.status}.`);
   }
 
   async chargeCard(transaction: PushedTransaction): Promise<void> {

@@ -20,6 +20,7 @@ from orderlane.payments.router import router as payments_router
 from orderlane.reference.router import router as lookups_router
 from orderlane.request_limit import RequestLimitMiddleware
 from orderlane.request_text import reject_invalid_text
+from orderlane.signatures.admin_router import router as admin_signatures_router
 from orderlane.signatures.router import router as signatures_router
 from orderlane.sync.listener import run_revision_listener
 from orderlane.sync.read_ahead import ReadAheadCache
@@ -41,6 +42,7 @@ ROUTERS = [
     transactions_router,
     payments_router,
     signatures_router,
+    admin_signatures_router,
     submissions_router,
     sync_router,
     socket_router,

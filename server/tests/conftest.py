@@ -67,7 +67,7 @@ async def session_factory(engine):
         for table in reversed(Base.metadata.sorted_tables):
             if table.name != "sync_state":
                 await connection.execute(table.delete())
-        await connection.execute(text("UPDATE sync_state SET revision = 0"))
+        await connection.execute(text("UPDATE sync_state SET revision = 0, reset_at = NULL"))
     return create_session_factory(engine)
 
 

@@ -67,7 +67,7 @@ export async function payByCard(
 
   let payment: CardPaymentRow;
   try {
-    const transaction = buildPushedTransaction(record);
+    const transaction = buildPushedTransaction(record, charges);
     const body = {
       ...verification,
       idempotencyKey: attempt.id,

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { getToday } from '@/domain/dates';
-import type { Draft } from '@/domain/draft';
+import type { Draft, Signature } from '@/domain/draft';
 import { createLine, type ItemQuantity } from '@/domain/draftLines';
 import type { Totals } from '@/domain/totals';
+import type { CardDetails } from '@/lib/cardPayments';
 import { runCreditCheck } from '@/lib/db/credit';
 import type { Database } from '@/lib/db/database';
 import { loadCustomerDefaults, loadDraftItems } from '@/lib/db/draftDefaults';
@@ -13,6 +14,21 @@ import { saveTransaction } from '@/lib/db/transactions';
 import type { Device } from './Device';
 
 type DraftOptions = Partial<Draft> & Pick<Draft, 'customerId'>;
+
+export const APPROVED_CARD_NUMBER = '4111111111111111';
+export const DECLINED_CARD_NUMBER = '4000000000000002';
+const PIXEL_PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export function buildCard(cardNumber: string): CardDetails {
+  const expiry = { expiryMonth: 12, expiryYear: 2099 };
+  return { cardNumber, ...expiry, securityCode: '123', cardholderName: '', postalCode: '' };
+}
+
+export function buildSignature(signedTotal: string): Signature {
+  const signing = { signerName: 'Luis Ortega', signedAt: new Date().toISOString(), signedTotal };
+  return { ...signing, id: randomUUID(), pngBase64: PIXEL_PNG_BASE64 };
+}
 
 /** Builds a draft with the editor's defaults and prices, leaving out items that it refuses. */
 export async function buildDraft(

@@ -14,7 +14,15 @@ import { customers, items, pendingCustomers } from '@/lib/db/schema';
 import { saveTransaction } from '@/lib/db/transactions';
 
 import type { Device } from './Device';
-import { buildDraft, estimateDraftTotals, submitDraft } from './drafts';
+import {
+  APPROVED_CARD_NUMBER,
+  buildCard,
+  buildDraft,
+  buildSignature,
+  DECLINED_CARD_NUMBER,
+  estimateDraftTotals,
+  submitDraft,
+} from './drafts';
 import type { Ledger } from './Ledger';
 import { drawQuoteConversion } from './quoteConversions';
 import type { Random } from './Random';
@@ -31,8 +39,6 @@ export const VALID_POSTAL_CODE = '97201';
 const REJECTED_POSTAL_CODE = '00000';
 const QUOTE_CONVERSION_PERCENT = 12;
 const QUANTITIES = ['1', '2', '3', '2.5', '6', '12', '25', '48'];
-const PIXEL_PNG_BASE64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 export async function enterCustomer({ device, random, ledger }: Actor): Promise<string> {
   const localId = randomUUID();
@@ -110,14 +116,7 @@ async function chargeCard({ device, random, ledger }: Actor, draft: Draft): Prom
     .toFixed(2);
   ledger.countEvent('chargeCard');
   ledger.getEntry(draft.localId).cardAmount = amount;
-  const card = {
-    cardNumber: random.drawBoolean(85) ? '4111111111111111' : '4000000000000002',
-    expiryMonth: 12,
-    expiryYear: 2099,
-    securityCode: '123',
-    cardholderName: '',
-    postalCode: '',
-  };
+  const card = buildCard(random.drawBoolean(85) ? APPROVED_CARD_NUMBER : DECLINED_CARD_NUMBER);
   const submitPayment = () =>
     payByCard(device.account, {
       localId: draft.localId,
@@ -147,8 +146,7 @@ export async function enterTransaction(actor: Actor): Promise<void> {
   }
   if (random.drawBoolean(5)) {
     const { total: signedTotal } = await estimateDraftTotals(device.database, draft);
-    const signing = { signerName: 'Luis Ortega', signedAt: new Date().toISOString(), signedTotal };
-    draft.signature = { ...signing, id: randomUUID(), pngBase64: PIXEL_PNG_BASE64 };
+    draft.signature = buildSignature(signedTotal);
   }
   if (isPayable && random.drawBoolean(12)) await chargeCard(actor, draft);
   if (await submitDraft(device.database, draft)) ledger.recordSave(device, draft);

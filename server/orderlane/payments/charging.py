@@ -21,6 +21,7 @@ from orderlane.payments.attachment import (
 )
 from orderlane.payments.card_tokens import decode_card_token
 from orderlane.payments.models import CardPayment
+from orderlane.payments.recovery import find_lost_payments, recover_lost_payments
 from orderlane.payments.schemas import CardPaymentRequest, CardPaymentStatus
 from orderlane.sync.revisions import allocate_revision
 from orderlane.transactions.approval import PAYABLE_TYPES, Approval, approve_transaction
@@ -37,6 +38,9 @@ logger = logging.getLogger(__name__)
 async def process_card_payment(
     session: AsyncSession, settings: Settings, user: User, request: CardPaymentRequest
 ) -> CardPayment:
+    if await find_lost_payments(session, request.transaction):
+        await require_payable_transaction(session, user, request.transaction)
+        await recover_lost_payments(session, user, request.transaction)
     if earlier_attempt := await find_earlier_attempt(session, user, request):
         return earlier_attempt
     local_id = str(request.transaction.local_id)

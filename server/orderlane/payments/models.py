@@ -10,7 +10,10 @@ from orderlane.sync.models import SyncedModel
 
 
 class CardPayment(SyncedModel):
-    """The id is the attempt's idempotency key. `vault_token` refers to the ERP's card vault."""
+    """The id is the attempt's idempotency key. `vault_token` refers to the ERP's card vault.
+
+    A payment that was recovered from a device after a restore has no `vault_token`.
+    """
 
     __tablename__ = "card_payments"
 

@@ -29,6 +29,7 @@ async def load_unresolved_payments(session: AsyncSession) -> list[UnresolvedPaym
     rows = await session.execute(
         select(
             CardPayment.__table__,
+            (CardPayment.vault_token == "").label("is_recovered"),
             User.name.label("user_name"),
             func.coalesce(Customer.name, "").label("customer_name"),
             NumberReservation.number.label("order_number"),

@@ -66,7 +66,8 @@ class CardPaymentCheck(ApiModel):
 class UnresolvedPaymentRow(CardPaymentRow):
     """A pending payment, or an approved one whose transaction is not in the ERP.
 
-    `submission_state` is null until the device pushes the transaction.
+    `submission_state` is null until the device pushes the transaction. `is_recovered` is true for
+    a payment that a device reported after a restore, and `created_at` is then the report's time.
     """
 
     created_at: datetime
@@ -77,6 +78,7 @@ class UnresolvedPaymentRow(CardPaymentRow):
     order_number: str | None
     authorization_number: str
     submission_state: SubmissionState | None
+    is_recovered: bool
 
 
 class PaymentResolution(ApiModel):

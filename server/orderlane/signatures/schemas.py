@@ -8,6 +8,7 @@ from pydantic import AwareDatetime, Field, model_validator
 
 from orderlane.field_types import BoundedDecimal, SingleLineText
 from orderlane.schemas import ApiModel
+from orderlane.transactions.schemas import TransactionType
 
 
 class SignatureFields(ApiModel):
@@ -35,3 +36,26 @@ class SignatureUpload(SignatureFields):
 
 class SignatureRow(SignatureFields):
     id: UUID
+
+
+class AdminSignature(SignatureRow):
+    """`erp_number` is that of the signed open order, or of the transaction once it is booked.
+
+    `transaction_type` is null for an open order, and when no submission names the signature.
+    """
+
+    user_name: str
+    customer_name: str
+    erp_number: str | None
+    transaction_type: TransactionType | None
+
+
+class AdminSignatureDetail(AdminSignature):
+    png_base64: str
+
+
+class AdminSignaturePage(ApiModel):
+    """`next_offset` is null on the last page."""
+
+    signatures: list[AdminSignature]
+    next_offset: int | None

@@ -1,5 +1,6 @@
 """The revision counter and the columns that every synced table has."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -17,6 +18,7 @@ class SyncState(Base):
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     database_id: Mapped[UUID]
     revision: Mapped[int] = mapped_column(BigInteger)
+    reset_at: Mapped[datetime | None]
 
 
 class SyncedModel(Base):

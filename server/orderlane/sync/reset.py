@@ -19,7 +19,9 @@ async def reset_sync(session: AsyncSession) -> None:
     # A device ignores a result below the revision that it holds, which can be one that the restore
     # lost. Revisions rise by less than one a microsecond, so the clock is above all of those.
     revision = func.greatest(SyncState.revision, time_ns() // 1000)
-    await session.execute(update(SyncState).values(database_id=uuid4(), revision=revision))
+    await session.execute(
+        update(SyncState).values(database_id=uuid4(), revision=revision, reset_at=func.now())
+    )
     await request_full_scan(session)
     await session.execute(delete(AuthSession))
     await require_key_search(session)

@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from typing import get_args
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Uuid, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from orderlane.customers.models import Customer
+from orderlane.signatures.models import Signature
 from orderlane.transactions.admin_schemas import (
     AdminSubmission,
     AdminSubmissionPage,
@@ -66,12 +67,14 @@ async def load_submissions(
     """Return one page: those in review first, then the newest."""
     new_customer = aliased(Submission)
     customer_name = func.coalesce(Customer.name, new_customer.payload["name"].as_string(), "")
+    signature_id = cast(Submission.payload["signatureId"].as_string(), Uuid)
     rows = await session.execute(
-        select(Submission, User.name, customer_name, NumberReservation.number)
+        select(Submission, User.name, customer_name, NumberReservation.number, Signature.id)
         .join(User, User.id == Submission.user_id)
         .outerjoin(Customer, Customer.id == Submission.customer_id)
         .outerjoin(new_customer, new_customer.id == Submission.customer_id)
         .outerjoin(NumberReservation, NumberReservation.local_id == Submission.id)
+        .outerjoin(Signature, Signature.id == signature_id)
         .where(condition)
         .order_by(Submission.state != "review", Submission.created_at.desc(), Submission.id)
         .offset(offset)
@@ -85,8 +88,9 @@ async def load_submissions(
             type=get_record_kind(submission) if submission.payload else None,
             total=submission.payload.get("total"),
             reserved_number=reserved_number,
+            signature_id=stored_signature_id,
             created_at=submission.created_at,
             actions=list_allowed_actions(submission),
         )
-        for submission, user_name, name, reserved_number in rows
+        for submission, user_name, name, reserved_number, stored_signature_id in rows
     ]

@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from typing import Literal
+from uuid import UUID
 
 from pydantic import Field
 
@@ -18,7 +19,7 @@ class AdminSubmission(SubmissionRow):
     """`type` and `total` are null for an invalid record, and `total` also for a customer.
 
     `reserved_number` is the ERP number under which the record is, or was to be, created.
-    `actions` lists what the submission's state allows.
+    `actions` lists what the submission's state allows. `signature_id` names a stored signature.
     """
 
     user_name: str
@@ -26,6 +27,7 @@ class AdminSubmission(SubmissionRow):
     type: RecordKind | None
     total: DecimalString | None
     reserved_number: str | None
+    signature_id: UUID | None
     created_at: datetime
     actions: list[SubmissionAction]
 

@@ -11,6 +11,7 @@ from orderlane.documents.schemas import INVOICE_KINDS
 from orderlane.erp.client import ErpClient
 from orderlane.error_codes import ErrorCode
 from orderlane.reference.models import ErpOptions
+from orderlane.signatures.models import Signature
 from orderlane.transactions.content_checks import authorize_content, limit_pricing_date
 from orderlane.transactions.credit_approval import require_credit
 from orderlane.transactions.errors import PriceChangedError, SubmissionError
@@ -79,6 +80,19 @@ async def require_signature(session: AsyncSession, transaction: PushedTransactio
     company = await load_company_settings(session)
     if company.require_signature and transaction.signature_id is None:
         raise SubmissionError(ErrorCode.SIGNATURE_REQUIRED, "signatureId is null.")
+
+
+async def require_stored_signature(session: AsyncSession, transaction: PushedTransaction) -> None:
+    """This is no part of `approve_transaction`: a card is charged before the image is uploaded."""
+    company = await load_company_settings(session)
+    if not company.require_signature or transaction.signature_id is None:
+        return
+    signature = await session.get(Signature, transaction.signature_id)
+    if signature is None or signature.transaction_local_id != transaction.local_id:
+        raise SubmissionError(
+            ErrorCode.SIGNATURE_MISSING,
+            f"Signature {transaction.signature_id} is not stored for this transaction.",
+        )
 
 
 async def require_company_rules(

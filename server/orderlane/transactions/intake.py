@@ -13,7 +13,7 @@ from orderlane.transactions.transitions import set_submission_state
 from orderlane.users.models import User
 
 REPLACEABLE_STATES = ("failed", "hold")
-NON_CONTENT_FIELDS = ("version", "wasSentBefore", "overrideCredit")
+NON_CONTENT_FIELDS = ("version", "wasSentBefore", "overrideCredit", "cardPayments")
 
 
 async def store_record(

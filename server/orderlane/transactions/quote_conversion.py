@@ -16,6 +16,7 @@ from orderlane.erp.client_types import ErpRecord
 from orderlane.erp.errors import ErpRejectedError
 from orderlane.error_codes import ErrorCode
 from orderlane.payments.attachment import load_active_payments
+from orderlane.payments.recovery import find_lost_payments
 from orderlane.transactions.attempts import LATE_COMMIT_PERIOD, begin_attempt, end_attempt
 from orderlane.transactions.errors import DependencyPendingError, OutcomeUnknownError
 from orderlane.transactions.models import Submission
@@ -47,6 +48,7 @@ async def book_quote_conversion(
         await end_attempt(session, submission)
 
     customer = await authorize_quote_conversion(session, user, transaction)
+    has_payment = has_payment or bool(await find_lost_payments(session, transaction))
     # Someone else converted it. That is the requested result, unless a payment would be lost.
     if order and order.customer_id == customer.id and not has_payment:
         return order

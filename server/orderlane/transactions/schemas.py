@@ -21,6 +21,7 @@ DEFER_VALIDATION = WrapValidator(lambda value, _validate: value)
 
 MAX_RECORD_COUNT = 100
 MAX_LINE_COUNT = 2000
+MAX_CARD_PAYMENT_COUNT = 100
 MAX_VERSION = 2**31 - 1
 
 
@@ -75,6 +76,15 @@ class OfflinePayment(ApiModel):
     check_number: SingleLineText
 
 
+class PushedCardPayment(ApiModel):
+    """A card payment as the device knows it. The id is the attempt's idempotency key."""
+
+    id: UUID
+    amount: Annotated[BoundedDecimal, Field(gt=0)]
+    status: Literal["pending", "approved"]
+    last_four_digits: SingleLineText = Field(max_length=4)
+
+
 class PushedRecord(ApiModel):
     """`was_sent_before` is true when an earlier push of any version may have arrived."""
 
@@ -85,12 +95,16 @@ class PushedRecord(ApiModel):
 
 
 class PushedTransaction(PushedRecord, TransactionContent):
-    """An order with a `quote_number` turns that ERP quote into an order."""
+    """An order with a `quote_number` turns that ERP quote into an order.
+
+    The server books its own card payments, and uses `card_payments` to detect a lost one.
+    """
 
     total: NonNegativeDecimal
     override_credit: bool
     quote_number: SingleLineText | None
     payment: OfflinePayment | None
+    card_payments: list[PushedCardPayment] = Field(max_length=MAX_CARD_PAYMENT_COUNT)
     signature_id: UUID | None
     confirmation_email: SingleLineText | None
     language: Literal["en", "es"]

@@ -16,7 +16,8 @@ from orderlane.payments.attachment import (
     load_settled_payments,
     require_compatible_transaction,
 )
-from orderlane.transactions.approval import approve_transaction
+from orderlane.payments.recovery import recover_lost_payments
+from orderlane.transactions.approval import approve_transaction, require_stored_signature
 from orderlane.transactions.attempts import (
     LATE_COMMIT_PERIOD,
     begin_attempt,
@@ -59,7 +60,9 @@ async def approve_submission(
 ) -> None:
     """The commit adds the total to the exposure and releases the credit lock in one step."""
     transaction = PushedTransaction.model_validate(submission.payload)
+    await recover_lost_payments(session, user, transaction)
     payments = await load_settled_payments(session, submission.id)
+    await require_stored_signature(session, transaction)
     approval = await approve_transaction(
         session, erp, user, transaction, is_credit_overridden=submission.is_credit_overridden
     )

@@ -2,7 +2,7 @@
 
 from http import HTTPStatus
 from unicodedata import normalize
-from uuid import uuid4
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,6 +12,10 @@ from orderlane.errors import ApiError, NotFoundError
 from orderlane.sync.revisions import allocate_revision
 from orderlane.users.models import User
 from orderlane.users.permissions import DEFAULT_PERMISSIONS, Role
+
+# A device names its database after the user's id. An id that derives from the user name lets a user
+# who is created again after a restore reach their unsent work.
+USER_ID_NAMESPACE = UUID("6f1d3c52-8a47-4b0e-9d35-2c7e5b91a8f4")
 
 
 def normalize_user_name(user_name: str) -> str:
@@ -56,7 +60,7 @@ async def add_user(
     user_name = normalize_user_name(user_name)
     await require_unused_user_name(session, user_name)
     user = User(
-        id=str(uuid4()),
+        id=str(uuid5(USER_ID_NAMESPACE, user_name)),
         revision=revision,
         user_name=user_name,
         name=name,

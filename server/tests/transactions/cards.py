@@ -41,3 +41,12 @@ def list_charged_amounts(sage):
 
 def list_booked_amounts(sage, table_name="SO_SalesOrderPayment"):
     return [row.get_decimal("TransactionAmt") for row in sage.company.find_rows(table_name)]
+
+
+async def resolve_payment(admin, payment, outcome, **fields):
+    body = {"outcome": outcome, **fields}
+    return await admin.post(f"/admin/payments/{payment['id']}/resolution", body)
+
+
+async def list_unresolved_payments(admin):
+    return (await admin.client.get("/admin/payments", headers=admin.headers)).json()

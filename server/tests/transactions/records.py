@@ -40,6 +40,7 @@ def build_transaction(**fields):
         "overrideCredit": False,
         "quoteNumber": None,
         "payment": None,
+        "cardPayments": [],
         "signatureId": None,
         "confirmationEmail": None,
         "language": "en",

@@ -9,19 +9,12 @@ from tests.transactions.cards import (
     charge_card,
     create_pending_payment,
     list_booked_amounts,
+    list_unresolved_payments,
+    resolve_payment,
 )
 from tests.transactions.records import build_line
 
 pytestmark = pytest.mark.usefixtures("worker")
-
-
-async def resolve_payment(admin, payment, outcome, **fields):
-    body = {"outcome": outcome, **fields}
-    return await admin.post(f"/admin/payments/{payment['id']}/resolution", body)
-
-
-async def list_unresolved_payments(admin):
-    return (await admin.client.get("/admin/payments", headers=admin.headers)).json()
 
 
 async def test_field_scenario_23_the_server_attaches_the_approval_to_the_resumed_order(rep, sage):

@@ -71,6 +71,8 @@ EXPECTED_OUTCOMES = {
     "resolve_submission": ADMIN_ONLY,
     "list_unresolved_payments": ADMIN_ONLY,
     "resolve_payment": ADMIN_ONLY,
+    "list_signatures": ADMIN_ONLY,
+    "get_signature": ADMIN_ONLY,
     "list_audit_events": ADMIN_ONLY,
 }
 

@@ -16,6 +16,7 @@ import {
   type SyncReport,
   type SyncScope,
 } from './report';
+import { requeueAfterRestore } from './requeueAfterRestore';
 import type { StagedPage } from './stagedPage';
 
 export interface SyncRequest {
@@ -56,6 +57,7 @@ async function performSync(
   async function handlePage(page: StagedPage) {
     // Before the commit, so that a crash cannot leave the session older than the cursor.
     page.users.forEach((user) => listener.onUserPulled(user));
+    await requeueAfterRestore(account.database, page.startedResets);
     handleResults(await applyPage(account.database, page, scope));
     updateReport(addPage(report, page));
   }

@@ -1,4 +1,9 @@
-import type { PushedCustomer, PushedTransaction } from '@/lib/api/generated';
+import type {
+  CardPaymentRow,
+  PushedCardPayment,
+  PushedCustomer,
+  PushedTransaction,
+} from '@/lib/api/generated';
 import { buildTransactionContent } from '@/lib/api/transactionContent';
 import type { PendingCustomer, TransactionRecord } from '@/lib/db/schema';
 
@@ -26,7 +31,16 @@ export function buildPushedCustomer(record: PendingCustomer): PushedCustomer {
   };
 }
 
-export function buildPushedTransaction(record: TransactionRecord): PushedTransaction {
+function buildPushedCardPayment(charge: CardPaymentRow): PushedCardPayment {
+  const { id, amount, status, lastFourDigits } = charge;
+  return { id, amount, lastFourDigits, status: status === 'approved' ? status : 'pending' };
+}
+
+/** `cardCharges` are the record's approved and pending card payments. */
+export function buildPushedTransaction(
+  record: TransactionRecord,
+  cardCharges: CardPaymentRow[],
+): PushedTransaction {
   return {
     ...buildEnvelope(record),
     ...buildTransactionContent(record),
@@ -34,6 +48,7 @@ export function buildPushedTransaction(record: TransactionRecord): PushedTransac
     overrideCredit: record.overrideCredit,
     quoteNumber: record.quoteNumber,
     payment: record.payment,
+    cardPayments: cardCharges.map(buildPushedCardPayment),
     signatureId: record.signature?.id ?? null,
     confirmationEmail: record.confirmationEmail,
     language: record.language,

@@ -1,11 +1,13 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Account } from '@/lib/account';
 import type { PushRequest } from '@/lib/api/generated';
+import { listCardCharges } from '@/lib/db/cardPayments';
 import type { Database } from '@/lib/db/database';
 import { pendingCustomers, transactions } from '@/lib/db/schema';
 
 import { applySubmissions } from './applySubmission';
+import { deferTransactions } from './deferTransactions';
 import { buildPushedCustomer, buildPushedTransaction } from './pushPayloads';
 import { MAX_RECORD_COUNT, sendPush, takeBatch } from './pushRequest';
 import type { RecordResult } from './report';
@@ -25,7 +27,11 @@ async function loadBatch(database: Database, table: PushedTable, ids: string[]):
     return { customers: rows.map(buildPushedCustomer), transactions: [] };
   }
   const rows = await database.select().from(transactions).where(isQueued).orderBy(table.savedAt);
-  return { customers: [], transactions: takeBatch(rows.map(buildPushedTransaction)) };
+  const pushed = [];
+  for (const row of rows) {
+    pushed.push(buildPushedTransaction(row, await listCardCharges(database, row.localId)));
+  }
+  return { customers: [], transactions: takeBatch(pushed) };
 }
 
 /** Marks a batch as sent before its request starts, so that it can no longer be edited. */
@@ -72,26 +78,6 @@ async function listQueuedIds(database: Database, table: PushedTable): Promise<st
   return rows.map((row) => row.localId);
 }
 
-/** Stores the reason on each transaction whose new customer has no ERP number yet. */
-async function deferDependentTransactions(database: Database): Promise<RecordResult[]> {
-  const { localId, type, customerId, customerName, state, isCancelled } = transactions;
-  const rows = await database
-    .select({ record: { localId, type, customerId, customerName }, customer: pendingCustomers })
-    .from(transactions)
-    .innerJoin(pendingCustomers, eq(pendingCustomers.localId, customerId))
-    .where(and(eq(state, 'queued'), eq(isCancelled, false), ne(pendingCustomers.state, 'synced')));
-  const results: RecordResult[] = [];
-  for (const { record, customer } of rows) {
-    const reason = {
-      errorCode: customer.state === 'failed' ? 'customer_failed' : 'customer_pending',
-      errorParams: { customerName: customer.name, reason: customer.errorText ?? '' },
-    } as const;
-    await database.update(transactions).set(reason).where(eq(localId, record.localId));
-    results.push({ ...record, ...reason, state: 'queued', erpNumber: null });
-  }
-  return results;
-}
-
 export async function pushCustomers(account: Account, onResults: ResultListener): Promise<void> {
   const ids = await listQueuedIds(account.database, pendingCustomers);
   await pushRecords(account, pendingCustomers, ids, onResults);
@@ -100,7 +86,7 @@ export async function pushCustomers(account: Account, onResults: ResultListener)
 export async function pushTransactions(account: Account, onResults: ResultListener): Promise<void> {
   const { deferredResults, queuedIds } = await account.database.transaction(
     async (transaction) => ({
-      deferredResults: await deferDependentTransactions(transaction),
+      deferredResults: await deferTransactions(transaction),
       queuedIds: await listQueuedIds(transaction, transactions),
     }),
   );

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 
 import type { Account } from '@/lib/account';
 import type { ApiClient } from '@/lib/api/client';
@@ -8,7 +8,7 @@ import {
   type UploadSignatureData,
   type UploadSignatureResponses,
 } from '@/lib/api/generated';
-import { customers, type SignatureRecord, signatures } from '@/lib/db/schema';
+import { customers, type SignatureRecord, signatures, transactions } from '@/lib/db/schema';
 
 import type { RecordResult } from './report';
 
@@ -70,11 +70,16 @@ export async function pushSignatures(
   { database, client }: Account,
   onResults: (results: RecordResult[]) => void,
 ): Promise<void> {
+  // An upload is safe to repeat, and the server may have refused or lost the earlier one.
+  const idsOfQueuedTransactions = database
+    .select({ id: sql`${transactions.signature} ->> 'id'` })
+    .from(transactions)
+    .where(and(eq(transactions.state, 'queued'), eq(transactions.isCancelled, false)));
   const rows = await database
     .select({ signature: signatures, customerName: sql<string>`coalesce(${customers.name}, '')` })
     .from(signatures)
     .leftJoin(customers, eq(customers.id, signatures.customerId))
-    .where(eq(signatures.state, 'queued'));
+    .where(or(eq(signatures.state, 'queued'), inArray(signatures.id, idsOfQueuedTransactions)));
   for (const { signature, customerName } of rows) {
     const error = await uploadSignature(client, signature);
     const outcome = { state: getSignatureState(error), errorCode: error?.code ?? null };

@@ -76,13 +76,13 @@ def build_deposit_columns(document: NewDocument) -> Columns:
 
 
 def build_card_columns(charge: CardCharge) -> Columns:
-    return {
-        "PaymentType": charge.payment_type,
-        "CreditCardGUID": charge.token,
-        "CreditCardAuthorizationNo": charge.authorization_number,
-        "CreditCardTransactionID": charge.transaction_id,
-        "TransactionAmt": format_decimal(charge.amount),
-    }
+    return omit_blank_columns(
+        PaymentType=charge.payment_type,
+        CreditCardGUID=charge.token,
+        CreditCardAuthorizationNo=charge.authorization_number,
+        CreditCardTransactionID=charge.transaction_id,
+        TransactionAmt=format_decimal(charge.amount),
+    )
 
 
 def build_customer_columns(customer_id: str, customer: PushedCustomer) -> Columns:
