@@ -2,6 +2,7 @@ import {
   createOrderInReview,
   createPendingPayment,
   openAdministration,
+  pushSignedOrder,
   signOut,
 } from './support/administration';
 import { ApiDriver, buildOrder } from './support/ApiDriver';
@@ -87,6 +88,18 @@ test('a card payment of unknown result is recorded as approved', async ({ app, s
   await app.tapButton('Save');
 
   await expect(app.getText("Dana Reyes hasn't sent the transaction yet.")).toBeVisible();
+});
+
+test("the office finds a booked order's signature", async ({ app, page, server }) => {
+  const rep = await ApiDriver.signIn(server.url, 'rep');
+  await pushSignedOrder(page, rep, buildOrder('01-ALDER', 3));
+  await openAdministration(app);
+
+  await app.getRow('Signatures').click();
+  await app.getField('Customer, signer or number').fill('alder');
+  await app.getRow('Alder Grove Market').click();
+
+  await expect(page.getByLabel('Signature of Luis Ortega').first()).toBeVisible();
 });
 
 test('a revoked device is refused on its next request', async ({ app, server }) => {

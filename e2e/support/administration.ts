@@ -1,5 +1,8 @@
-import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
+import { expect, type Page } from '@playwright/test';
+
+import type { PushedTransaction } from '../../src/lib/api/generated';
 import { type ApiDriver, buildOrder } from './ApiDriver';
 import type { AppDriver } from './AppDriver';
 import type { SageControl } from './SageControl';
@@ -43,4 +46,28 @@ export async function createOrderInReview(rep: ApiDriver, sage: SageControl): Pr
 export async function createPendingPayment(rep: ApiDriver, sage: SageControl): Promise<void> {
   await sage.setFaults({ droppedReplies: ['PreAuthorizeCreditCard'] });
   await rep.chargeCard(buildOrder('01-ALDER', 2));
+}
+
+async function renderSignatureImage(page: Page): Promise<Blob> {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 200 });
+    const context = canvas.getContext('2d');
+    if (!context) throw new Error('The canvas has no 2d context.');
+    context.lineWidth = 5;
+    context.stroke(
+      new Path2D('M40 150C140 -40 150 30 90 170S260 20 240 130S400 40 380 130L560 90'),
+    );
+    return canvas.toDataURL();
+  });
+  return (await fetch(dataUrl)).blob();
+}
+
+export async function pushSignedOrder(
+  page: Page,
+  rep: ApiDriver,
+  order: PushedTransaction,
+): Promise<void> {
+  const signedOrder = { ...order, signatureId: randomUUID() };
+  await rep.uploadSignature(signedOrder, await renderSignatureImage(page));
+  await rep.pushOrders(signedOrder);
 }

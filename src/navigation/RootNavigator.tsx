@@ -11,6 +11,8 @@ import { ErpConnectionScreen } from '@/screens/admin/erp/ErpConnectionScreen';
 import { FirstRunRedirect } from '@/screens/admin/FirstRunRedirect';
 import { AdministrationScreen } from '@/screens/admin/overview/AdministrationScreen';
 import { CardPaymentsScreen } from '@/screens/admin/payments/CardPaymentsScreen';
+import { SignatureDetailScreen } from '@/screens/admin/signatures/SignatureDetail';
+import { SignaturesScreen } from '@/screens/admin/signatures/SignaturesScreen';
 import { SubmissionsScreen } from '@/screens/admin/submissions/SubmissionsScreen';
 import { DevicesScreen } from '@/screens/admin/users/DevicesScreen';
 import { EditUserScreen, NewUserScreen } from '@/screens/admin/users/UserFormScreens';
@@ -101,6 +103,8 @@ export function RootNavigator() {
         <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
         <Stack.Screen name="Submissions" component={SubmissionsScreen} />
         <Stack.Screen name="CardPayments" component={CardPaymentsScreen} />
+        <Stack.Screen name="Signatures" component={SignaturesScreen} />
+        <Stack.Screen name="SignatureDetail" component={SignatureDetailScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       </Stack.Navigator>
       <FirstRunRedirect />

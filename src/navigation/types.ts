@@ -61,6 +61,8 @@ export type RootStackParamList = {
   CompanySettings: undefined;
   Submissions: { state: keyof SubmissionCounts } | undefined;
   CardPayments: undefined;
+  Signatures: undefined;
+  SignatureDetail: { signatureId: string };
   AuditLog: undefined;
 };
 

@@ -6,16 +6,18 @@ import {
 import { fillField, pressButtons } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
-test('codes are saved in upper case, and ship days as a number', async () => {
+test.each([
+  ['Currency', 'cad', { currency: 'CAD' }],
+  ['Days until the ship date', ' 3 ', { shipDays: 3 }],
+])('the %s "%s" is saved as %j', async (label, text, expectedValues) => {
   const { sentBodies } = await renderWithResponses({ 'PUT /admin/company': buildResponse({}) });
   await openAdministration(/^Company settings/);
 
-  await fillField('Currency', 'cad');
-  await fillField('Days until the ship date', ' 3 ');
+  await fillField(label, text);
   await pressButtons('Save');
 
   await screen.findByText('Company settings saved');
-  expect(sentBodies['PUT /admin/company']).toMatchObject({ currency: 'CAD', shipDays: 3 });
+  expect(sentBodies['PUT /admin/company']).toMatchObject(expectedValues);
 });
 
 test.each(['', '1.5', '-1', '366'])('the ship days "%s" are refused', async (text) => {

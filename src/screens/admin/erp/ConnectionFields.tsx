@@ -33,6 +33,7 @@ export function LogonFields({ control, stored }: FieldsProps) {
           control={control}
           name="companyCode"
           label={t('admin.fields.companyCode')}
+          hint={t('admin.erp.hints.companyCode')}
           autoCapitalize="characters"
           maxLength={3}
         />
@@ -41,6 +42,7 @@ export function LogonFields({ control, stored }: FieldsProps) {
           control={control}
           name="userName"
           label={t('admin.fields.userName')}
+          hint={t('admin.erp.hints.userName')}
         />
         <FormTextField
           {...LITERAL_INPUT}

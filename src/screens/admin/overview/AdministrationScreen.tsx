@@ -2,12 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { RowCard } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import type { ScreenProps } from '@/navigation/types';
 
 import {
@@ -20,28 +18,9 @@ import {
 import { AdminScreen } from '../AdminScreen';
 import { combineQueries } from '../combineQueries';
 import { MirrorCard } from '../erp/MirrorCard';
+import { AreaSections } from './AreaSections';
 import { AttentionSection } from './AttentionSection';
 import { SetupSection } from './SetupSection';
-
-const AREA_GROUPS = [
-  {
-    name: 'manage',
-    areas: [
-      { route: 'Users', name: 'users', icon: 'people-outline' },
-      { route: 'Devices', name: 'devices', icon: 'phone-portrait-outline' },
-      { route: 'CompanySettings', name: 'company', icon: 'options-outline' },
-      { route: 'ErpConnection', name: 'erp', icon: 'server-outline' },
-    ],
-  },
-  {
-    name: 'activity',
-    areas: [
-      { route: 'Submissions', name: 'submissions', icon: 'file-tray-outline' },
-      { route: 'CardPayments', name: 'payments', icon: 'card-outline' },
-      { route: 'AuditLog', name: 'audit', icon: 'reader-outline' },
-    ],
-  },
-] as const;
 
 export function AdministrationScreen({ navigation }: ScreenProps<'Administration'>) {
   const { t } = useTranslation();
@@ -52,47 +31,40 @@ export function AdministrationScreen({ navigation }: ScreenProps<'Administration
     useSubmissionCounts(),
     useUnresolvedPayments(),
   );
+  const isTablet = useIsTablet();
+  const Columns = isTablet ? Row : Column;
   const companyName = query.data?.[1].name;
   return (
     <AdminScreen header={<Header title={t('admin.title')} subtitle={companyName} />} query={query}>
       {([{ connection, mirror }, company, users, submissionCounts, payments], refreshProps) => (
-        <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-          <MirrorCard mirror={mirror}>
-            {(mirror.state === 'failing' || mirror.state === 'stale') && (
-              <Button
-                label={t('admin.erp.seeDetails')}
-                onPress={() => navigation.navigate('ErpConnection')}
-              />
-            )}
-          </MirrorCard>
-          <SetupSection
-            hasConnection={connection !== null}
-            hasCompanyName={company.name !== ''}
-            hasOtherUsers={users.length > 1}
-          />
-          {connection && (
-            <AttentionSection
-              submissionCounts={submissionCounts}
-              paymentCount={payments.length}
-              warningCount={mirror.warnings.length}
-            />
-          )}
-          {AREA_GROUPS.map((group) => (
-            <Section key={group.name} title={t(`admin.groups.${group.name}`)}>
-              <RowCard>
-                {group.areas.map(({ route, name, icon }) => (
-                  <ListRow
-                    key={route}
-                    title={t(`admin.${name}.title`)}
-                    subtitle={t(`admin.${name}.description`)}
-                    leading={<IconTile icon={icon} />}
-                    hasChevron
-                    onPress={() => navigation.navigate(route)}
+        <ScrollContent isWide={isTablet} refreshControl={<RefreshControl {...refreshProps} />}>
+          <Columns gap={isTablet ? 'xl' : 'md'} align={isTablet ? 'flex-start' : 'stretch'}>
+            <Column gap="md" grows={isTablet}>
+              <MirrorCard mirror={mirror}>
+                {(mirror.state === 'failing' || mirror.state === 'stale') && (
+                  <Button
+                    label={t('admin.erp.seeDetails')}
+                    onPress={() => navigation.navigate('ErpConnection')}
                   />
-                ))}
-              </RowCard>
-            </Section>
-          ))}
+                )}
+              </MirrorCard>
+              <SetupSection
+                hasConnection={connection !== null}
+                hasCompanyName={company.name !== ''}
+                hasOtherUsers={users.length > 1}
+              />
+              {connection && (
+                <AttentionSection
+                  submissionCounts={submissionCounts}
+                  paymentCount={payments.length}
+                  warningCount={mirror.warnings.length}
+                />
+              )}
+            </Column>
+            <Column gap="md" grows={isTablet}>
+              <AreaSections />
+            </Column>
+          </Columns>
         </ScrollContent>
       )}
     </AdminScreen>

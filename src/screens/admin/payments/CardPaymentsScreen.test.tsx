@@ -10,7 +10,7 @@ import type { UnresolvedPaymentRow } from '@/lib/api/generated';
 
 const RESOLVE_ROUTE = 'POST /admin/payments/payment-1/resolution';
 
-async function openPayment(status: UnresolvedPaymentRow['status']) {
+async function openPayment(status: UnresolvedPaymentRow['status'], isRecovered = false) {
   const payment: UnresolvedPaymentRow = {
     id: 'payment-1',
     transactionLocalId: 'order-1',
@@ -26,6 +26,7 @@ async function openPayment(status: UnresolvedPaymentRow['status']) {
     orderNumber: '0001184',
     authorizationNumber: '',
     submissionState: null,
+    isRecovered,
   };
   const app = await renderWithResponses({
     'GET /admin/payments': buildResponse([payment]),
@@ -53,4 +54,10 @@ test("an approval needs both of the processor's references", async () => {
   await pressButtons('It was approved', 'Save');
 
   expect(await screen.findAllByText('Fill in this field.')).toHaveLength(2);
+});
+
+test('a payment that a restore lost says who reported it', async () => {
+  await openPayment('pending', true);
+
+  expect(await screen.findByText(/Dana Reyes took this payment/)).toBeOnTheScreen();
 });

@@ -27,8 +27,8 @@ interface PaymentItemProps {
   onApprove: () => void;
 }
 
-function getReason({ status, submissionState }: UnresolvedPaymentRow) {
-  if (status === 'pending') return 'pending';
+function getReason({ status, isRecovered, submissionState }: UnresolvedPaymentRow) {
+  if (status === 'pending') return isRecovered ? 'recovered' : 'pending';
   return submissionState === null ? 'notSent' : 'notBooked';
 }
 
@@ -68,7 +68,7 @@ function PaymentItem({ payment, onApprove }: PaymentItemProps) {
       }
       explanation={t(`admin.payments.reasons.${getReason(payment)}`, { name: payment.userName })}
       diagnostic={joinDetails(
-        formatDateTime(payment.createdAt),
+        !payment.isRecovered && formatDateTime(payment.createdAt),
         t('admin.payments.card', { lastFourDigits }),
         describeTransaction(payment.transactionType, payment.orderNumber),
         authorizationNumber && t('admin.payments.authorization', { authorizationNumber }),

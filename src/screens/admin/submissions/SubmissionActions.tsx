@@ -6,10 +6,9 @@ import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import type { SubmissionAction } from './useResolveSubmission';
-
-const BUTTON_COUNT = 2;
 
 const ICONS: Record<SubmissionAction, IconName> = {
   release: 'checkmark',
@@ -29,18 +28,20 @@ interface SubmissionActionsProps {
 export function SubmissionActions({ title, actions, onAction }: SubmissionActionsProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A narrow row has room for two controls, and the sheet's button counts as one.
+  const buttonCount = useIsNarrow() && actions.length > 2 ? 1 : 2;
   const buildAction = (action: SubmissionAction) => ({
     label: t(`admin.submissions.actions.${action}`),
     onPress: () => onAction(action),
   });
-  const sheetActions = actions.slice(BUTTON_COUNT).map((action) => ({
+  const sheetActions = actions.slice(buttonCount).map((action) => ({
     ...buildAction(action),
     icon: ICONS[action],
     isDestructive: action === 'cancel',
   }));
   return (
     <Row gap="sm" wraps>
-      {actions.slice(0, BUTTON_COUNT).map((action) => (
+      {actions.slice(0, buttonCount).map((action) => (
         <Button
           key={action}
           isCompact

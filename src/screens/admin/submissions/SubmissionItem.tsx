@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { AdminSubmission } from '@/lib/api/generated';
 import { describeErrorCode } from '@/lib/describeError';
@@ -41,7 +44,10 @@ function useReason(submission: AdminSubmission): string {
       newPrice: formatPrice(newPrice),
     }),
   );
-  return [describeErrorCode(errorCode, errorParams), ...priceLines].join('\n');
+  // An error's text addresses the device's user, and only that user can edit the record.
+  const nextStep = t('admin.submissions.reasons.userCorrects', { name: submission.userName });
+  const nextSteps = state === 'failed' ? [nextStep] : [];
+  return [describeErrorCode(errorCode, errorParams), ...priceLines, ...nextSteps].join('\n');
 }
 
 interface SubmissionItemProps {
@@ -52,7 +58,8 @@ interface SubmissionItemProps {
 export function SubmissionItem({ submission, onAction }: SubmissionItemProps) {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormatters();
-  const { type, total, errorCode, actions } = submission;
+  const navigation = useNavigation();
+  const { type, total, errorCode, signatureId, actions } = submission;
   const state = OPEN_STATES.find((openState) => openState === submission.state) ?? 'queued';
   const appearance = STATE_APPEARANCES[state];
   const typeName =
@@ -73,6 +80,16 @@ export function SubmissionItem({ submission, onAction }: SubmissionItemProps) {
         hasDiagnostic && submission.errorText,
       )}
     >
+      {signatureId && (
+        <Row>
+          <Button
+            variant="text"
+            icon="create-outline"
+            label={t('admin.signatures.view')}
+            onPress={() => navigation.navigate('SignatureDetail', { signatureId })}
+          />
+        </Row>
+      )}
       <SubmissionActions key={submission.id} title={title} actions={actions} onAction={onAction} />
     </ExplainedRow>
   );

@@ -9,8 +9,9 @@ import { InitialsTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { CardList } from '@/components/ui/RecordList';
 import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
 import { matchesSearch } from '@/domain/search';
-import { useUser } from '@/hooks/useAccount';
+import { useAccount, useUser } from '@/hooks/useAccount';
 import type { ManagedUser } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/types';
@@ -46,6 +47,7 @@ function UserRow({ user, onPress }: { user: ManagedUser; onPress: () => void }) 
 
 export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
   const { t } = useTranslation();
+  const { serverUrl } = useAccount();
   const [search, setSearch] = useState('');
   const header = (
     <Header
@@ -72,6 +74,11 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
             rows={rows}
             getKey={(user) => user.id}
             getSectionTitle={(user) => t(`admin.users.roleSections.${user.role}`)}
+            footer={
+              <Text selectable variant="caption" color="textSecondary" align="center">
+                {t('admin.users.serverAddress', { serverUrl })}
+              </Text>
+            }
             renderRow={(user) => (
               <UserRow
                 user={user}
