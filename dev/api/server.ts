@@ -19,7 +19,6 @@ export interface InMemoryApi extends ApiState {
   url: string;
   /** Replace this to inject a fault, or to answer a route that the API lacks. */
   intercept: Interceptor;
-  closeSockets(): void;
   stop(): Promise<void>;
 }
 
@@ -81,9 +80,8 @@ export async function startInMemoryApi(pages = buildCannedPages()): Promise<InMe
     // The address of a TCP server is never a string.
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     intercept: passThrough,
-    closeSockets: () => sockets.clients.forEach((socket) => socket.terminate()),
     async stop() {
-      api.closeSockets();
+      sockets.clients.forEach((socket) => socket.terminate());
       server.closeAllConnections();
       await once(server.close(), 'close');
     },

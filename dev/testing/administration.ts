@@ -13,7 +13,7 @@ import { renderConnectedApp } from './renderConnectedApp';
 import { startTestApi } from './sync';
 import { pressButtons } from './userActions';
 
-export const ADMIN = buildUser({ id: 'admin-1', userName: 'admin', name: 'Morgan', role: 'admin' });
+const ADMIN = buildUser({ id: 'admin-1', userName: 'admin', name: 'Morgan', role: 'admin' });
 
 const LOOKUPS: AdminLookups = {
   salespeople: [{ id: '01-0100', name: 'Dana Reyes' }],

@@ -9,7 +9,7 @@ import { buildDocument, buildDocumentLine } from './customerFactories';
 import { createTestDatabase } from './database';
 import { buildCustomer, buildItem, buildUser } from './factories';
 
-export const VANILLA = buildItem({
+const VANILLA = buildItem({
   id: 'SYR-VAN',
   description: 'Vanilla Syrup',
   priceBase: '8.00',
@@ -21,7 +21,7 @@ export const CHAI = buildItem({
   priceBase: '20.00',
 });
 
-export const ERP_OPTIONS: typeof erpOptions.$inferInsert = {
+const ERP_OPTIONS: typeof erpOptions.$inferInsert = {
   id: 'options',
   priceDecimals: 2,
   purchaseControlMode: 'deny',

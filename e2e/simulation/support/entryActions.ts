@@ -40,7 +40,7 @@ const REJECTED_POSTAL_CODE = '00000';
 const QUOTE_CONVERSION_PERCENT = 12;
 const QUANTITIES = ['1', '2', '3', '2.5', '6', '12', '25', '48'];
 
-export async function enterCustomer({ device, random, ledger }: Actor): Promise<string> {
+async function enterCustomer({ device, random, ledger }: Actor): Promise<string> {
   const localId = randomUUID();
   const name = `Smith & Sons <${ledger.allocateSerialNumber()}>`;
   await savePendingCustomer(device.database, localId, {

@@ -61,3 +61,9 @@ test('a number that Sage 100 lacks keeps the link dialog open with the reason', 
   await screen.findByText('Sage 100 has no such number for this customer.');
   expect(screen.getByLabelText('Sage 100 number')).toHaveDisplayValue('0001184');
 });
+
+test('the review of a converted quote asks for its payment to be checked', async () => {
+  await openSubmission({ ...IN_REVIEW, errorParams: { quoteNumber: '0001001' } });
+
+  expect(await screen.findByText(/^Quote 0001001 is now an order, but may lack/)).toBeOnTheScreen();
+});
