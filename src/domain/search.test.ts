@@ -1,6 +1,6 @@
 import cases from '../../testdata/search.json';
-import { matchesSearch } from './search';
+import { createSearchMatcher } from './search';
 
 test.each(cases)('$query in $text: $expectedMatch', ({ query, text, expectedMatch }) => {
-  expect(matchesSearch(query, text)).toBe(expectedMatch);
+  expect(createSearchMatcher(query)(text)).toBe(expectedMatch);
 });

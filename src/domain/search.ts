@@ -30,9 +30,7 @@ export function parseQuery(query: string): QueryWord[] {
     });
 }
 
-/** Applies the search index's rule to a `text` that is in memory. */
-export function matchesSearch(query: string, text: string): boolean {
-  const words = parseQuery(removeAccents(query));
+function matchesWords(words: QueryWord[], text: string): boolean {
   const plainText = removeAccents(text);
   // Most texts fail this check, which costs a fraction of splitting them into words.
   const joinedTokens = splitTokens(plainText).join('');
@@ -45,4 +43,10 @@ export function matchesSearch(query: string, text: string): boolean {
       (wholeTokens.every((token) => textTokens.includes(token)) && hasPrefix(prefix)) ||
       hasPrefix(wholeTokens.join('') + prefix),
   );
+}
+
+/** Returns the search index's rule for `query`, as a test of a text that is in memory. */
+export function createSearchMatcher(query: string): (text: string) => boolean {
+  const words = parseQuery(removeAccents(query));
+  return (text) => matchesWords(words, text);
 }

@@ -1,6 +1,6 @@
 import { and, eq, notExists, or, type SQL, sql } from 'drizzle-orm';
 
-import { matchesSearch } from '@/domain/search';
+import { createSearchMatcher } from '@/domain/search';
 import type { CustomerBalanceRow } from '@/lib/api/generated';
 
 import { convertPendingCustomer, type Customer, IS_AWAITING_PULL } from './customers';
@@ -77,9 +77,10 @@ export async function listCustomers(
 
   const includesPending = offset === 0 && (filter === 'active' || filter === 'all');
   const pendingRows = includesPending ? await listPendingCustomers(database) : [];
+  const matchesSearch = createSearchMatcher(searchText);
   return [
     ...pendingRows
-      .filter(({ name }) => matchesSearch(searchText, name))
+      .filter(({ name }) => matchesSearch(name))
       .map((customer) => ({ ...customer, balances: null, isNationalAccount: false })),
     ...rows.map(({ customer, ...facts }) => ({ ...customer, ...facts, pending: null })),
   ];

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, getTableColumns, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { COMMITTED_STATES } from '@/domain/credit';
-import { matchesSearch } from '@/domain/search';
+import { createSearchMatcher } from '@/domain/search';
 import { type TransactionState, UNSYNCED_STATES } from '@/domain/transactionStates';
 
 import type { Database } from './database';
@@ -37,10 +37,11 @@ async function findMatchingIds(
     .from(transactions)
     .where(condition)
     .orderBy(...LIST_ORDER);
+  const matchesSearch = createSearchMatcher(searchText);
   const matchingIds: string[] = [];
   for (const row of rows) {
     if (matchingIds.length === maxCount) break;
-    if (matchesSearch(searchText, row.text)) matchingIds.push(row.localId);
+    if (matchesSearch(row.text)) matchingIds.push(row.localId);
   }
   return matchingIds;
 }

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { CardList } from '@/components/ui/RecordList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { matchesSearch } from '@/domain/search';
+import { createSearchMatcher } from '@/domain/search';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import type { ManagedUser } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/formatters';
@@ -21,7 +21,8 @@ import { AdminScreen } from '../AdminScreen';
 import { ROLES } from './userForm';
 
 function selectUsers(users: ManagedUser[], search: string): ManagedUser[] {
-  const matches = users.filter((user) => matchesSearch(search, `${user.name} ${user.userName}`));
+  const matchesSearch = createSearchMatcher(search);
+  const matches = users.filter((user) => matchesSearch(`${user.name} ${user.userName}`));
   return ROLES.flatMap((role) => matches.filter((user) => user.role === role));
 }
 
