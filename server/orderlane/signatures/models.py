@@ -19,6 +19,6 @@ class Signature(Base):
     transaction_local_id: Mapped[UUID | None]
     order_number: Mapped[str | None]
     signer: Mapped[str]
-    signed_at: Mapped[datetime]
+    signed_at: Mapped[datetime] = mapped_column(index=True)
     signed_total: Mapped[Decimal]
     image_sha256: Mapped[str]

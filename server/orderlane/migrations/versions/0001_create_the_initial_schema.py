@@ -597,6 +597,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_signatures_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_signatures")),
     )
+    op.create_index(op.f("ix_signatures_signed_at"), "signatures", ["signed_at"], unique=False)
     op.create_table(
         "submissions",
         sa.Column("id", sa.Text(collation="C"), nullable=False),
