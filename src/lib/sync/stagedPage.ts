@@ -32,8 +32,11 @@ const SUMMARY = sql`json_set(
   )
 )`;
 
-function expandRows(rows: unknown[][], fieldNames: string[] = []): object[] {
-  return rows.map((row) => Object.fromEntries(fieldNames.map((name, index) => [name, row[index]])));
+export function expandRows<Row>(rows: unknown[][] = [], fieldNames: string[] = []): Row[] {
+  // The server builds the arrays from the schema that also describes `Row`.
+  return rows.map(
+    (row) => Object.fromEntries(fieldNames.map((name, index) => [name, row[index]])) as Row,
+  );
 }
 
 /** Stores `responseText`, a compact `PullResponse`, in a temporary table in place of the last. */
