@@ -50,7 +50,7 @@ export function CustomerPicker({ selectedId, onSelect, onClose }: CustomerPicker
     <EmptyState
       icon="business-outline"
       title={t('customers.empty.active.title')}
-      message={t(hasSynced ? 'customers.empty.active.message' : 'customers.picker.neverSynced')}
+      message={t(hasSynced ? 'customers.empty.active.message' : 'home.empty')}
       action={{ label: t('common.close'), onPress: onClose }}
     />
   );

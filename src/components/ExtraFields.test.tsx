@@ -1,5 +1,4 @@
-import { renderCustomerList } from '@dev/testing/customerScreens';
-import { pressButton } from '@dev/testing/userActions';
+import { renderCustomerDetail } from '@dev/testing/customerScreens';
 import { screen, userEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
@@ -9,10 +8,9 @@ jest.mock('expo-linking');
 
 async function openCustomerWithField(value: string) {
   const field = { id: 'field-1', customerId: '01-BAYVIEW', label: 'Menu', value };
-  await renderCustomerList({
+  await renderCustomerDetail({
     seedDatabase: (database) => database.insert(extraFields).values(field),
   });
-  await pressButton(/Bayview Café/);
 }
 
 test('a web link opens', async () => {

@@ -15,7 +15,10 @@ async function openCustomerWith(...rows: MemoRow[]) {
   await pressButton(/Bayview Café/);
 }
 
-beforeEach(() => useMemoReminders.setState({ date: '', dismissedKeys: [] }));
+beforeEach(() => {
+  useMemoReminders.setState({ date: '', dismissedKeys: [] });
+  useSettings.setState({ showMemos: true });
+});
 
 test('a dismissed reminder stays closed for the rest of the day', async () => {
   await openCustomerWith(DUE_MEMO);

@@ -18,7 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Returns true once the fonts, the settings and the stored session have loaded. */
 export function useStartup(): boolean {
   const services = useServices();
-  const { language } = useLocale();
+  const { languageTag } = useLocale();
   const theme = useSettings((settings) => settings.theme);
   const [isReady, setIsReady] = useState(false);
   const [error, setError] = useState<unknown>(null);
@@ -37,8 +37,9 @@ export function useStartup(): boolean {
   }, [services]);
 
   useEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
+    // The region selects the digit grouping of counts, as it does in `createFormatters`.
+    void i18n.changeLanguage(languageTag);
+  }, [languageTag]);
 
   useEffect(() => {
     services.setColorScheme(theme === 'device' ? 'unspecified' : theme);

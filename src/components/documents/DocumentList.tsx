@@ -9,6 +9,7 @@ import { useSyncActions } from '@/hooks/useSyncActions';
 import { listDocuments, summarizeDocuments } from '@/lib/db/documents';
 
 import { NeverSyncedState } from '../NeverSyncedState';
+import { NoDataState } from '../NoDataState';
 import { EmptyState, NoMatchesState } from '../ui/EmptyState';
 import { RecordList } from '../ui/RecordList';
 import { DocumentListItem } from './DocumentListItem';
@@ -55,7 +56,7 @@ export function DocumentList({ selectedId, onSelect, ...searchProps }: DocumentL
   );
 }
 
-function NoDocumentsState({ group, search, onSearchChange }: DocumentSearchProps) {
+function NoDocumentsState({ group, customerId, search, onSearchChange }: DocumentSearchProps) {
   const { t } = useTranslation();
   const { hasSynced } = useCompany();
   const initialSearch = buildInitialSearch(group);
@@ -63,20 +64,22 @@ function NoDocumentsState({ group, search, onSearchChange }: DocumentSearchProps
   if (search.searchText) {
     return <NoMatchesState onClear={() => onSearchChange({ ...search, searchText: '' })} />;
   }
-  const isFiltered = search.filter !== initialSearch.filter;
+  const content = {
+    icon: group === 'orders' ? 'cart-outline' : 'document-text-outline',
+    title: t(`documents.empty.${search.filter}`),
+    message: t(`documents.${group}.emptyMessage`),
+  } as const;
+  if (search.filter === initialSearch.filter) {
+    // A customer's screen has its own main action, New Transaction.
+    return customerId ? <EmptyState {...content} /> : <NoDataState {...content} />;
+  }
   return (
     <EmptyState
-      icon={group === 'orders' ? 'cart-outline' : 'document-text-outline'}
-      title={t(`documents.empty.${search.filter}`)}
-      message={t(`documents.${group}.emptyMessage`)}
-      action={
-        isFiltered
-          ? {
-              label: t(`documents.${group}.showOpen`),
-              onPress: () => onSearchChange(initialSearch),
-            }
-          : undefined
-      }
+      {...content}
+      action={{
+        label: t(`documents.${group}.showOpen`),
+        onPress: () => onSearchChange(initialSearch),
+      }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoPermissionState } from '@/components/PermissionGuard';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';

@@ -19,9 +19,9 @@ beforeEach(() => {
   });
 });
 
-async function launchApp(isAppLockEnabled: boolean, result: string) {
+async function launchApp(isAppLockEnabled: boolean, authenticationResult: string) {
   useSettings.setState({ isAppLockEnabled });
-  const authenticateOwner = jest.fn().mockResolvedValue(result);
+  const authenticateOwner = jest.fn().mockResolvedValue(authenticationResult);
   await renderApp({ services: { authenticateOwner } });
   return authenticateOwner;
 }

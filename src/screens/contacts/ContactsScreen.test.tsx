@@ -1,7 +1,7 @@
 import { buildContact } from '@dev/testing/customerFactories';
 import { renderWithCustomer } from '@dev/testing/customerScreens';
-import { pressButton } from '@dev/testing/userActions';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '@dev/testing/userActions';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { contacts } from '@/lib/db/schema';
@@ -25,10 +25,19 @@ async function openContacts() {
 test("a search by the customer's name finds its contacts", async () => {
   await openContacts();
 
-  await userEvent.paste(screen.getByLabelText('Name or customer'), 'bayview');
+  await fillField('Name or customer', 'bayview');
 
   await waitFor(() => expect(screen.queryByText('May Chen')).toBeNull());
   expect(screen.getByText('Luis Ortega')).toBeOnTheScreen();
+});
+
+test('a list without contacts offers Sync All', async () => {
+  await renderWithCustomer();
+
+  await pressButton('Contacts');
+
+  await screen.findByText('No contacts yet');
+  expect(screen.getByRole('button', { name: 'Sync All' })).toBeOnTheScreen();
 });
 
 test("Call dials the contact's own number", async () => {

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NeverSyncedState } from '@/components/NeverSyncedState';
-import { PermissionGuard } from '@/components/PermissionGuard';
+import { NoDataState } from '@/components/NoDataState';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { EmptyState, NoMatchesState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { InitialsTile } from '@/components/ui/IconTile';
@@ -11,7 +12,7 @@ import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SplitView } from '@/components/ui/SplitView';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, usePermission } from '@/hooks/useAccount';
 import { useCompany } from '@/hooks/useCompany';
 import { useLocalList } from '@/hooks/useLocalQuery';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
@@ -25,6 +26,7 @@ import { ContactDetail } from './ContactDetail';
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const { t } = useTranslation();
   const { searchIndex } = useAccount();
+  const canView = usePermission('view_contacts');
   const { refreshProps } = useSyncActions();
   const [searchText, setSearchText] = useState('');
   const query = useLocalList(['contacts', searchText], (database, page) =>
@@ -33,6 +35,14 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const { selectedId, selectRecord } = useSplitSelection((contactId) =>
     navigation.navigate('ContactDetail', { contactId }),
   );
+
+  if (!canView) {
+    return (
+      <Screen header={<Header title={t('contacts.title')} />}>
+        <NoPermissionState />
+      </Screen>
+    );
+  }
 
   const list = (
     <Screen
@@ -46,23 +56,21 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
         </Header>
       }
     >
-      <PermissionGuard permission="view_contacts">
-        <RecordList
-          {...refreshProps}
-          query={query}
-          getKey={(contact) => contact.id}
-          emptyState={<NoContactsState searchText={searchText} onClear={() => setSearchText('')} />}
-          renderRow={({ id, name, title, customerName }) => (
-            <ListRow
-              title={name}
-              subtitle={joinDetails(title, customerName)}
-              leading={<InitialsTile name={name} />}
-              isSelected={id === selectedId}
-              onPress={() => selectRecord(id)}
-            />
-          )}
-        />
-      </PermissionGuard>
+      <RecordList
+        {...refreshProps}
+        query={query}
+        getKey={(contact) => contact.id}
+        emptyState={<NoContactsState searchText={searchText} onClear={() => setSearchText('')} />}
+        renderRow={({ id, name, title, customerName }) => (
+          <ListRow
+            title={name}
+            subtitle={joinDetails(title, customerName)}
+            leading={<InitialsTile name={name} />}
+            isSelected={id === selectedId}
+            onPress={() => selectRecord(id)}
+          />
+        )}
+      />
     </Screen>
   );
   const detail = selectedId ? (
@@ -84,7 +92,7 @@ function NoContactsState({ searchText, onClear }: { searchText: string; onClear:
   if (!hasSynced) return <NeverSyncedState />;
   if (searchText) return <NoMatchesState onClear={onClear} />;
   return (
-    <EmptyState
+    <NoDataState
       icon="people-outline"
       title={t('contacts.empty.title')}
       message={t('contacts.empty.message')}

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SegmentBar } from '@/components/ui/ProgressBar';
@@ -10,6 +11,7 @@ import type { CreditCheck } from '@/domain/credit';
 import { useAgingSlices } from '@/hooks/useAgingSlices';
 import { useCompany } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { CustomerBalanceRow } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/formatters';
 
@@ -24,6 +26,7 @@ export function BalanceCard({ balances, credit }: BalanceCardProps) {
   const { formatMoney, formatWholeMoney, formatDateTime } = useFormatters();
   const { erpRefreshedAt } = useCompany();
   const { slices, summary } = useAgingSlices(balances);
+  const isNarrow = useIsNarrow();
   const totalValue = slices.reduce((sum, { value }) => sum + value, 0);
   return (
     <Card>
@@ -41,14 +44,15 @@ export function BalanceCard({ balances, credit }: BalanceCardProps) {
             label={summary}
             segments={slices.map(({ value, color }) => ({ share: value / totalValue, color }))}
           />
-          <Row wraps gap="xs" justify="space-between">
+          <Row wraps gap="xs" justify={isNarrow ? undefined : 'space-between'}>
             {slices.map(({ bucket, amount, color }) => (
-              <Statistic
-                key={bucket}
-                label={t(`customers.aging.short.${bucket}`)}
-                markerColor={color}
-                value={formatWholeMoney(amount)}
-              />
+              <Column key={bucket} style={isNarrow && styles.narrowBucket}>
+                <Statistic
+                  label={t(`customers.aging.short.${bucket}`)}
+                  markerColor={color}
+                  value={formatWholeMoney(amount)}
+                />
+              </Column>
             ))}
           </Row>
         </>
@@ -88,3 +92,6 @@ function AvailableCredit({ credit: { available, isApproved } }: { credit: Credit
     />
   );
 }
+
+// Five buckets do not fit one narrow row, so they wrap in three columns.
+const styles = StyleSheet.create({ narrowBucket: { minWidth: '31%' } });

@@ -45,17 +45,23 @@ test("an inactive customer's New Transaction is disabled with the reason", async
   expect(screen.getByRole('button', { name: 'New Transaction' })).toBeDisabled();
 });
 
-test('a user without the permissions sees neither invoices nor the balance', async () => {
+test('without its permission, the balance is left out', async () => {
   await renderCustomerDetail({
     user: buildUser({ permissions: ['create_order', 'view_orders'] }),
     seedDatabase: (database) => database.insert(customerBalances).values(BALANCES),
   });
 
-  expect(screen.queryByRole('tab', { name: 'Invoices' })).toBeNull();
   expect(screen.queryByText('Balance')).toBeNull();
 });
 
-test('a national account links from the bill-to to a member and back', async () => {
+test('without its permission, the Invoices tab is left out', async () => {
+  await renderCustomerDetail({ user: buildUser({ permissions: ['view_orders'] }) });
+
+  expect(screen.getByRole('tab', { name: 'Orders' })).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Invoices' })).toBeNull();
+});
+
+test("a national account's member links to its bill-to", async () => {
   const member = buildCustomer({ id: '01-PIER', name: 'Pier 39', nationalAccountId: '01-BAYVIEW' });
   await renderCustomerDetail({
     seedDatabase: (database) => database.insert(customers).values(member),

@@ -100,14 +100,13 @@ function LoadedCustomer({
       hasBackButton={hasBackButton}
       actions={<HotlistButton kind="customer" memberId={customer.id} />}
     >
-      {tabs.length > 1 && (
+      {tabs.length > 1 && (<>
         <SegmentedControl
           options={tabs.map((value) => ({ value, label: t(`customers.tabs.${value}`) }))}
           value={tab}
           onChange={setTab}
         />
-      )}
-      {documentProps && <DocumentSearchBar {...documentProps} />}
+      {documentProps && <DocumentSearchBar {...documentProps} />}</>)}
     </Header>
   );
   return (

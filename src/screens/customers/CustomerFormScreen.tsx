@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { NoPermissionState } from '@/components/PermissionGuard';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';

@@ -1,8 +1,8 @@
 import { renderCustomerList } from '@dev/testing/customerScreens';
 import { buildBalance, buildCustomer, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton, pressTab } from '@dev/testing/userActions';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton, pressTab } from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 import { customerBalances, customers } from '@/lib/db/schema';
 
@@ -25,13 +25,13 @@ test('a search that the filter empties offers to search all customers', async ()
     seedDatabase: (database) => database.insert(customers).values(inactiveCustomer),
   });
 
-  await userEvent.paste(await screen.findByLabelText('Name or number'), 'old mill');
+  await fillField('Name or number', 'old mill');
   await pressButton('Search all customers');
 
   expect(await screen.findByText('Old Mill')).toBeOnTheScreen();
 });
 
-test('before the first sync, the list offers Sync All', async () => {
+test('before the first sync, the list says that it is not synced', async () => {
   await renderApp({ hasSynced: false });
 
   await pressTab('Customers');
@@ -39,12 +39,14 @@ test('before the first sync, the list offers Sync All', async () => {
   expect(await screen.findByText('Not synced yet')).toBeOnTheScreen();
 });
 
-test('without the permissions, there is no New customer button and no past-due filter', async () => {
+test.each([
+  ['button', 'New customer'],
+  ['radio', 'Past due'],
+])('without its permission, there is no %s "%s"', async (role, name) => {
   await renderCustomerList({ user: buildUser({ permissions: ['create_order'] }) });
 
   await screen.findByText('Bayview Café');
-  expect(screen.queryByRole('button', { name: 'New customer' })).toBeNull();
-  expect(screen.queryByRole('radio', { name: 'Past due' })).toBeNull();
+  expect(screen.queryByRole(role, { name })).toBeNull();
 });
 
 test('a tablet shows the chosen customer beside the list', async () => {

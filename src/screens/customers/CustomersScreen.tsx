@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerRow } from '@/components/CustomerRow';
 import { NeverSyncedState } from '@/components/NeverSyncedState';
+import { NoDataState } from '@/components/NoDataState';
 import { EmptyState, NoMatchesState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { PageHeader } from '@/components/ui/Header';
@@ -106,8 +107,16 @@ function NoCustomersState({ search, onChange }: SearchProps) {
   const { hasSynced } = useCompany();
   const { filter, searchText } = search;
   if (!hasSynced) return <NeverSyncedState />;
-  if (searchText && filter === 'all') {
-    return <NoMatchesState onClear={() => onChange({ filter, searchText: '' })} />;
+  if (filter === 'all') {
+    return searchText ? (
+      <NoMatchesState onClear={() => onChange({ filter, searchText: '' })} />
+    ) : (
+      <NoDataState
+        icon="business-outline"
+        title={t('customers.empty.all.title')}
+        message={t('customers.empty.all.message')}
+      />
+    );
   }
   const cause = searchText ? 'filteredSearch' : filter;
   return (
@@ -116,14 +125,10 @@ function NoCustomersState({ search, onChange }: SearchProps) {
       tone="neutral"
       title={t(`customers.empty.${cause}.title`)}
       message={t(`customers.empty.${cause}.message`)}
-      action={
-        filter === 'all'
-          ? undefined
-          : {
-              label: t(searchText ? 'customers.searchAll' : 'customers.showAll'),
-              onPress: () => onChange({ filter: 'all', searchText }),
-            }
-      }
+      action={{
+        label: t(searchText ? 'customers.searchAll' : 'customers.showAll'),
+        onPress: () => onChange({ filter: 'all', searchText }),
+      }}
     />
   );
 }

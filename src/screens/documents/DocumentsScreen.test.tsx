@@ -23,7 +23,7 @@ test('an overdue invoice says how late it is', async () => {
   await openList('Open Invoices', { kind: 'invoice', dueDate: addCalendarDays(getToday(), -12) });
 
   expect(await screen.findByRole('button', { name: /0001184/ })).toHaveTextContent(
-    /12 days late\$480\.00Overdue/,
+    /12 days late\$480\.00Past due/,
   );
 });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentList } from '@/components/documents/DocumentList';
 import { buildInitialSearch, DocumentSearchBar } from '@/components/documents/DocumentSearchBar';
-import { NoPermissionState } from '@/components/PermissionGuard';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';

@@ -32,7 +32,7 @@ export function AttentionCard() {
         <ListRow
           key={localId}
           title={t('home.attention.customer', { name })}
-          leading={<IconTile icon="business-outline" tone="danger" size={32} />}
+          leading={<IconTile icon="business-outline" tone="danger" />}
           hasChevron
           onPress={() => navigation.navigate('CustomerDetail', { customerId: localId })}
         />
@@ -41,7 +41,7 @@ export function AttentionCard() {
         <ListRow
           key={filter}
           title={t(`home.attention.${filter}`, { count: counts?.[filter] ?? 0 })}
-          leading={<IconTile icon={icon} tone={tone} size={32} />}
+          leading={<IconTile icon={icon} tone={tone} />}
           hasChevron
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Transactions', params: { filter } })

@@ -1,9 +1,10 @@
 import { buildTransaction, buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
 import { pressButton } from '@dev/testing/userActions';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { transactions } from '@/lib/db/schema';
+import { useSession } from '@/stores/session';
 
 const PORTAL_USER = buildUser({
   role: 'portal',
@@ -49,6 +50,22 @@ test("Home sums today's sales", async () => {
   await renderApp({ seedDatabase: (database) => database.insert(transactions).values(records) });
 
   expect(await screen.findByText('$96.00')).toBeOnTheScreen();
+});
+
+test('Home leaves out the sales chart in a week without sales', async () => {
+  await renderApp();
+
+  await screen.findByText('Nothing is due today');
+  expect(screen.queryByLabelText(/Sales of the last seven days/)).toBeNull();
+});
+
+test('Home offers the password prompt while the session is expired', async () => {
+  await renderApp();
+  await act(async () => useSession.setState({ token: null }));
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Enter your password')).toBeOnTheScreen();
 });
 
 test('a failed transaction on Home opens the failed list', async () => {

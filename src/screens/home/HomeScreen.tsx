@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { NeverSyncedState } from '@/components/NeverSyncedState';
 import { ResumeDraftBanner } from '@/components/ResumeDraftBanner';
+import { SessionExpiredBanner } from '@/components/SessionExpiredBanner';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { toCalendarDate } from '@/domain/dates';
@@ -43,6 +44,7 @@ function Dashboard({ now }: { now: Date }) {
           ) : (
             <SalesHero now={now} />
           )}
+          <SessionExpiredBanner />
           <ResumeDraftBanner />
           <AttentionCard />
           <HomeTiles />

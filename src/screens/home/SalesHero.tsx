@@ -30,6 +30,7 @@ export function SalesHero({ now }: { now: Date }) {
   );
   const days = sumDailySales(transactions, toCalendarDate(now));
   const today = days.at(-1);
+  const hasSales = days.some(({ transactionCount }) => transactionCount > 0);
   const summary = days
     .map(({ date, amount }) => `${formatDate(date)}: ${formatMoney(amount)}`)
     .join('; ');
@@ -50,15 +51,19 @@ export function SalesHero({ now }: { now: Date }) {
               : t('home.noSalesToday')}
           </Text>
         </Column>
-        <View style={styles.chart}>
-          <BarChart
-            label={t('home.salesChart', { summary })}
-            height={52}
-            groups={days.map((day) => ({
-              bars: [{ value: Number(day.amount), color: day === today ? 'primary' : 'heroMuted' }],
-            }))}
-          />
-        </View>
+        {hasSales && (
+          <View style={styles.chart}>
+            <BarChart
+              label={t('home.salesChart', { summary })}
+              height={52}
+              groups={days.map((day) => ({
+                bars: [
+                  { value: Number(day.amount), color: day === today ? 'primary' : 'heroMuted' },
+                ],
+              }))}
+            />
+          </View>
+        )}
       </Row>
       {canCreate && (
         <Button icon="add" label={t('common.newTransaction')} onPress={startTransaction} />

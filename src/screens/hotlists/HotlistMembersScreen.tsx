@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MembershipRow } from '@/components/hotlists/MembershipRow';
+import { NoDataState } from '@/components/NoDataState';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, NoMatchesState } from '@/components/ui/EmptyState';
+import { NoMatchesState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
@@ -19,6 +20,12 @@ import type { ScreenProps } from '@/navigation/types';
 import { MissingHotlistState } from './HotlistDetail';
 import { KIND_ICONS, MemberTile } from './MemberTile';
 
+const KIND_TEXTS = {
+  item: { search: 'items.search', empty: 'items.empty' },
+  customer: { search: 'customers.search', empty: 'customers.empty.all' },
+  contact: { search: 'contacts.search', empty: 'contacts.empty' },
+} as const;
+
 /** Searches the records of the list's kind. Each press is saved at once. */
 export function HotlistMembersScreen({ navigation, route }: ScreenProps<'HotlistMembers'>) {
   const { hotlistId, kind } = route.params;
@@ -32,7 +39,16 @@ export function HotlistMembersScreen({ navigation, route }: ScreenProps<'Hotlist
   const query = useLocalList(['hotlistCandidates', kind, searchText], (database, page) =>
     searchHotlistCandidates(database, searchIndex, { kind, searchText }, page),
   );
+  const texts = KIND_TEXTS[kind];
   const memberIds = new Set(hotlist?.memberIds);
+  // A press shows at once, before its commit has reloaded `hotlist`.
+  const [pressedStates, setPressedStates] = useState<Record<string, boolean | undefined>>({});
+
+  async function changeMembership(memberId: string, isMember: boolean) {
+    setPressedStates((states) => ({ ...states, [memberId]: isMember }));
+    if (await setMembership(hotlistId, memberId, isMember)) return;
+    setPressedStates((states) => ({ ...states, [memberId]: undefined }));
+  }
 
   const header = (
     <Header
@@ -42,20 +58,16 @@ export function HotlistMembersScreen({ navigation, route }: ScreenProps<'Hotlist
         t(`hotlists.memberCount.${kind}`, { count: memberIds.size }),
       )}
     >
-      <SearchField
-        placeholder={t(`hotlists.search.${kind}`)}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField placeholder={t(texts.search)} value={searchText} onChangeText={setSearchText} />
     </Header>
   );
   const emptyState = searchText ? (
     <NoMatchesState onClear={() => setSearchText('')} />
   ) : (
-    <EmptyState
+    <NoDataState
       icon={KIND_ICONS[kind]}
-      title={t('hotlists.noCandidates')}
-      message={t('home.empty')}
+      title={t(`${texts.empty}.title`)}
+      message={t(`${texts.empty}.message`)}
     />
   );
   return (
@@ -75,8 +87,8 @@ export function HotlistMembersScreen({ navigation, route }: ScreenProps<'Hotlist
               title={member.name}
               subtitle={member.details}
               leading={<MemberTile kind={kind} member={member} />}
-              isMember={memberIds.has(member.id)}
-              onChange={(isMember) => setMembership(hotlistId, member.id, isMember)}
+              isMember={pressedStates[member.id] ?? memberIds.has(member.id)}
+              onChange={(isMember) => changeMembership(member.id, isMember)}
             />
           )}
         />

@@ -1,7 +1,8 @@
 import { renderItemsTab, seedCatalog } from '@dev/testing/catalog';
+import { buildContact } from '@dev/testing/customerFactories';
 import { buildUser } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton } from '@dev/testing/userActions';
+import { fillField, pressButton } from '@dev/testing/userActions';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Database } from '@/lib/db/database';
@@ -22,15 +23,7 @@ async function openHotlists(hotlist: typeof hotlists.$inferInsert = WEEKLY, user
     windowWidth: 1180,
     async seedDatabase(database) {
       await seedCatalog(database);
-      await database.insert(contacts).values({
-        id: 'luis',
-        customerId: '01-BAYVIEW',
-        name: 'Luis Ortega',
-        title: 'Buyer',
-        phone: '',
-        email: '',
-        notes: '',
-      });
+      await database.insert(contacts).values(buildContact());
       await database.insert(hotlists).values(hotlist);
     },
   });
@@ -39,7 +32,7 @@ async function openHotlists(hotlist: typeof hotlists.$inferInsert = WEEKLY, user
 }
 
 async function saveName(name: string) {
-  await userEvent.paste(await screen.findByLabelText('List name'), name);
+  await fillField('List name', name);
   await pressButton('Save');
 }
 
@@ -86,10 +79,10 @@ test('marks a member that the device no longer has', async () => {
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
-test('adds a contact that is found by its company', async () => {
+test('adds a contact that is found by its customer', async () => {
   await openHotlists({ ...WEEKLY, kind: 'contact', memberIds: [] });
   await pressButton('Add contacts');
-  await userEvent.paste(await screen.findByLabelText('Name or company'), 'bayview');
+  await fillField('Name or customer', 'bayview');
   await userEvent.press(await screen.findByRole('checkbox', { name: /Luis Ortega/ }));
   await pressButton('Done');
   expect(await screen.findByRole('button', { name: 'Remove Luis Ortega' })).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { renderItemsTab } from '@dev/testing/catalog';
 import { buildUser } from '@dev/testing/factories';
 import { pressButton } from '@dev/testing/userActions';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Database } from '@/lib/db/database';
 import * as schema from '@/lib/db/schema';
@@ -62,23 +62,28 @@ async function openItem(description: string, options: Parameters<typeof renderIt
   await screen.findByText('Details');
 }
 
-test("shows a chosen customer's price with its reason and last purchase", async () => {
+beforeEach(() => useSettings.setState({ showSrp: true }));
+
+test("shows a buyer's last purchase", async () => {
+  await openItem('Espresso Roast', { user: BUYER });
+  expect(screen.getByText('10 on Sep 2, 2020 at $41.00')).toBeOnTheScreen();
+});
+
+test("shows a chosen customer's price with its reason, until the customer is cleared", async () => {
   await openItem('Espresso Roast');
   await pressButton('Choose a customer for their price');
   await pressButton(/Bayview Café/);
   expect(await screen.findByText('Customer price · 10% off · Retail $64.00')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add · $43.20' })).toBeEnabled();
-  expect(screen.getByText('10 on Sep 2, 2020 at $41.00')).toBeOnTheScreen();
 
   await pressButton('Clear customer');
   expect(await screen.findByText('Standard price · Retail $64.00')).toBeOnTheScreen();
 });
 
 test('leaves out the retail price when the setting is off', async () => {
+  useSettings.setState({ showSrp: false });
   await openItem('Espresso Roast');
-  await act(async () => useSettings.setState({ showSrp: false }));
   expect(screen.getByText('Standard price')).toBeOnTheScreen();
-  await act(async () => useSettings.setState({ showSrp: true }));
 });
 
 test('shows the stock of each warehouse', async () => {
@@ -88,10 +93,14 @@ test('shows the stock of each warehouse', async () => {
   ).toBeOnTheScreen();
 });
 
-test('shows a portal buyer their own price, and neither stock nor a customer choice', async () => {
+test('shows a portal buyer their own price, without a customer choice', async () => {
   await openItem('Espresso Roast', { user: BUYER });
   expect(screen.getByText('Price for Bayview Café')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Price for Bayview Café' })).toBeNull();
+});
+
+test('leaves out the stock without the permission to view it', async () => {
+  await openItem('Espresso Roast', { user: BUYER });
   expect(screen.queryByText('Portland')).toBeNull();
 });
 
@@ -108,6 +117,7 @@ test("leaves out another customer's alias", async () => {
         .values({ id: '9', itemCode: 'COF-ESP-5', alias: 'DOCK-1', customerId: '01-DOCK' }),
   });
   expect(screen.getByText('036000291452')).toBeOnTheScreen();
+  expect(screen.queryByText(/DOCK-1/)).toBeNull();
 });
 
 test('says why an inactive item cannot be added', async () => {

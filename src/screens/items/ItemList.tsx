@@ -5,9 +5,10 @@ import type { TextInput } from 'react-native';
 
 import { ItemListRow } from '@/components/ItemListRow';
 import { NeverSyncedState } from '@/components/NeverSyncedState';
+import { NoDataState } from '@/components/NoDataState';
 import { ItemSearchField } from '@/components/scanning/ItemSearchField';
 import { ScanButton } from '@/components/scanning/ScanButton';
-import { EmptyState, NoMatchesState } from '@/components/ui/EmptyState';
+import { NoMatchesState } from '@/components/ui/EmptyState';
 import { PageHeader } from '@/components/ui/Header';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
@@ -46,14 +47,12 @@ function useScannerFocus() {
 
 function NoItemsState() {
   const { t } = useTranslation();
-  const { syncAll } = useSyncActions();
   const canViewAllItems = usePermission('view_all_items');
   return (
-    <EmptyState
+    <NoDataState
       icon="cube-outline"
       title={t('items.empty.title')}
       message={t(canViewAllItems ? 'items.empty.message' : 'items.empty.restricted')}
-      action={{ label: t('sync.all.title'), icon: 'sync-outline', onPress: syncAll }}
     />
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SplitView } from '@/components/ui/SplitView';
-import { useCompany } from '@/hooks/useCompany';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
 import { ItemDetail } from './ItemDetail';
@@ -12,19 +11,10 @@ import { ItemList } from './ItemList';
 export function ItemsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasSynced } = useCompany();
   const { selectedId, selectRecord } = useSplitSelection((itemCode) =>
     navigation.navigate('ItemDetail', { itemCode }),
   );
 
-  const placeholder = hasSynced && (
-    <EmptyState
-      icon="cube-outline"
-      tone="neutral"
-      title={t('items.noSelection.title')}
-      message={t('items.noSelection.message')}
-    />
-  );
   return (
     <SplitView
       list={<ItemList selectedCode={selectedId} onOpenItem={selectRecord} />}
@@ -32,7 +22,12 @@ export function ItemsScreen() {
         selectedId ? (
           <ItemDetail key={selectedId} itemCode={selectedId} hasBackButton={false} />
         ) : (
-          placeholder
+    <EmptyState
+      icon="cube-outline"
+      tone="neutral"
+      title={t('items.noSelection.title')}
+      message={t('items.noSelection.message')}
+    />
         )
       }
     />

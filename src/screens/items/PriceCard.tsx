@@ -10,13 +10,12 @@ import { findPriceTier } from '@/domain/pricing';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ItemDetails } from '@/lib/db/itemDetails';
 import { describePriceReason } from '@/lib/describePrice';
+import { describePriceUnit } from '@/lib/describeUnit';
 import { joinDetails } from '@/lib/formatters';
 import { useSettings } from '@/stores/settings';
 
 import { PricingCustomerButton } from './PricingCustomerButton';
 import type { PricingChoice } from './usePricingTarget';
-
-const EACH_UNITS = ['each', 'ea'];
 
 interface PriceCardProps {
   details: ItemDetails;
@@ -29,7 +28,6 @@ export function PriceCard({ details: { item, saleItem, customer }, qty, choice }
   const formatters = useFormatters();
   const { formatPrice } = formatters;
   const showSrp = useSettings((settings) => settings.showSrp);
-  const unit = item.unit.toLowerCase();
   const tier = findPriceTier(saleItem.tiers, qty);
   const retailPrice =
     showSrp && Big(item.srp).gt(0) && t('items.retail', { price: formatPrice(item.srp) });
@@ -56,11 +54,7 @@ export function PriceCard({ details: { item, saleItem, customer }, qty, choice }
               {formatPrice(item.priceBase)}
             </Text>
           )}
-          {unit !== '' && (
-            <Text color="onHeroSecondary">
-              {t(EACH_UNITS.includes(unit) ? 'items.each' : 'items.perUnit', { unit })}
-            </Text>
-          )}
+          {item.unit !== '' && <Text color="onHeroSecondary">{describePriceUnit(item.unit)}</Text>}
         </Row>
         <Text variant="caption" color="onHeroSecondary">
           {joinDetails(describePriceReason(tier, formatters), retailPrice)}

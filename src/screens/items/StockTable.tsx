@@ -55,6 +55,8 @@ function StockRow({
           key={column}
           align="right"
           isNumeric
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
           color={column === 'backOrdered' && Big(row[column]).gt(0) ? 'danger' : 'text'}
           style={styles.quantityCell}

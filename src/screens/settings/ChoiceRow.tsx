@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 interface ChoiceRowProps<Value extends string> extends ChoiceProps<Value> {
   title: string;
@@ -37,16 +38,14 @@ export function ChoiceRow<Value extends string>({
         </Text>
         <SheetRows>
           {options.map((option) => (
-            <ListRow
+            <Touchable
               key={option.value}
-              title={option.label}
-              isSelected={option.value === value}
-              trailing={option.value === value && <Icon name="checkmark" color="accent" />}
+              aria-selected={option.value === value}
               onPress={() => {
                 setIsOpen(false);
                 onChange(option.value);
               }}
-            />
+            ><ListRow title={option.label} trailing={option.value === value && <Icon name="checkmark" color="accent" />} /></Touchable>
           ))}
         </SheetRows>
       </Sheet>

@@ -6,6 +6,7 @@ import { loadStates, queueOrders } from '@dev/testing/sync';
 import { fillField, pressButtons } from '@dev/testing/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { i18n } from '@/locales';
 import { useSettings } from '@/stores/settings';
 
 async function signIn(userName: string) {
@@ -15,13 +16,14 @@ async function signIn(userName: string) {
   await screen.findByRole('button', { name: 'Open settings' });
 }
 
-const signOut = () => pressButtons('Open settings', 'Sign out').then(confirmSignOut);
-
-async function confirmSignOut() {
+async function signOut() {
+  await pressButtons('Open settings', 'Sign out');
   await screen.findByText('Sign out?');
   await pressButtons('Sign out');
   await screen.findByLabelText('Server address');
 }
+
+beforeEach(() => useSettings.setState(useSettings.getInitialState()));
 
 test('a rep is not offered Administration', async () => {
   await renderApp();
@@ -43,6 +45,14 @@ test.each([
   fireEvent(await screen.findByLabelText(label), 'valueChange', false);
 
   expect(useSettings.getState()[name]).toBe(false);
+});
+
+test("a count in Spanish has the digit grouping of the device's region", async () => {
+  useSettings.setState({ language: 'es' });
+
+  await renderApp();
+
+  expect(i18n.t('sync.counts.pulled', { count: 3886 })).toBe('3,886 registros actualizados');
 });
 
 test('the default item list is chosen in a sheet', async () => {

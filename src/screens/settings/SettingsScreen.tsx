@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { SessionExpiredBanner } from '@/components/SessionExpiredBanner';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
@@ -18,7 +18,6 @@ import { useCompany } from '@/hooks/useCompany';
 import { useSignOut } from '@/hooks/useSignOut';
 import { joinDetails } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/types';
-import { openPasswordPrompt, useSession } from '@/stores/session';
 
 import { AppLockRow } from './AppLockRow';
 import { DisplaySection, TransactionsSection } from './PreferenceSections';
@@ -62,19 +61,12 @@ function AboutSection() {
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const isAdmin = useUser().role === 'admin';
-  const isSessionExpired = useSession((session) => session.token === null);
   const confirmSignOut = useSignOut();
   return (
     <Screen header={<Header title={t('settings.title')} />}>
       <ScrollContent>
         <ProfileCard />
-        {isSessionExpired && (
-          <Banner
-            tone="warning"
-            message={t('errors.session_expired')}
-            action={{ label: t('signIn.submit'), onPress: openPasswordPrompt }}
-          />
-        )}
+        <SessionExpiredBanner />
         {isAdmin && (
           <RowCard>
             <ListRow

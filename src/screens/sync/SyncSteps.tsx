@@ -1,12 +1,13 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { SheetRows } from '@/components/ui/ActionSheet';
 import { Divider } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { spacing, type Tone } from '@/constants/theme';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeRecord, listSentResults } from '@/lib/describeSync';
 import type { SyncReport } from '@/lib/sync/report';
@@ -33,7 +34,7 @@ export function SyncSteps({ report }: { report: SyncReport }) {
   }
 
   return (
-    <View style={styles.rows}>
+    <SheetRows>
       {listSteps(report).map((step, index) => (
         <Fragment key={step.name}>
           {index > 0 && <Divider isInset />}
@@ -41,15 +42,11 @@ export function SyncSteps({ report }: { report: SyncReport }) {
             title={t(`sync.steps.${step.name}`)}
             subtitle={describeStep(step)}
             leading={<IconTile {...TILES[step.state]} />}
-            value={step.count > 0 ? formatNumber(step.count) : undefined}
+            // A narrow row with a `value` drops its tile, which here shows the step's state.
+trailing={step.count > 0 && <Text variant="rowTitle" isNumeric>{formatNumber(step.count)}</Text>}
           />
         </Fragment>
       ))}
-    </View>
+    </SheetRows>
   );
 }
-
-// The margins cancel the rows' own padding, which aligns them with the sheet's heading.
-const styles = StyleSheet.create({
-  rows: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
-});

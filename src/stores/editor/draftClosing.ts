@@ -27,7 +27,7 @@ export async function storeOpenDraft(database: Database): Promise<Draft | null> 
   const draft = await findResumableDraft(database);
   if (!draft) return null;
   const totals = calculateDraftTotals(draft, await loadTotalsBasis(database, draft));
-  const language = i18n.language === 'es' ? 'es' : 'en';
+  const language = i18n.resolvedLanguage === 'es' ? 'es' : 'en';
   await saveTransaction(database, { draft, totals, isEstimate: true, language, state: 'draft' });
   return draft;
 }

@@ -1,7 +1,4 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { type Permission, usePermission } from '@/hooks/useAccount';
 
 import { EmptyState } from './ui/EmptyState';
 
@@ -15,14 +12,4 @@ export function NoPermissionState() {
       message={t('common.noPermission.message')}
     />
   );
-}
-
-export function PermissionGuard({
-  permission,
-  children,
-}: {
-  permission: Permission;
-  children: ReactNode;
-}) {
-  return usePermission(permission) ? children : <NoPermissionState />;
 }
