@@ -24,6 +24,9 @@ test('settings', async ({ app, page, t, server, capture }) => {
   await app.getRow(t('settings.password.title')).click();
   await app.tapButton(t('settings.password.title'));
   await capture('change-password');
+  await app.setOffline(true);
+  await capture('change-password-offline');
+  await app.setOffline(false);
   await app.tapButton(t('common.back'));
 
   const otherDevice = await ApiDriver.signIn(server.url, 'admin');
@@ -35,6 +38,9 @@ test('settings', async ({ app, page, t, server, capture }) => {
   await app.tapButton(t('signIn.prompt.later'));
   await capture('administration-session-ended');
   await app.tapButton(t('common.back'));
+  await app.tapButton(t('common.back'));
+  await capture('home-session-ended');
+  await openSettings(app);
 
   page.once('dialog', (dialog) => dialog.accept());
   await app.getField(t('settings.appLock.title')).click();

@@ -1,5 +1,6 @@
 import { addItem, openReview, startOrder } from '../support/editorSteps';
 import { expect, test } from '../support/fixtures';
+import { pausePulls } from '../support/pausePulls';
 
 test('the first sync', async ({ app, page, t, capture }) => {
   await app.signIn();
@@ -11,13 +12,11 @@ test('the first sync', async ({ app, page, t, capture }) => {
   await capture('sync-unreachable');
 
   await page.unrouteAll();
-  let resumePull = () => {};
-  const pause = new Promise<void>((resolve) => (resumePull = resolve));
-  await page.route('**/sync/pull*', (route) => pause.then(() => route.continue()));
+  const resumePulls = await pausePulls(page);
   await app.tapButton(t('common.retry'));
   await capture('sync-running');
 
-  resumePull();
+  resumePulls();
   await expect(app.getText(t('sync.finished'))).toBeVisible();
   await capture('sync-finished');
 });
@@ -28,6 +27,13 @@ test('a sync with a sent and a failed order', async ({ app, page, t, sage, captu
   );
   await app.signIn();
   await app.runFirstSync();
+  await app.tapButton(t('home.tiles.sync'));
+  await capture('sync-choices');
+  await app.getRow(t('sync.quick.title')).click();
+  await expect(app.getText(t('sync.finished'))).toBeVisible();
+  await capture('sync-quick-finished');
+  await app.tapButton(t('common.done'));
+
   await app.setOffline(true);
   for (const item of ['Chai Concentrate, case of 6', 'Oat Milk, case of 12']) {
     await startOrder(app, 'Alder Grove Market');

@@ -100,13 +100,16 @@ function LoadedCustomer({
       hasBackButton={hasBackButton}
       actions={<HotlistButton kind="customer" memberId={customer.id} />}
     >
-      {tabs.length > 1 && (<>
-        <SegmentedControl
-          options={tabs.map((value) => ({ value, label: t(`customers.tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      {documentProps && <DocumentSearchBar {...documentProps} />}</>)}
+      {tabs.length > 1 && (
+        <>
+          <SegmentedControl
+            options={tabs.map((value) => ({ value, label: t(`customers.tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+          {documentProps && <DocumentSearchBar {...documentProps} />}
+        </>
+      )}
     </Header>
   );
   return (

@@ -22,12 +22,12 @@ export function ItemsScreen() {
         selectedId ? (
           <ItemDetail key={selectedId} itemCode={selectedId} hasBackButton={false} />
         ) : (
-    <EmptyState
-      icon="cube-outline"
-      tone="neutral"
-      title={t('items.noSelection.title')}
-      message={t('items.noSelection.message')}
-    />
+          <EmptyState
+            icon="cube-outline"
+            tone="neutral"
+            title={t('items.noSelection.title')}
+            message={t('items.noSelection.message')}
+          />
         )
       }
     />

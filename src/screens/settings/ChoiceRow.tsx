@@ -45,7 +45,12 @@ export function ChoiceRow<Value extends string>({
                 setIsOpen(false);
                 onChange(option.value);
               }}
-            ><ListRow title={option.label} trailing={option.value === value && <Icon name="checkmark" color="accent" />} /></Touchable>
+            >
+              <ListRow
+                title={option.label}
+                trailing={option.value === value && <Icon name="checkmark" color="accent" />}
+              />
+            </Touchable>
           ))}
         </SheetRows>
       </Sheet>

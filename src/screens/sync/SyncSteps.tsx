@@ -43,7 +43,13 @@ export function SyncSteps({ report }: { report: SyncReport }) {
             subtitle={describeStep(step)}
             leading={<IconTile {...TILES[step.state]} />}
             // A narrow row with a `value` drops its tile, which here shows the step's state.
-trailing={step.count > 0 && <Text variant="rowTitle" isNumeric>{formatNumber(step.count)}</Text>}
+            trailing={
+              step.count > 0 && (
+                <Text variant="rowTitle" isNumeric>
+                  {formatNumber(step.count)}
+                </Text>
+              )
+            }
           />
         </Fragment>
       ))}
