@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '@/constants/theme';
-import type { TransactionState } from '@/domain/transactionStates';
+import { isCancelledByOffice, type TransactionState } from '@/domain/transactionStates';
 
 import { Badge } from './ui/Badge';
 
@@ -14,7 +14,13 @@ export const STATE_TONES: Record<TransactionState, Tone> = {
   synced: 'success',
 };
 
-export function StateBadge({ state }: { state: TransactionState }) {
+interface StateBadgeProps {
+  state: TransactionState;
+  errorCode?: string | null;
+}
+
+export function StateBadge({ state, errorCode }: StateBadgeProps) {
   const { t } = useTranslation();
-  return <Badge tone={STATE_TONES[state]} label={t(`transactions.states.${state}`)} />;
+  const stateName = isCancelledByOffice({ errorCode }) ? 'cancelled' : state;
+  return <Badge tone={STATE_TONES[state]} label={t(`transactions.states.${stateName}`)} />;
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { negateAmount } from '@/domain/decimals';
 import type { TransactionType } from '@/domain/draft';
-import { applyTypeSign, type Totals } from '@/domain/totals';
+import { getSignedTotals, type Totals } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/lib/formatters';
 
@@ -24,6 +23,7 @@ interface TotalsCardProps {
 export function TotalsCard({ type, totals, lineCount, isEstimate, children }: TotalsCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { subtotal, discount, tax, freight, total } = getSignedTotals(type, totals);
   return (
     <Card>
       <Column gap="sm">
@@ -32,14 +32,11 @@ export function TotalsCard({ type, totals, lineCount, isEstimate, children }: To
             t('common.totals.subtotal'),
             t('common.lineCount', { count: lineCount }),
           )}
-          value={formatMoney(totals.subtotal)}
+          value={formatMoney(subtotal)}
         />
-        <AmountRow
-          label={t('common.totals.discount')}
-          value={formatMoney(negateAmount(totals.discount))}
-        />
-        <AmountRow label={t('common.totals.tax')} value={formatMoney(totals.tax)} />
-        <AmountRow label={t('common.totals.freight')} value={formatMoney(totals.freight)} />
+        <AmountRow label={t('common.totals.discount')} value={formatMoney(discount)} />
+        <AmountRow label={t('common.totals.tax')} value={formatMoney(tax)} />
+        <AmountRow label={t('common.totals.freight')} value={formatMoney(freight)} />
       </Column>
       <Divider />
       <Row accessible gap="sm" justify="space-between" wraps>
@@ -48,7 +45,7 @@ export function TotalsCard({ type, totals, lineCount, isEstimate, children }: To
           {isEstimate && <Badge tone="warning" label={t('common.totals.estimate')} />}
         </Row>
         <Text variant="heading" isNumeric>
-          {formatMoney(applyTypeSign(type, totals.total))}
+          {formatMoney(total)}
         </Text>
       </Row>
       {children}

@@ -24,3 +24,17 @@ export function parseCardExpiry(text: string, today: string): CardExpiry | null 
   if (!month || !year || `20${year}-${month.padStart(2, '0')}` < today.slice(0, 7)) return null;
   return { expiryMonth: Number(month), expiryYear: Number(`20${year}`) };
 }
+
+/** Groups the digits as they are printed on the card: 4-6-5 for American Express, else by four. */
+export function formatCardNumber(text: string): string {
+  const digits = normalizeTypedText(text).replace(/\D/g, '');
+  const groups = /^3[47]/.test(digits)
+    ? [digits.slice(0, 4), digits.slice(4, 10), digits.slice(10)]
+    : (digits.match(/\d{1,4}/g) ?? []);
+  return groups.join(' ').trim();
+}
+
+/** Inserts the slash, which a number pad lacks, after the month. */
+export function formatCardExpiry(text: string): string {
+  return text.replace(/^(0[1-9]|1[0-2]|[2-9])(\d+)$/, '$1/$2');
+}

@@ -45,6 +45,17 @@ export function applyTypeSign(type: string, amount: string): string {
   return type === 'creditMemo' ? negateAmount(amount) : amount;
 }
 
+/** Returns `totals` with the signs that make the displayed amounts add up to `total`. */
+export function getSignedTotals(type: string, totals: Totals): Totals {
+  return {
+    subtotal: applyTypeSign(type, totals.subtotal),
+    discount: applyTypeSign(type, negateAmount(totals.discount)),
+    tax: applyTypeSign(type, totals.tax),
+    freight: applyTypeSign(type, totals.freight),
+    total: applyTypeSign(type, totals.total),
+  };
+}
+
 /** A saved transaction's own totals, and the ERP's total once it is booked. */
 export interface SavedTotals {
   type: string;

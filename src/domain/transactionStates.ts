@@ -16,6 +16,15 @@ export function isEditable({ state, version, sentVersion, isCancelled }: PushSta
   return state === 'draft' || state === 'hold' || state === 'failed';
 }
 
+export function isCancelledByOffice({ errorCode }: { errorCode?: string | null }): boolean {
+  return errorCode === 'cancelled_by_office';
+}
+
+/** True when the record reaches the ERP only after the user acts on it. */
+export function requiresAction(record: PushState & { errorCode: string | null }): boolean {
+  return isEditable(record) && record.state !== 'queued' && !isCancelledByOffice(record);
+}
+
 export type TransactionAction =
   'acceptPrices' | 'retry' | 'release' | 'askOffice' | 'edit' | 'delete';
 
@@ -23,7 +32,7 @@ export type TransactionAction =
 export function listActions(record: PushState & { errorCode: string | null }): TransactionAction[] {
   if (!isEditable(record)) return [];
   // The server accepts no new version of a cancelled record.
-  if (record.errorCode === 'cancelled_by_office') return ['delete'];
+  if (isCancelledByOffice(record)) return ['delete'];
   if (record.state === 'failed') {
     return record.errorCode === 'price_changed'
       ? ['acceptPrices', 'edit', 'delete']

@@ -39,7 +39,7 @@ interface StartOptions {
   source?: ItemSource;
 }
 
-type SavedRecord = Pick<TransactionRecord, 'localId' | 'state'>;
+type SavedRecord = Pick<TransactionRecord, 'localId'>;
 
 const DEFAULT_SOURCES = { select: 'all', lastPurchase: 'lastPurchases', none: undefined } as const;
 
@@ -90,10 +90,9 @@ export function useTransactionStarter() {
     showEditor(openResult, source ?? defaultSource);
   }
 
-  async function editTransaction({ localId, state }: SavedRecord) {
+  async function editTransaction({ localId }: SavedRecord) {
     const openResult = await openSavedTransaction(context, localId);
     if (!openResult) return void toast.error(t('editor.start.alreadySent'));
-    if (state !== 'draft') toast.info(t('editor.start.reopened'));
     await resumeDraft(openResult);
   }
 

@@ -10,12 +10,15 @@ import { TextField, type TextFieldProps } from './TextField';
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Rewrites the text as it is typed. */
+  formatText?: (text: string) => string;
 }
 
 /** A `TextField` bound to react-hook-form. The form's schema gives translated messages. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  formatText,
   ...props
 }: FormTextFieldProps<Values, Output>) {
   const {
@@ -26,7 +29,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => onChange(formatText ? formatText(text) : text)}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...props}

@@ -4,7 +4,7 @@ import { type Address, formatLocality } from '@/domain/addresses';
 import { calculateExtension, negateAmount } from '@/domain/decimals';
 import type { Draft } from '@/domain/draft';
 import { calculateAmountDue } from '@/domain/payments';
-import { applyTypeSign, compareBookedTotal, getFinalTotal, type Totals } from '@/domain/totals';
+import { compareBookedTotal, getFinalTotal, getSignedTotals, type Totals } from '@/domain/totals';
 import { listCardCharges } from '@/lib/db/cardPayments';
 import { loadCompany } from '@/lib/db/company';
 import { findCustomer, findShipTo } from '@/lib/db/customers';
@@ -60,7 +60,7 @@ async function loadFacts(database: Database, draft: Draft, { formatFullDate }: F
 }
 
 async function loadTotalRows(database: Database, record: ConfirmationSource) {
-  const { type, totals } = record;
+  const totals = getSignedTotals(record.type, record.totals);
   const charges = (await listCardCharges(database, record.localId)).filter(
     ({ status }) => status === 'approved',
   );
@@ -68,12 +68,12 @@ async function loadTotalRows(database: Database, record: ConfirmationSource) {
   const { isEstimate, differingTotal } = compareBookedTotal(record);
   const rows = [
     { label: t('common.totals.subtotal'), amount: totals.subtotal },
-    { label: t('common.totals.discount'), amount: negateAmount(totals.discount) },
+    { label: t('common.totals.discount'), amount: totals.discount },
     { label: t('common.totals.tax'), amount: totals.tax },
     { label: t('common.totals.freight'), amount: totals.freight },
     {
       label: t(isEstimate ? 'checkout.pdf.estimatedTotal' : 'common.totals.total'),
-      amount: applyTypeSign(type, totals.total),
+      amount: totals.total,
       className: 'total',
     },
   ];

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldPair } from '@/components/ui/FieldPair';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
+import { formatCardExpiry, formatCardNumber } from '@/domain/card';
 
 import type { CardForm } from './useCardForm';
 
@@ -29,6 +30,7 @@ export function CardFields({ control }: Pick<CardForm, 'control'>) {
         control={control}
         name="cardNumber"
         label={t('checkout.card.number')}
+        formatText={formatCardNumber}
         maxFontSizeMultiplier={1.4}
         {...CARD_DIGITS_INPUT}
       />
@@ -38,6 +40,7 @@ export function CardFields({ control }: Pick<CardForm, 'control'>) {
           name="expiry"
           label={t('checkout.card.expiry')}
           placeholder={t('checkout.card.expiryFormat')}
+          formatText={formatCardExpiry}
           {...CARD_DIGITS_INPUT}
         />
         <FormTextField

@@ -7,13 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import type { Tone } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { describeError } from '@/lib/describeError';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { describeError, describeErrorCode } from '@/lib/describeError';
 import { playSuccessHaptic } from '@/lib/device/haptics';
 import { useIsOnline } from '@/stores/connectivity';
 
 import { CardFields } from './CardFields';
 import { useCardForm } from './useCardForm';
-import { type PayableDraft, useCardPayment } from './useCardPayment';
+import { findChargeBlocker, type PayableDraft, useCardPayment } from './useCardPayment';
 
 interface CardPaymentFormProps extends PayableDraft {
   header: ReactNode;
@@ -26,6 +27,11 @@ export function CardPaymentForm({ header, amountDue, ...payable }: CardPaymentFo
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const submitCharge = useCardPayment(payable);
+  const { localId, customerId } = payable.draft;
+  const { data: blocker } = useLocalQuery(
+    ['chargeBlocker', localId, customerId, payable.totals.total],
+    (database) => findChargeBlocker(database, payable),
+  );
   // A pull can approve this form's own attempt, whose amount must stay valid for the repeat.
   const [initialAmountDue] = useState(amountDue);
   const { control, handleSubmit, formState } = useCardForm(initialAmountDue);
@@ -55,15 +61,19 @@ export function CardPaymentForm({ header, amountDue, ...payable }: CardPaymentFo
     }
   });
 
-  const notice =
-    outcome ??
-    (isOnline ? null : ({ tone: 'warning', message: t('checkout.card.offline') } as const));
+  function describeBlocker() {
+    if (!isOnline) return t('checkout.card.offline');
+    return blocker && t('checkout.card.unavailable', { reason: describeErrorCode(blocker) });
+  }
+
+  const warning = describeBlocker();
   return (
     <Screen
       header={header}
       footer={
         <>
-          {notice && <Banner {...notice} />}
+          {outcome && <Banner {...outcome} />}
+          {!outcome && warning && <Banner tone="warning" message={warning} />}
           <Button
             icon="lock-closed-outline"
             label={t('checkout.card.pay')}

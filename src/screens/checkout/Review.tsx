@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationButton } from '@/components/ConfirmationButton';
 import { CreditSheet } from '@/components/CreditSheet';
 import { PriceChangeList } from '@/components/PriceChangeList';
+import { ReadOnlyLineRow } from '@/components/ReadOnlyLineRow';
 import { TotalsCard } from '@/components/TotalsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { CardList } from '@/components/ui/RecordList';
+import { Screen } from '@/components/ui/Screen';
 import type { Draft } from '@/domain/draft';
 import { calculateAmountDue } from '@/domain/payments';
 import { applyPriceChanges } from '@/domain/priceChanges';
@@ -21,6 +23,7 @@ import type { CardPaymentRow } from '@/lib/api/generated';
 import { runCreditCheck } from '@/lib/db/credit';
 import { updateDraft } from '@/stores/draft';
 
+import { HeaderSummary } from '../editor/header/HeaderSummary';
 import { CreditUsageCard } from './CreditUsageCard';
 import { EmailConfirmationCard } from './EmailConfirmationCard';
 import { PaymentsCard } from './PaymentsCard';
@@ -52,6 +55,12 @@ export function Review({ draft, estimate, charges }: ReviewProps) {
   const checkout = useCheckout(draft, totals, isEstimate);
   const amountDue = Big(calculateAmountDue(totals.total, [draft.payment, ...charges]));
   const openSignature = () => navigation.navigate('Signature', { total: totals.total });
+
+  // The way back to Review leads through the editor, which validates the changed draft.
+  function editHeader() {
+    navigation.navigate('Editor', undefined, { pop: true });
+    navigation.navigate('EditorHeader');
+  }
 
   function renderMainAction() {
     if (priceChanges.length > 0) {
@@ -108,31 +117,40 @@ export function Review({ draft, estimate, charges }: ReviewProps) {
         </>
       }
     >
-      <ScrollContent>
-        {priceChanges.length > 0 && (
+      <CardList
+        rows={draft.lines}
+        getKey={(line) => line.id}
+        getSectionTitle={() => t('common.lineCount', { count: draft.lines.length })}
+        renderRow={(line) => <ReadOnlyLineRow line={line} />}
+        header={
           <>
-            <Banner tone="warning" message={t('errors.price_changed')} />
-            <PriceChangeList lines={draft.lines} changes={priceChanges} />
+            {priceChanges.length > 0 && (
+              <>
+                <Banner tone="warning" message={t('errors.price_changed')} />
+                <PriceChangeList lines={draft.lines} changes={priceChanges} />
+              </>
+            )}
+            <TotalsCard
+              type={type}
+              totals={totals}
+              lineCount={draft.lines.length}
+              isEstimate={isEstimate}
+            >
+              <RecalculationStatus recalculation={recalculation} />
+            </TotalsCard>
+            <HeaderSummary draft={draft} onPress={editHeader} />
+            {creditCheck && <CreditUsageCard check={creditCheck} />}
+            <PaymentsCard
+              draft={draft}
+              charges={charges}
+              amountDue={amountDue}
+              onAdd={() => navigation.navigate('Payment', { totals, isEstimate })}
+            />
+            <SignatureStep signature={draft.signature} onCapture={openSignature} />
+            <EmailConfirmationCard draft={draft} />
           </>
-        )}
-        <TotalsCard
-          type={type}
-          totals={totals}
-          lineCount={draft.lines.length}
-          isEstimate={isEstimate}
-        >
-          <RecalculationStatus recalculation={recalculation} />
-        </TotalsCard>
-        {creditCheck && <CreditUsageCard check={creditCheck} />}
-        <PaymentsCard
-          draft={draft}
-          charges={charges}
-          amountDue={amountDue}
-          onAdd={() => navigation.navigate('Payment', { totals, isEstimate })}
-        />
-        <SignatureStep signature={draft.signature} onCapture={openSignature} />
-        <EmailConfirmationCard draft={draft} />
-      </ScrollContent>
+        }
+      />
       {checkout.failedCheck && (
         <CreditSheet
           check={checkout.failedCheck}

@@ -11,6 +11,7 @@ import type { CardPaymentRow } from '@/lib/api/generated';
 import { type CardDetails, payByCard } from '@/lib/cardPayments';
 import { runCreditCheck } from '@/lib/db/credit';
 import { findCustomer, hasErpNumber } from '@/lib/db/customers';
+import type { Database } from '@/lib/db/database';
 import { saveTransaction } from '@/lib/db/transactions';
 import { useIsOnline } from '@/stores/connectivity';
 
@@ -18,6 +19,15 @@ export interface PayableDraft {
   draft: Draft;
   totals: Totals;
   isEstimate: boolean;
+}
+
+/** Returns the error code for which the server would refuse a charge, or null. */
+export async function findChargeBlocker(database: Database, { draft, totals }: PayableDraft) {
+  const customer = await findCustomer(database, draft.customerId);
+  if (customer && !hasErpNumber(customer)) return 'customer_pending';
+  const check = await runCreditCheck(database, draft, totals.total);
+  if (!check || check.isApproved) return null;
+  return check.isOnCreditHold ? 'credit_hold' : 'credit_limit_exceeded';
 }
 
 /** Returns the function that checks and saves the draft, and then charges a card for it. */
@@ -32,17 +42,9 @@ export function useCardPayment(payable: PayableDraft) {
 
   return async function submitCharge(amount: string, card: CardDetails): Promise<CardPaymentRow> {
     if (!isOnline) throw new AppError('offline', 'A card payment needs a connection.');
-    const customer = await findCustomer(database, customerId);
-    if (customer && !hasErpNumber(customer)) {
-      throw new AppError('customer_pending', `Customer ${customerId} has no ERP number.`);
-    }
-    const check = await runCreditCheck(database, payable.draft, payable.totals.total);
-    if (check && !check.isApproved) {
-      throw new AppError(
-        check.isOnCreditHold ? 'credit_hold' : 'credit_limit_exceeded',
-        `Customer ${customerId} fails the credit check.`,
-      );
-    }
+    const blocker = await findChargeBlocker(database, payable);
+    if (blocker)
+      throw new AppError(blocker, `Customer ${customerId} cannot be charged: ${blocker}.`);
     if (!(await saveTransaction(database, { ...payable, language, state: 'draft' }))) {
       throw new AppError('transaction_already_sent', `Transaction ${localId} is already sent.`);
     }

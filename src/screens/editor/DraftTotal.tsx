@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Draft } from '@/domain/draft';
+import { applyTypeSign } from '@/domain/totals';
 import { useDraftTotals } from '@/hooks/useDraftTotals';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/lib/formatters';
@@ -18,7 +19,7 @@ export function DraftTotal({ draft }: { draft: Draft }) {
         {joinDetails(t('common.lineCount', { count }), count > 0 && t('editor.estimate'))}
       </Text>
       <Text variant="heading" isNumeric numberOfLines={1} adjustsFontSizeToFit>
-        {totals ? formatMoney(totals.total) : ' '}
+        {totals ? formatMoney(applyTypeSign(draft.type, totals.total)) : ' '}
       </Text>
     </Column>
   );

@@ -26,7 +26,7 @@ export function UnsentRecords({ results }: { results: RecordResult[] }) {
           key={result.localId}
           title={joinDetails(result.customerName, describeRecord(result))}
           subtitle={describeReason(result)}
-          badge={<StateBadge state={result.state} />}
+          badge={<StateBadge state={result.state} errorCode={result.errorCode} />}
           onPress={() => openRecord(result)}
         />
       ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CreditSheet } from '@/components/CreditSheet';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
-import type { TransactionAction } from '@/domain/transactionStates';
+import { requiresAction, type TransactionAction } from '@/domain/transactionStates';
 import type { TransactionSummary } from '@/lib/db/transactionList';
 
 import { useTransactionActions } from './useTransactionActions';
@@ -12,21 +12,27 @@ import { useTransactionActions } from './useTransactionActions';
 interface ActionButtonsProps {
   record: TransactionSummary;
   actions: TransactionAction[];
-  /** Arranges the buttons in two columns. */
-  fillsWidth?: boolean;
+  /** Fills the width in two columns, with the action that sends the record as the primary one. */
+  isProminent?: boolean;
   onDeleted?: () => void;
 }
 
-export function ActionButtons({ record, actions, fillsWidth, onDeleted }: ActionButtonsProps) {
+export function ActionButtons({ record, actions, isProminent, onDeleted }: ActionButtonsProps) {
   const { t } = useTranslation();
   const { runAction, failedCheck, dismissCheck } = useTransactionActions(record, onDeleted);
+
+  function getVariant(action: TransactionAction) {
+    if (action === 'delete') return 'danger';
+    return isProminent && requiresAction(record) && action === actions[0] ? 'primary' : 'secondary';
+  }
+
   return (
     <Row gap="sm" wraps>
       {actions.map((action) => (
-        <View key={action} style={fillsWidth && styles.half}>
+        <View key={action} style={isProminent && styles.half}>
           <Button
             isCompact
-            variant={action === 'delete' ? 'danger' : 'secondary'}
+            variant={getVariant(action)}
             label={t(`transactions.actions.${action}`)}
             onPress={() => runAction(action)}
           />

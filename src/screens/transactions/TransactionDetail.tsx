@@ -14,11 +14,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getDisplayedTotal } from '@/domain/totals';
-import { listActions } from '@/domain/transactionStates';
-import { usePermission } from '@/hooks/useAccount';
+import { listActions, requiresAction } from '@/domain/transactionStates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTransactionRecord } from '@/hooks/useTransactionRecord';
-import { useTransactionStarter } from '@/hooks/useTransactionStarter';
 import type { TransactionRecord } from '@/lib/db/schema';
 import { describeTransaction } from '@/lib/describeTransaction';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,6 +24,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { ActionButtons } from './ActionButtons';
 import { Timeline } from './Timeline';
 import { TransactionSummaryCards } from './TransactionSummaryCards';
+import { useFollowUpAction } from './useFollowUpAction';
 
 interface TransactionDetailProps {
   localId: string;
@@ -55,7 +54,7 @@ function TransactionContent({
             <Text variant="pageTitle" isNumeric>
               {formatMoney(getDisplayedTotal(record))}
             </Text>
-            <StateBadge state={record.state} />
+            <StateBadge state={record.state} errorCode={record.errorCode} />
           </Row>
           <Divider />
           <Timeline record={record} />
@@ -63,7 +62,7 @@ function TransactionContent({
             <PriceChangeList lines={record.lines} changes={record.priceChanges} />
           )}
           {actions.length > 0 && (
-            <ActionButtons fillsWidth record={record} actions={actions} onDeleted={onDeleted} />
+            <ActionButtons isProminent record={record} actions={actions} onDeleted={onDeleted} />
           )}
         </Card>
       }
@@ -74,12 +73,10 @@ function TransactionContent({
 
 export function TransactionDetail({ localId, hasBackButton, onClose }: TransactionDetailProps) {
   const { t } = useTranslation();
-  const { reorderLines } = useTransactionStarter();
-  const canOrder = usePermission('create_order');
   const query = useTransactionRecord(localId);
   const record = query.data?.isCancelled ? null : query.data;
   const erpNumber = record?.state === 'synced' ? record.erpNumber : null;
-  const canReorder = canOrder && record && record.state !== 'draft' && record.type !== 'creditMemo';
+  const followUp = useFollowUpAction(record);
   return (
     <Screen
       header={
@@ -93,18 +90,17 @@ export function TransactionDetail({ localId, hasBackButton, onClose }: Transacti
         />
       }
       footer={
-        (canReorder || hasBackButton) && (
-          <Row gap="md">
-            {canReorder && (
+        (followUp || hasBackButton) && (
+          <Row gap="md" align="stretch">
+            {followUp && <Button grows variant="secondary" {...followUp} />}
+            {hasBackButton && (
               <Button
                 grows
-                variant="secondary"
-                icon="repeat-outline"
-                label={t('transactions.reorder')}
-                onPress={() => reorderLines(record)}
+                variant={record && requiresAction(record) ? 'secondary' : 'primary'}
+                label={t('common.done')}
+                onPress={onClose}
               />
             )}
-            {hasBackButton && <Button grows label={t('common.done')} onPress={onClose} />}
           </Row>
         )
       }

@@ -45,7 +45,7 @@ export function TransactionRow({ record, isSelected, onPress }: TransactionRowPr
         }
         leading={<IconTile icon={TYPE_ICONS[type]} tone={STATE_TONES[state]} />}
         value={formatMoney(getDisplayedTotal(record))}
-        badge={<StateBadge state={state} />}
+        badge={<StateBadge state={state} errorCode={record.errorCode} />}
         isSelected={isSelected}
         onPress={onPress}
       />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isCancelledByOffice } from '@/domain/transactionStates';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TransactionRecord } from '@/lib/db/schema';
 import { useIsOnline } from '@/stores/connectivity';
@@ -57,6 +58,8 @@ export function useTimelineSteps(record: TransactionRecord): Step[] {
         status: problem ? 'superseded' : 'done',
       };
     }
+    if (isCancelledByOffice(record))
+      return { title: t('transactions.timeline.cancelled'), detail: problem, status: 'failed' };
     if (state === 'failed')
       return { title: t('transactions.timeline.rejected'), detail: problem, status: 'failed' };
     if (!hasServerAnswer || state === 'draft')

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
@@ -13,9 +12,8 @@ import { findShipTo } from '@/lib/db/customers';
 import { getReferenceName } from '@/lib/db/reference';
 import { joinDetails } from '@/lib/formatters';
 
-export function HeaderSummary({ draft }: { draft: Draft }) {
+export function HeaderSummary({ draft, onPress }: { draft: Draft; onPress: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDate, formatNumber } = useFormatters();
   const { warehouses, salespeople } = useReferenceData();
   const { requireWarehouse } = useCompany();
@@ -47,7 +45,7 @@ export function HeaderSummary({ draft }: { draft: Draft }) {
         )}
         badge={isIncomplete && <Badge tone="warning" label={t('editor.header.incomplete')} />}
         hasChevron
-        onPress={() => navigation.navigate('EditorHeader')}
+        onPress={onPress}
       />
     </RowCard>
   );

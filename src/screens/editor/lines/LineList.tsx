@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +33,7 @@ function useAutomaticScroll(lineCount: number) {
 
 export function LineList({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { lines, quoteNumber, type } = draft;
   const list = useAutomaticScroll(lines.length);
   const header = (
@@ -39,7 +41,7 @@ export function LineList({ draft }: { draft: Draft }) {
       {quoteNumber && <Banner message={t('editor.quote.locked', { number: quoteNumber })} />}
       <SavedRecordBanner localId={draft.localId} />
       <NoticeList />
-      <HeaderSummary draft={draft} />
+      <HeaderSummary draft={draft} onPress={() => navigation.navigate('EditorHeader')} />
     </>
   );
   if (lines.length === 0) {
