@@ -14,25 +14,33 @@ test.beforeEach(async ({ app }) => {
   await app.runFirstSync();
 });
 
-test('a signature taken offline is in the PDF and is uploaded later', async ({ app, page }) => {
-  await app.setOffline(true);
-  await reviewChaiOrder(app, 'Alder Grove Market', '2');
-  await app.tapButton('Add signature');
-  await drawSignature(app, 'Luis Ortega');
-  await app.tapButton('Done');
-  await app.tapButton('Save order');
-  await expect(app.getText('Queued')).toBeVisible();
+test.describe('a signature taken offline', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.setOffline(true);
+    await reviewChaiOrder(app, 'Alder Grove Market', '2');
+    await app.tapButton('Add signature');
+    await drawSignature(app, 'Luis Ortega');
+    await app.tapButton('Done');
+    await app.tapButton('Save order');
+    await expect(app.getText('Queued')).toBeVisible();
+  });
 
-  const popup = page.waitForEvent('popup');
-  await app.tapButton('Print or share');
-  await app.tapButton('Share PDF');
-  await expect((await popup).locator('img.signature')).toBeVisible();
+  test('is in the PDF', async ({ app, page }) => {
+    const popup = page.waitForEvent('popup');
+    await app.tapButton('Print or share');
+    await app.tapButton('Share PDF');
 
-  const upload = waitForSignatureUpload(page);
-  await app.setOffline(false);
-  expect(await (await upload).json()).toMatchObject({
-    signer: 'Luis Ortega',
-    signedTotal: '100.00',
+    await expect((await popup).locator('img.signature')).toBeVisible();
+  });
+
+  test('is uploaded after reconnecting', async ({ app, page }) => {
+    const upload = waitForSignatureUpload(page);
+    await app.setOffline(false);
+
+    expect(await (await upload).json()).toMatchObject({
+      signer: 'Luis Ortega',
+      signedTotal: '100.00',
+    });
   });
 });
 

@@ -48,21 +48,31 @@ test('acceptance 7: a relaunch offers the draft with its quantity of 5', async (
   await expect(app.getText('$240.00')).toBeVisible();
 });
 
-test("Quick entry's return key moves down, and 0 removes a line with Undo", async ({ app }) => {
-  await startOrder(app, 'Alder Grove Market');
-  await addItem(app, ESPRESSO);
-  await addItem(app, SYRUP);
-  await tapMenuAction(app, 'Quick entry');
-  await expect(app.getButton('Done')).toBeVisible();
+test.describe('Quick entry', () => {
+  test.beforeEach(async ({ app }) => {
+    await startOrder(app, 'Alder Grove Market');
+    await addItem(app, ESPRESSO);
+    await addItem(app, SYRUP);
+    await tapMenuAction(app, 'Quick entry');
+    await expect(app.getButton('Done')).toBeVisible();
+  });
 
-  await getQuantityField(app, ESPRESSO).fill('0');
-  await app.page.keyboard.press('Enter');
+  test('the return key moves to the next quantity', async ({ app }) => {
+    await getQuantityField(app, ESPRESSO).press('Enter');
 
-  await expect(getQuantityField(app, SYRUP)).toBeFocused();
-  await getQuantityField(app, SYRUP).fill('12');
-  await expect(app.getText('1 line · estimate')).toBeVisible();
-  await app.getText('Undo').click();
-  await expect(app.getText('$138.00')).toBeVisible();
+    await expect(getQuantityField(app, SYRUP)).toBeFocused();
+  });
+
+  test('Undo restores a line that 0 removed, and keeps a later edit', async ({ app }) => {
+    await getQuantityField(app, ESPRESSO).fill('0');
+    await app.page.keyboard.press('Enter');
+    await app.page.keyboard.type('12');
+    await expect(app.getText('1 line · estimate')).toBeVisible();
+
+    await app.getText('Undo').click();
+
+    await expect(app.getText('$138.00')).toBeVisible();
+  });
 });
 
 test('a pasted order adds its matched and chosen lines, and names the rest', async ({ app }) => {
@@ -82,22 +92,29 @@ test('a pasted order adds its matched and chosen lines, and names the rest', asy
   await expect(app.getText('$236.00')).toBeVisible();
 });
 
-test('a reorder from an invoice lists what changed and reaches the ERP', async ({ app, sage }) => {
-  await app.tapButton('Open Invoices');
-  await app.getRow('Bayview Café').click();
+test.describe('a reorder from an invoice', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.tapButton('Open Invoices');
+    await app.getRow('Bayview Café').click();
+    await app.tapButton('Reorder');
+  });
 
-  await app.tapButton('Reorder');
+  test('copies the quantities and lists what changed', async ({ app }) => {
+    await expect(app.getText('1 change since last time')).toBeVisible();
+    await expect(getQuantityField(app, ESPRESSO)).toHaveValue('10');
+  });
 
-  await expect(app.getText('1 change since last time')).toBeVisible();
-  await expect(getQuantityField(app, ESPRESSO)).toHaveValue('10');
-  await app.getRow('Dana Reyes').click();
-  await app.getField('PO number').fill('REORDER-1');
-  await app.tapButton('Done');
-  await openReview(app);
-  await app.tapButton('Save order');
-  await expect
-    .poll(() => sage.findRows('SO_SalesOrderHeader', { CustomerPONo: 'REORDER-1' }))
-    .toMatchObject([{ CustomerNo: 'BAYVIEW', OrderType: 'S' }]);
+  test('reaches the ERP as an order', async ({ app, sage }) => {
+    await app.getRow('Dana Reyes').click();
+    await app.getField('PO number').fill('REORDER-1');
+    await app.tapButton('Done');
+    await openReview(app);
+    await app.tapButton('Save order');
+
+    await expect
+      .poll(() => sage.findRows('SO_SalesOrderHeader', { CustomerPONo: 'REORDER-1' }))
+      .toMatchObject([{ CustomerNo: 'BAYVIEW', OrderType: 'S' }]);
+  });
 });
 
 test('a quote becomes an order under its own number', async ({ app, sage }) => {

@@ -1,4 +1,11 @@
-import { CHAI, ESPRESSO, reviewChaiOrder, SYRUP, waitForErpNumber } from './support/checkoutSteps';
+import {
+  CHAI,
+  ESPRESSO,
+  reviewChaiOrder,
+  saveChaiOrder,
+  SYRUP,
+  waitForErpNumber,
+} from './support/checkoutSteps';
 import { addItem, openReview, startOrder, tapMenuAction } from './support/editorSteps';
 import { expect, test } from './support/fixtures';
 
@@ -35,15 +42,13 @@ test('acceptance 2: an order saved offline is queued, and gets its ERP number af
 test('acceptance 4: an order over the limit is held, and a smaller one still passes', async ({
   app,
 }) => {
-  await reviewChaiOrder(app, 'Dockside Bakery', '4');
-  await app.tapButton('Save order');
+  await saveChaiOrder(app, 'Dockside Bakery', '4');
   await expect(app.getText('Dockside Bakery would be $100.00 over.')).toBeVisible();
   await app.tapButton('Hold');
   await expect(app.getText(/^On hold$/)).toBeVisible();
   await app.tapButton('Done');
 
-  await reviewChaiOrder(app, 'Dockside Bakery', '1');
-  await app.tapButton('Save order');
+  await saveChaiOrder(app, 'Dockside Bakery', '1');
 
   expect(await waitForErpNumber(app)).toMatch(/^\d{7}$/);
 });
@@ -72,6 +77,25 @@ test('a quote reaches the ERP as a quote', async ({ app, sage }) => {
   expect(await sage.findRows('SO_SalesOrderHeader', { CustomerNo: 'DOCK' })).toMatchObject([
     { SalesOrderNo, OrderType: 'Q' },
   ]);
+});
+
+test('a quote that was just booked turns into an order from its transaction', async ({
+  app,
+  sage,
+}) => {
+  await startOrder(app, 'Dockside Bakery');
+  await app.openTab('Quote');
+  await addItem(app, CHAI, '1');
+  await openReview(app);
+  await app.tapButton('Save quote');
+
+  await app.tapButton('Turn into order');
+  await openReview(app);
+  await app.tapButton('Save order');
+
+  await expect
+    .poll(() => sage.findRows('SO_SalesOrderHeader', { CustomerNo: 'DOCK' }))
+    .toMatchObject([{ OrderType: 'S' }]);
 });
 
 for (const { typeName, invoiceType } of [

@@ -1,9 +1,13 @@
-import { fillCard, reviewChaiOrder, waitForErpNumber } from './support/checkoutSteps';
+import {
+  APPROVED_CARD,
+  DECLINED_CARD,
+  fillCard,
+  reviewChaiOrder,
+  waitForErpNumber,
+} from './support/checkoutSteps';
 import { openReview } from './support/editorSteps';
 import { expect, test } from './support/fixtures';
 
-const APPROVED_CARD = '4111 1111 1111 1111';
-const DECLINED_CARD = '4000 0000 0000 0002';
 const CHARGE_ROUTE = '**/payments/card';
 
 test.beforeEach(async ({ app }) => {

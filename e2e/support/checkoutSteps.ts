@@ -7,6 +7,9 @@ export const CHAI = 'Chai Concentrate, case of 6';
 export const ESPRESSO = 'Espresso Roast, 5 lb';
 export const SYRUP = 'Vanilla Syrup, 750 ml';
 
+export const APPROVED_CARD = '4111 1111 1111 1111';
+export const DECLINED_CARD = '4000 0000 0000 0002';
+
 /** Goes from Home to Review with one line of chai at 50.00 each. */
 export async function reviewChaiOrder(
   app: AppDriver,
@@ -16,6 +19,15 @@ export async function reviewChaiOrder(
   await startOrder(app, customerName);
   await addItem(app, CHAI, qty);
   await openReview(app);
+}
+
+export async function saveChaiOrder(
+  app: AppDriver,
+  customerName: string,
+  qty: string,
+): Promise<void> {
+  await reviewChaiOrder(app, customerName, qty);
+  await app.tapButton(app.t('checkout.save.order'));
 }
 
 /** Waits on a transaction's detail for its ERP number. */

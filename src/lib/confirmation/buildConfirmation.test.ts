@@ -1,5 +1,5 @@
 import { createTestDatabase } from '@dev/testing/database';
-import { buildCustomer, buildDraft } from '@dev/testing/factories';
+import { buildCustomer, buildDraft, SIGNATURE } from '@dev/testing/factories';
 
 import { customers } from '@/lib/db/schema';
 import { createFormatters } from '@/lib/formatters';
@@ -59,13 +59,7 @@ test('subtracts a payment from the amount due', async () => {
 });
 
 test('embeds the signature', async () => {
-  const signature = {
-    id: '1',
-    signerName: 'Luis',
-    signedAt: '2027-03-12T17:00:00Z',
-    signedTotal: '48.00',
-    pngBase64: 'iVBORw0K',
-  };
+  const html = await renderConfirmation({ signature: { ...SIGNATURE, pngBase64: 'iVBORw0K' } });
 
-  expect(await renderConfirmation({ signature })).toContain('src="data:image/png;base64,iVBORw0K"');
+  expect(html).toContain('src="data:image/png;base64,iVBORw0K"');
 });

@@ -1,4 +1,5 @@
 import {
+  buildBalance,
   buildCardPayment,
   buildCompanySettings,
   buildCustomer,
@@ -6,13 +7,20 @@ import {
   buildTransaction,
 } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton, pressTab } from '@dev/testing/userActions';
+import { pressButton, pressButtons, pressTab } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { getToday } from '@/domain/dates';
 import type { CompanySettingsRow, Recalculation } from '@/lib/api/generated';
-import { cardPayments, companySettings, customers, items, transactions } from '@/lib/db/schema';
+import {
+  cardPayments,
+  companySettings,
+  customerBalances,
+  customers,
+  items,
+  transactions,
+} from '@/lib/db/schema';
 import { useConnectivity } from '@/stores/connectivity';
 import { getDraft, updateDraft } from '@/stores/draft';
 
@@ -24,8 +32,14 @@ const ERP_TOTALS = {
   total: '51.84',
 };
 
+interface ReviewOptions {
+  company?: Partial<CompanySettingsRow>;
+  chargedAmount?: string;
+  balance?: Parameters<typeof buildBalance>[0];
+}
+
 /** Opens Review offline for one 48.00 line. The test answers each recalculation itself. */
-async function openReview(company: Partial<CompanySettingsRow> = {}, chargedAmount?: string) {
+async function openReview({ company, chargedAmount, balance }: ReviewOptions = {}) {
   const requests: {
     timeout?: number;
     reply: (data: Recalculation) => void;
@@ -47,14 +61,13 @@ async function openReview(company: Partial<CompanySettingsRow> = {}, chargedAmou
       await database.insert(customers).values(buildCustomer());
       await database.insert(items).values(buildItem());
       await database.insert(transactions).values(record);
+      if (balance) await database.insert(customerBalances).values(buildBalance(balance));
       if (!chargedAmount) return;
       await database.insert(cardPayments).values(buildCardPayment({ amount: chargedAmount }));
     },
   });
   await pressTab('Transactions');
-  await pressButton(/Bayview Café/);
-  await pressButton('Edit');
-  await pressButton('Review');
+  await pressButtons(/Bayview Café/, 'Edit', 'Review');
   await screen.findByText('Review order');
   return requests;
 }
@@ -63,6 +76,20 @@ async function connectDevice() {
   await act(async () => useConnectivity.setState({ isConnected: true }));
   await screen.findByText('Checking with Sage 100…');
 }
+
+test('Review lists the lines', async () => {
+  await openReview();
+
+  expect(await screen.findByText('COF-ESP-5 · 1 × $48.00')).toBeOnTheScreen();
+});
+
+test('a change of the delivery returns to the editor, which validates it', async () => {
+  await openReview();
+
+  await pressButtons(/^Ships/, 'Done');
+
+  expect(await screen.findByRole('button', { name: 'Review' })).toBeOnTheScreen();
+});
 
 test('offline totals are marked as an estimate', async () => {
   await openReview();
@@ -125,21 +152,33 @@ test("the ERP's other price changes the line only when it is accepted", async ()
 });
 
 test('a required signature comes before Save', async () => {
-  await openReview({ requireSignature: true });
+  await openReview({ company: { requireSignature: true } });
 
   expect(screen.getByRole('button', { name: 'Capture signature' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save order' })).toBeNull();
 });
 
 test('print and e-mail are hidden when the company disables them', async () => {
-  await openReview({ allowPrintEmail: false });
+  await openReview({ company: { allowPrintEmail: false } });
 
   expect(screen.queryByRole('button', { name: 'Print or share' })).toBeNull();
   expect(screen.queryByText('E-mail a confirmation')).toBeNull();
 });
 
 test('a total below the charged amount cannot be saved', async () => {
-  await openReview({}, '75.00');
+  await openReview({ chargedAmount: '75.00' });
 
   expect(screen.getByRole('button', { name: 'Save order' })).toBeDisabled();
+});
+
+test('the card form names a failed credit check before a card is typed', async () => {
+  await openReview({ balance: { creditLimit: '100.00', balance: '90.00' } });
+  await connectDevice();
+
+  await pressButton('Add payment');
+  await pressTab('Card');
+
+  expect(
+    await screen.findByText("A card can't be charged for this yet. Over the credit limit."),
+  ).toBeOnTheScreen();
 });

@@ -113,30 +113,40 @@ test('a camera scan adds one unit to the existing line', async () => {
   expect(await screen.findByText('Vanilla Syrup: quantity 2')).toBeOnTheScreen();
 });
 
-test('one quantity edit among 1,000 lines renders one row and reprices one line', async () => {
+describe('one quantity edit among 1,000 lines', () => {
   const lines = Array.from({ length: 1000 }, (_, index) => ({
     ...VANILLA_LINE,
     id: `line-${index}`,
     description: `Item ${index}`,
   }));
-  await openEditor({ lines });
-  await screen.findByText('$8,000.00');
-  // A wrong price on every line shows which lines the edit reprices.
-  await act(async () =>
-    updateDraft({ lines: lines.map((line) => ({ ...line, unitPrice: '1.00' })) }),
-  );
-  // Each render of a row creates a new change handler.
-  const listHandlers = () =>
-    screen.getAllByLabelText(/^Quantity of/).map((input) => input.props.onChangeText);
-  const initialHandlers = listHandlers();
 
-  await pressButton('Increase Item 2');
+  test('renders one row', async () => {
+    await openEditor({ lines });
+    await screen.findByText('$8,000.00');
+    // Each render of a row creates a new change handler.
+    const listHandlers = () =>
+      screen.getAllByLabelText(/^Quantity of/).map((input) => input.props.onChangeText);
+    const initialHandlers = listHandlers();
 
-  expect(initialHandlers.length).toBeGreaterThan(5);
-  expect(listHandlers().filter((handler) => !initialHandlers.includes(handler))).toHaveLength(1);
-  expect(requireDraft().lines.filter((line) => line.unitPrice !== '1.00')).toMatchObject([
-    { id: 'line-2', unitPrice: '8.00' },
-  ]);
+    await pressButton('Increase Item 2');
+
+    expect(initialHandlers.length).toBeGreaterThan(5);
+    expect(listHandlers().filter((handler) => !initialHandlers.includes(handler))).toHaveLength(1);
+  });
+
+  test('reprices one line', async () => {
+    await openEditor({ lines });
+    // A wrong price on every line shows which lines the edit reprices.
+    await act(async () =>
+      updateDraft({ lines: lines.map((line) => ({ ...line, unitPrice: '1.00' })) }),
+    );
+
+    await pressButton('Increase Item 2');
+
+    expect(requireDraft().lines.filter((line) => line.unitPrice !== '1.00')).toMatchObject([
+      { id: 'line-2', unitPrice: '8.00' },
+    ]);
+  });
 });
 
 test('a line shows what the next break needs', async () => {
@@ -189,6 +199,12 @@ test("a credit memo's quantity drops a minus sign", async () => {
   await typeOver('Quantity of Vanilla Syrup', '-4');
 
   expect(requireDraft().lines).toMatchObject([{ qty: '4' }]);
+});
+
+test("a credit memo's total is negative", async () => {
+  await openEditor({ type: 'creditMemo' });
+
+  expect(await screen.findByText('-$8.00')).toBeOnTheScreen();
 });
 
 test('a user without override_price cannot edit a unit price', async () => {

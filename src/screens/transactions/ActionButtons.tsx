@@ -12,7 +12,7 @@ import { useTransactionActions } from './useTransactionActions';
 interface ActionButtonsProps {
   record: TransactionSummary;
   actions: TransactionAction[];
-  /** Fills the width in two columns, with the action that sends the record as the primary one. */
+  /** Fills the width, with the last two buttons in one row and the first as the primary one. */
   isProminent?: boolean;
   onDeleted?: () => void;
 }
@@ -28,8 +28,11 @@ export function ActionButtons({ record, actions, isProminent, onDeleted }: Actio
 
   return (
     <Row gap="sm" wraps>
-      {actions.map((action) => (
-        <View key={action} style={isProminent && styles.half}>
+      {actions.map((action, index) => (
+        <View
+          key={action}
+          style={isProminent && (index < actions.length - 2 ? styles.full : styles.half)}
+        >
           <Button
             isCompact
             variant={getVariant(action)}
@@ -50,4 +53,7 @@ export function ActionButtons({ record, actions, isProminent, onDeleted }: Actio
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  full: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: '45%' },
+});

@@ -6,11 +6,12 @@ import {
   SIGNATURE,
 } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton, pressTab } from '@dev/testing/userActions';
+import { pressButton, pressButtons, pressTab } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import type { UserRow } from '@/lib/api/generated';
 import { customerBalances, customers, signatures, transactions } from '@/lib/db/schema';
+import { findTransaction } from '@/lib/db/transactions';
 
 function buildOrder(
   localId: string,
@@ -41,29 +42,32 @@ async function openTransactions(
     },
   });
   await pressTab('Transactions');
-  return async () => (await database.select().from(transactions).orderBy(transactions.localId))[0];
+  return database;
 }
 
 test('field scenario 14: releasing a hold checks again, with the orders queued since', async () => {
-  const loadHeldOrder = await openTransactions([HELD_ORDER, buildOrder('queued', '50.00')]);
+  const database = await openTransactions([HELD_ORDER, buildOrder('queued', '50.00')]);
 
   await pressButton('Release');
 
   expect(await screen.findByText('$1,150.00')).toBeOnTheScreen();
-  expect(await loadHeldOrder()).toMatchObject({ state: 'hold' });
+  expect(await findTransaction(database, 'held')).toMatchObject({ state: 'hold' });
 });
 
 test('a hold that now fits the limit is queued on release', async () => {
-  const loadHeldOrder = await openTransactions([HELD_ORDER], { balance: '800.00' });
+  const database = await openTransactions([HELD_ORDER], { balance: '800.00' });
 
   await pressButton('Release');
 
   await screen.findByText('Queued');
-  expect(await loadHeldOrder()).toMatchObject({ state: 'queued', overrideCredit: false });
+  expect(await findTransaction(database, 'held')).toMatchObject({
+    state: 'queued',
+    overrideCredit: false,
+  });
 });
 
 test('override_credit releases a hold over the limit', async () => {
-  const loadHeldOrder = await openTransactions([HELD_ORDER], {
+  const database = await openTransactions([HELD_ORDER], {
     user: buildUser({ permissions: ['override_credit'] }),
   });
 
@@ -71,7 +75,10 @@ test('override_credit releases a hold over the limit', async () => {
   await pressButton('Override and send');
 
   await screen.findByText('Queued');
-  expect(await loadHeldOrder()).toMatchObject({ state: 'queued', overrideCredit: true });
+  expect(await findTransaction(database, 'held')).toMatchObject({
+    state: 'queued',
+    overrideCredit: true,
+  });
 });
 
 test('a record in review says that the office is checking it', async () => {
@@ -98,18 +105,48 @@ test('deleting a record with a payment names the payment first', async () => {
     buildOrder('paid', '50.00', { payment: { method: 'cash', amount: '50.00', checkNumber: '' } }),
   ]);
 
-  await pressButton(/Queued/);
-  await pressButton('Delete');
+  await pressButtons(/Bayview Café/, 'Delete');
 
   expect(await screen.findByText(/It has a payment from Bayview Café/)).toBeOnTheScreen();
 });
 
-test('a record that the office cancelled shows the reason, and offers no Retry', async () => {
-  const cancellation = { state: 'failed', errorCode: 'cancelled_by_office' } as const;
-  await openTransactions([buildOrder('cancelled', '50.00', cancellation)]);
+describe('a record that the office cancelled', () => {
+  const record = buildOrder('cancelled', '50.00', {
+    state: 'failed',
+    errorCode: 'cancelled_by_office',
+  });
 
-  expect(await screen.findByText(/The office cancelled this/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  test('shows the reason', async () => {
+    await openTransactions([record]);
+
+    expect(await screen.findByText(/The office cancelled this/)).toBeOnTheScreen();
+  });
+
+  test('offers Reorder in place of Retry', async () => {
+    await openTransactions([record]);
+
+    await pressButton(/Cancelled/);
+
+    expect(await screen.findByRole('button', { name: 'Reorder' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+});
+
+test('a record that can still be sent offers no Reorder, which would double it', async () => {
+  await openTransactions([HELD_ORDER]);
+
+  await pressButton(/Bayview Café/);
+
+  await screen.findByText('Held on this device');
+  expect(screen.queryByRole('button', { name: 'Reorder' })).toBeNull();
+});
+
+test('editing a queued record says that it is no longer sent', async () => {
+  await openTransactions([buildOrder('queued', '48.00')]);
+
+  await pressButtons(/Bayview Café/, 'Edit');
+
+  expect(await screen.findByText(/It isn't sent until you review and save it/)).toBeOnTheScreen();
 });
 
 test('a booked record says when its last change was not applied', async () => {
