@@ -114,6 +114,8 @@ test.describe('a rep', () => {
     await app.tapButton(t('common.quantity.decrease', { name: CHAI }));
     await openReview(app);
     await capture('review-overpaid');
+    await app.tapButton(t('checkout.payment.remove'));
+    await capture('review-remove-payment');
   });
 
   test('credit', async ({ app, t, capture, page }) => {

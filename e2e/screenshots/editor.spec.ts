@@ -158,6 +158,9 @@ test.describe('a rep', () => {
     await capture('editor-customer-changed');
     await getItemSearch(app).fill('chai');
     await capture('editor-search-blocked');
+    await getItemSearch(app).fill('');
+    await openReview(app);
+    await capture('editor-line-blocked');
   });
 
   test('storage failure', async ({ app, page, t, capture }) => {

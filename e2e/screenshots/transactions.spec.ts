@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { ApiDriver } from '../support/ApiDriver';
 import { CHAI, saveChaiOrder, waitForErpNumber } from '../support/checkoutSteps';
-import { addItem, startOrder, tapMenuAction } from '../support/editorSteps';
+import { addItem, openReview, startOrder, tapMenuAction } from '../support/editorSteps';
 import { expect, test } from '../support/fixtures';
 import { cancelHeldSubmission } from '../support/officeSteps';
 
@@ -79,9 +79,11 @@ test.describe('after the first sync', () => {
     await expect(app.getText(t('transactions.timeline.rejected'))).toBeVisible();
 
     await app.tapButton(t('common.edit'));
+    await expect(app.getButton(t('editor.review'))).toBeVisible();
     await capture('editor-refused');
-    await app.tapButton(t('editor.review'));
-    await capture('editor-line-inactive');
+    await openReview(app);
+    await expect(app.getText('erp_rejected')).toBeVisible();
+    await capture('review-refused');
   });
 
   test('on the way to the ERP', async ({ app, t, capture, sage, page }) => {
@@ -109,8 +111,12 @@ test.describe('after the first sync', () => {
     await capture('transaction-held-by-office');
 
     await cancelHeldSubmission(await ApiDriver.signIn(server.url, 'admin'));
-    await app.page.reload();
+    await app.tapButton(t('common.done'));
+    await app.getRow(new RegExp(`^${t('home.tiles.sync')}(,|$)`)).click();
+    await app.getRow(t('sync.quick.title')).click();
+    await app.tapButton(t('common.done'));
     await app.openTab(t('common.tabs.Transactions'));
+    await capture('transactions-cancelled');
     await app.getRow(t('transactions.states.cancelled')).click();
     await capture('transaction-cancelled');
   });
@@ -122,7 +128,7 @@ test('a price that changed after a portal order', async ({ app, t, capture, sage
   await app.setOffline(true);
   await app.tapButton(t('home.portal.reorder'));
   await app.tapButton(t('editor.due.addAll'));
-  await app.tapButton(t('editor.review'));
+  await openReview(app);
   await app.tapButton(t('checkout.save.order'));
   await sage.upsertRows('CI_Item', [{ ItemCode: 'CUP-12-M', StandardUnitPrice: '61.00' }]);
   await app.setOffline(false);

@@ -45,6 +45,8 @@ async function saveScreenshots(
     await page.screenshot({ path: `screenshots/${pathPrefix}.${size}.png` });
   }
   await page.setViewportSize(initialViewport);
+  // Text that is typed into a pane of the previous layout is lost when that pane unmounts.
+  await page.waitForTimeout(SETTLE_TIME_MS);
 }
 
 export const test = base.extend<Fixtures>({

@@ -63,7 +63,7 @@ export function CreditSheet({
         <AmountRow
           label={t('checkout.credit.exposure')}
           value={formatMoney(check.exposure)}
-          valueColor="danger"
+          valueColor={Big(check.available ?? 0).lt(0) ? 'danger' : undefined}
         />
         {check.available !== null && (
           <AmountRow label={t('checkout.credit.limit')} value={formatMoney(check.creditLimit)} />

@@ -20,11 +20,6 @@ export function isCancelledByOffice({ errorCode }: { errorCode?: string | null }
   return errorCode === 'cancelled_by_office';
 }
 
-/** True when the record reaches the ERP only after the user acts on it. */
-export function requiresAction(record: PushState & { errorCode: string | null }): boolean {
-  return isEditable(record) && record.state !== 'queued' && !isCancelledByOffice(record);
-}
-
 export type TransactionAction =
   'acceptPrices' | 'retry' | 'release' | 'askOffice' | 'edit' | 'delete';
 
@@ -42,7 +37,15 @@ export function listActions(record: PushState & { errorCode: string | null }): T
     const isKnownToOffice = record.sentVersion === record.version;
     return isKnownToOffice
       ? ['release', 'edit', 'delete']
-      : ['release', 'askOffice', 'edit', 'delete'];
+      : ['askOffice', 'release', 'edit', 'delete'];
   }
   return ['edit', 'delete'];
+}
+
+/** Returns the action that a record waits for, or null when it waits for a sync or the office. */
+export function findRequiredAction(
+  record: PushState & { errorCode: string | null },
+): TransactionAction | null {
+  const [action = null] = listActions(record);
+  return record.state === 'queued' || action === 'release' || action === 'delete' ? null : action;
 }

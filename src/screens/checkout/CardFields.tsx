@@ -54,6 +54,7 @@ export function CardFields({ control }: Pick<CardForm, 'control'>) {
         control={control}
         name="cardholderName"
         label={t('checkout.card.holder')}
+        placeholder={t('checkout.card.optional')}
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={100}
@@ -62,6 +63,7 @@ export function CardFields({ control }: Pick<CardForm, 'control'>) {
         control={control}
         name="postalCode"
         label={t('checkout.card.postalCode')}
+        placeholder={t('checkout.card.optional')}
         autoCapitalize="characters"
         maxLength={10}
       />

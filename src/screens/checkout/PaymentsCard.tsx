@@ -63,7 +63,8 @@ export function PaymentsCard({ draft, charges, amountDue, onAdd }: PaymentsCardP
       {canAdd && (
         <ListRow
           title={t(hasPayment ? 'checkout.payment.amountDue' : 'checkout.payment.title')}
-          subtitle={hasPayment ? formatMoney(amountDue.toFixed(2)) : methodHint}
+          subtitle={hasPayment ? undefined : methodHint}
+          value={hasPayment ? formatMoney(amountDue.toFixed(2)) : undefined}
           leading={<IconTile icon="card-outline" tone={hasPayment ? 'neutral' : 'success'} />}
           trailing={
             <Button

@@ -7,7 +7,7 @@ import {
   buildTransaction,
 } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
-import { pressButton, pressButtons, pressTab } from '@dev/testing/userActions';
+import { fillField, pressButton, pressButtons, pressTab } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
@@ -181,4 +181,17 @@ test('the card form names a failed credit check before a card is typed', async (
   expect(
     await screen.findByText("A card can't be charged for this yet. Over the credit limit."),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['50', 'The payment is more than the $48.00 left to pay.'],
+  ['forty', "“forty” isn't a number that can be used here."],
+])('the payment amount "%s" is refused with "%s"', async (amount, expectedMessage) => {
+  await openReview();
+  await pressButton('Add payment');
+  await fillField('Amount', amount);
+
+  await pressButton('Add payment');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationButton } from '@/components/ConfirmationButton';
 import { CreditSheet } from '@/components/CreditSheet';
 import { PriceChangeList } from '@/components/PriceChangeList';
-import { ReadOnlyLineRow } from '@/components/ReadOnlyLineRow';
 import { TotalsCard } from '@/components/TotalsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { CardList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import type { Draft } from '@/domain/draft';
 import { calculateAmountDue } from '@/domain/payments';
@@ -28,6 +26,7 @@ import { CreditUsageCard } from './CreditUsageCard';
 import { EmailConfirmationCard } from './EmailConfirmationCard';
 import { PaymentsCard } from './PaymentsCard';
 import { RecalculationStatus } from './RecalculationStatus';
+import { ReviewLayout } from './ReviewLayout';
 import { SignatureStep } from './SignatureStep';
 import { useCheckout } from './useCheckout';
 import { useRecalculation } from './useRecalculation';
@@ -117,40 +116,32 @@ export function Review({ draft, estimate, charges }: ReviewProps) {
         </>
       }
     >
-      <CardList
-        rows={draft.lines}
-        getKey={(line) => line.id}
-        getSectionTitle={() => t('common.lineCount', { count: draft.lines.length })}
-        renderRow={(line) => <ReadOnlyLineRow line={line} />}
-        header={
+      <ReviewLayout lines={draft.lines}>
+        {priceChanges.length > 0 && (
           <>
-            {priceChanges.length > 0 && (
-              <>
-                <Banner tone="warning" message={t('errors.price_changed')} />
-                <PriceChangeList lines={draft.lines} changes={priceChanges} />
-              </>
-            )}
-            <TotalsCard
-              type={type}
-              totals={totals}
-              lineCount={draft.lines.length}
-              isEstimate={isEstimate}
-            >
-              <RecalculationStatus recalculation={recalculation} />
-            </TotalsCard>
-            <HeaderSummary draft={draft} onPress={editHeader} />
-            {creditCheck && <CreditUsageCard check={creditCheck} />}
-            <PaymentsCard
-              draft={draft}
-              charges={charges}
-              amountDue={amountDue}
-              onAdd={() => navigation.navigate('Payment', { totals, isEstimate })}
-            />
-            <SignatureStep signature={draft.signature} onCapture={openSignature} />
-            <EmailConfirmationCard draft={draft} />
+            <Banner tone="warning" message={t('errors.price_changed')} />
+            <PriceChangeList lines={draft.lines} changes={priceChanges} />
           </>
-        }
-      />
+        )}
+        <TotalsCard
+          type={type}
+          totals={totals}
+          lineCount={draft.lines.length}
+          isEstimate={isEstimate}
+        >
+          <RecalculationStatus recalculation={recalculation} />
+        </TotalsCard>
+        <HeaderSummary draft={draft} onPress={editHeader} />
+        {creditCheck && <CreditUsageCard check={creditCheck} />}
+        <PaymentsCard
+          draft={draft}
+          charges={charges}
+          amountDue={amountDue}
+          onAdd={() => navigation.navigate('Payment', { totals, isEstimate })}
+        />
+        <SignatureStep signature={draft.signature} onCapture={openSignature} />
+        <EmailConfirmationCard draft={draft} />
+      </ReviewLayout>
       {checkout.failedCheck && (
         <CreditSheet
           check={checkout.failedCheck}

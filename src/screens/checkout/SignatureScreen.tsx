@@ -123,7 +123,10 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
               hint={t('checkout.signature.agreement', { amount: formatMoney(total) })}
               error={isSubmitted ? drawingError : null}
             >
-              <View aria-label={t('checkout.signature.signHere')} style={styles.pad}>
+              <View
+                aria-label={t('checkout.signature.signHere')}
+                style={[styles.pad, isSubmitted && drawingError !== null && styles.invalid]}
+              >
                 <SignaturePad key={padKey} inkColor={colors.ink} onChange={setPngBase64} />
                 <View style={styles.baseline} />
               </View>
@@ -154,6 +157,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.paper,
     overflow: 'hidden',
   },
+  invalid: { borderColor: colors.danger },
   baseline: {
     position: 'absolute',
     left: spacing.xxl,

@@ -215,6 +215,15 @@ test('a user without override_price cannot edit a unit price', async () => {
   expect(await screen.findByLabelText('Unit price')).toHaveProp('readOnly', true);
 });
 
+test("a portal user's line has none of the seller's options", async () => {
+  await openEditor({}, { user: buildUser({ role: 'portal', permissions: ['create_order'] }) });
+
+  await pressButton('Edit Vanilla Syrup');
+
+  await screen.findByLabelText('Unit price');
+  expect(screen.queryByLabelText(/Drop ship|Discountable/)).toBeNull();
+});
+
 test('Save as draft moves the draft to Transactions and leaves the editor', async () => {
   const { database } = await openEditor();
 

@@ -6,6 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 
+import { StepperCaption } from './StepperCaption';
+
 interface QuantityRowProps {
   title: string;
   subtitle: string;
@@ -26,9 +28,7 @@ export function QuantityRow({ title, subtitle, trailing }: QuantityRowProps) {
       <Row gap="md">
         <Column grows>
           {!isNarrow && name}
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
+          <StepperCaption text={subtitle} />
         </Column>
         {trailing}
       </Row>

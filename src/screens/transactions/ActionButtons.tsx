@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CreditSheet } from '@/components/CreditSheet';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
-import { requiresAction, type TransactionAction } from '@/domain/transactionStates';
+import { findRequiredAction, type TransactionAction } from '@/domain/transactionStates';
 import type { TransactionSummary } from '@/lib/db/transactionList';
 
 import { useTransactionActions } from './useTransactionActions';
@@ -12,7 +12,7 @@ import { useTransactionActions } from './useTransactionActions';
 interface ActionButtonsProps {
   record: TransactionSummary;
   actions: TransactionAction[];
-  /** Fills the width, with the last two buttons in one row and the first as the primary one. */
+  /** Fills the width, with the last two buttons in one row and the required action as primary. */
   isProminent?: boolean;
   onDeleted?: () => void;
 }
@@ -23,7 +23,7 @@ export function ActionButtons({ record, actions, isProminent, onDeleted }: Actio
 
   function getVariant(action: TransactionAction) {
     if (action === 'delete') return 'danger';
-    return isProminent && requiresAction(record) && action === actions[0] ? 'primary' : 'secondary';
+    return isProminent && action === findRequiredAction(record) ? 'primary' : 'secondary';
   }
 
   return (

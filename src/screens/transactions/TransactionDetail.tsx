@@ -2,19 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationButton } from '@/components/ConfirmationButton';
 import { PriceChangeList } from '@/components/PriceChangeList';
-import { ReadOnlyLineRow } from '@/components/ReadOnlyLineRow';
+import { ReadOnlyLineList } from '@/components/ReadOnlyLineList';
 import { StateBadge } from '@/components/StateBadge';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
-import { CardList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getDisplayedTotal } from '@/domain/totals';
-import { listActions, requiresAction } from '@/domain/transactionStates';
+import { findRequiredAction, listActions } from '@/domain/transactionStates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTransactionRecord } from '@/hooks/useTransactionRecord';
 import type { TransactionRecord } from '@/lib/db/schema';
@@ -39,15 +38,11 @@ function TransactionContent({
   record: TransactionRecord;
   onDeleted: () => void;
 }) {
-  const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const actions = listActions(record);
   return (
-    <CardList
-      rows={record.lines}
-      getKey={(line) => line.id}
-      getSectionTitle={() => t('common.lineCount', { count: record.lines.length })}
-      renderRow={(line) => <ReadOnlyLineRow line={line} />}
+    <ReadOnlyLineList
+      lines={record.lines}
       header={
         <Card>
           <Row gap="sm" justify="space-between" wraps>
@@ -96,7 +91,7 @@ export function TransactionDetail({ localId, hasBackButton, onClose }: Transacti
             {hasBackButton && (
               <Button
                 grows
-                variant={record && requiresAction(record) ? 'secondary' : 'primary'}
+                variant={record && findRequiredAction(record) ? 'secondary' : 'primary'}
                 label={t('common.done')}
                 onPress={onClose}
               />

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { STATE_TONES, StateBadge } from '@/components/StateBadge';
+import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TYPE_ICONS } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
+import { getToday, toCalendarDate } from '@/domain/dates';
 import { getDisplayedTotal } from '@/domain/totals';
-import { listActions } from '@/domain/transactionStates';
+import { listActions, type TransactionAction } from '@/domain/transactionStates';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TransactionSummary } from '@/lib/db/transactionList';
 import { describeTransaction } from '@/lib/describeTransaction';
@@ -24,16 +26,39 @@ interface TransactionRowProps {
   onPress: () => void;
 }
 
+const QUICK_ACTIONS: TransactionAction[] = ['edit', 'retry', 'release'];
+
 export function TransactionRow({ record, isSelected, onPress }: TransactionRowProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatTime } = useFormatters();
-  const { type, state, erpNumber } = record;
+  const { formatMoney, formatDate, formatTime } = useFormatters();
+  const { type, state, erpNumber, savedAt } = record;
+  const isSavedToday = toCalendarDate(new Date(savedAt)) === getToday();
 
   const problem = describeProblem(record);
-  // New prices are accepted on the detail screen, which lists them.
-  const quickActions = listActions(record).filter(
-    (action) => action === 'edit' || action === 'retry' || action === 'release',
-  );
+
+  function renderActions() {
+    const actions = listActions(record);
+    // New prices are accepted on the detail screen, which lists them.
+    if (actions.includes('acceptPrices')) {
+      return (
+        <Row>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('transactions.showPrices')}
+            onPress={onPress}
+          />
+        </Row>
+      );
+    }
+    const quickActions = actions.filter((action) => QUICK_ACTIONS.includes(action));
+    return (
+      quickActions.length > 0 && (
+        <ActionButtons key={record.localId} record={record} actions={quickActions} />
+      )
+    );
+  }
+
   return (
     <>
       <ListRow
@@ -41,7 +66,10 @@ export function TransactionRow({ record, isSelected, onPress }: TransactionRowPr
         subtitle={
           state === 'synced'
             ? describeTransaction(type, erpNumber)
-            : joinDetails(t(`common.types.${type}`), formatTime(record.savedAt))
+            : joinDetails(
+                t(`common.types.${type}`),
+                isSavedToday ? formatTime(savedAt) : formatDate(savedAt),
+              )
         }
         leading={<IconTile icon={TYPE_ICONS[type]} tone={STATE_TONES[state]} />}
         value={formatMoney(getDisplayedTotal(record))}
@@ -54,9 +82,7 @@ export function TransactionRow({ record, isSelected, onPress }: TransactionRowPr
           <Text variant="caption" color="textSecondary">
             {problem}
           </Text>
-          {state !== 'queued' && quickActions.length > 0 && (
-            <ActionButtons key={record.localId} record={record} actions={quickActions} />
-          )}
+          {state !== 'queued' && renderActions()}
         </Column>
       ) : null}
     </>

@@ -6,10 +6,12 @@ import { SignatureCard } from '@/components/SignatureCard';
 import { TotalsCard } from '@/components/TotalsCard';
 import { RowCard } from '@/components/ui/Card';
 import { AmountRow, FactRow } from '@/components/ui/FactRow';
-import { compareBookedTotal } from '@/domain/totals';
+import { calculateAmountDue } from '@/domain/payments';
+import { compareBookedTotal, getFinalTotal } from '@/domain/totals';
 import { useCardCharges } from '@/hooks/useCardCharges';
 import { useReferenceData } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useShipTo } from '@/hooks/useShipTo';
 import { getReferenceName } from '@/lib/db/reference';
 import type { TransactionRecord } from '@/lib/db/schema';
 
@@ -18,7 +20,9 @@ function FactsCard({ record }: { record: TransactionRecord }) {
   const navigation = useNavigation();
   const { formatFullDate } = useFormatters();
   const { salespeople, warehouses } = useReferenceData();
+  const { data: shipTo } = useShipTo(record);
   const facts = [
+    ['shipTo', shipTo?.name || record.shipToCode],
     ['date', formatFullDate(record.orderDate)],
     ['shipDate', formatFullDate(record.shipDate)],
     ['warehouse', getReferenceName(warehouses, record.warehouse)],
@@ -49,6 +53,8 @@ export function TransactionSummaryCards({ record }: { record: TransactionRecord 
   const charges = useCardCharges(record.localId) ?? [];
   const { type, totals, payment, signature } = record;
   const { isEstimate, differingTotal } = compareBookedTotal(record);
+  const approvedCharges = charges.filter(({ status }) => status === 'approved');
+  const amountDue = calculateAmountDue(getFinalTotal(record), [payment, ...approvedCharges]);
   return (
     <>
       <TotalsCard
@@ -71,6 +77,7 @@ export function TransactionSummaryCards({ record }: { record: TransactionRecord 
           {charges.map((charge) => (
             <CardChargeRow key={charge.id} charge={charge} />
           ))}
+          <FactRow label={t('checkout.payment.amountDue')} value={formatMoney(amountDue)} />
         </RowCard>
       )}
       {signature && <SignatureCard signature={signature} />}

@@ -132,14 +132,17 @@ describe('a record that the office cancelled', () => {
   });
 });
 
-test('a record that can still be sent offers no Reorder, which would double it', async () => {
-  await openTransactions([HELD_ORDER]);
+test.each(['queued', 'hold', 'failed'] as const)(
+  'a record in the state %s offers no Reorder, which would double it',
+  async (state) => {
+    await openTransactions([buildOrder('unbooked', '50.00', { state })]);
 
-  await pressButton(/Bayview Café/);
+    await pressButton(/Bayview Café/);
 
-  await screen.findByText('Held on this device');
-  expect(screen.queryByRole('button', { name: 'Reorder' })).toBeNull();
-});
+    await screen.findByText('Saved on this device');
+    expect(screen.queryByRole('button', { name: 'Reorder' })).toBeNull();
+  },
+);
 
 test('editing a queued record says that it is no longer sent', async () => {
   await openTransactions([buildOrder('queued', '48.00')]);

@@ -10,6 +10,7 @@ import { ValueButton } from '@/components/ui/ValueButton';
 import { getToday } from '@/domain/dates';
 import { AMOUNT_LIMITS, type DecimalLimits } from '@/domain/decimalInput';
 import type { Draft } from '@/domain/draft';
+import { findSoleCustomerId } from '@/domain/portalCustomer';
 import { useUser } from '@/hooks/useAccount';
 import { useReferenceData } from '@/hooks/useCompany';
 import { listReferenceOptions } from '@/lib/db/reference';
@@ -28,21 +29,23 @@ const MAX_COMMENT_LENGTH = 2000;
 export function CustomerCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const { chooseCustomer } = useLockedEdits(draft);
-  const isPortalUser = useUser().role === 'portal';
+  const user = useUser();
   const options = listReferenceOptions(useReferenceData().salespeople);
   const { salespersonCode } = draft;
   return (
     <Card>
-      <Field label={t('editor.header.customer')}>
-        <ValueButton
-          label={t('editor.header.customer')}
-          value={draft.customerName}
-          icon="chevron-forward"
-          onPress={chooseCustomer}
-        />
-      </Field>
+      {findSoleCustomerId(user) !== draft.customerId && (
+        <Field label={t('editor.header.customer')}>
+          <ValueButton
+            label={t('editor.header.customer')}
+            value={draft.customerName}
+            icon="chevron-forward"
+            onPress={chooseCustomer}
+          />
+        </Field>
+      )}
       <ShipToField draft={draft} />
-      {!isPortalUser && (
+      {user.role !== 'portal' && (
         <SelectField
           label={t('editor.header.salesperson')}
           options={

@@ -7,8 +7,7 @@ import type { Draft } from '@/domain/draft';
 import { useUser } from '@/hooks/useAccount';
 import { useCompany, useReferenceData } from '@/hooks/useCompany';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { findShipTo } from '@/lib/db/customers';
+import { useShipTo } from '@/hooks/useShipTo';
 import { getReferenceName } from '@/lib/db/reference';
 import { joinDetails } from '@/lib/formatters';
 
@@ -18,10 +17,8 @@ export function HeaderSummary({ draft, onPress }: { draft: Draft; onPress: () =>
   const { warehouses, salespeople } = useReferenceData();
   const { requireWarehouse } = useCompany();
   const isPortalUser = useUser().role === 'portal';
-  const { customerId, shipToCode, salespersonCode, po, discountPct } = draft;
-  const { data: shipTo } = useLocalQuery(['shipTo', customerId, shipToCode], (database) =>
-    findShipTo(database, customerId, shipToCode),
-  );
+  const { shipToCode, salespersonCode, po, discountPct } = draft;
+  const { data: shipTo } = useShipTo(draft);
   const isIncomplete =
     (!salespersonCode && !isPortalUser) || (requireWarehouse && !draft.warehouse);
   const date = formatDate(draft.shipDate);
@@ -38,7 +35,7 @@ export function HeaderSummary({ draft, onPress }: { draft: Draft; onPress: () =>
         }
         subtitle={joinDetails(
           shipTo?.name || shipToCode,
-          po && t('editor.header.poSummary', { po }),
+          po ? t('editor.header.poSummary', { po }) : t('editor.header.noPo'),
           discountPct !== '0' &&
             t('editor.priceDetails.discountPct', { percent: formatNumber(discountPct) }),
           getReferenceName(salespeople, salespersonCode),

@@ -29,6 +29,7 @@ export function ItemPicker({ initialSource, isScreen, ...search }: ItemPickerPro
     sources.find((candidate) => candidate === initialSource) ?? sources[0],
   );
   const { draft, query, onQueryChange } = search;
+  const isSearching = query.trim() !== '';
 
   function showSource(nextSource: ItemSource) {
     onQueryChange('');
@@ -36,7 +37,7 @@ export function ItemPicker({ initialSource, isScreen, ...search }: ItemPickerPro
   }
 
   function renderList() {
-    if (query.trim() !== '') return <SearchResults {...search} />;
+    if (isSearching) return <SearchResults {...search} />;
     if (source === 'all') return <CatalogList draft={draft} />;
     const List = source === 'hotlists' ? HotlistItemList : LastPurchaseList;
     return <List draft={draft} onBrowse={() => showSource('all')} />;
@@ -48,7 +49,7 @@ export function ItemPicker({ initialSource, isScreen, ...search }: ItemPickerPro
       <View style={!isScreen && styles.paneChips}>
         <FilterChips
           options={sources.map((value) => ({ value, label: t(`editor.sources.${value}.title`) }))}
-          value={source}
+          value={isSearching ? 'all' : source}
           onChange={showSource}
         />
       </View>

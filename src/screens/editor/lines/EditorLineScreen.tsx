@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Memos } from '@/components/Memos';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card, RowCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Draft, DraftLine } from '@/domain/draft';
 import { getRestriction } from '@/domain/draftLines';
-import { usePermission } from '@/hooks/useAccount';
+import { useUser } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeRestriction } from '@/lib/describeAvailability';
 import { joinDetails } from '@/lib/formatters';
@@ -20,6 +19,7 @@ import { changeLine } from '@/stores/editor/lineEdits';
 import { DoneFooter } from '../DoneFooter';
 import { LeaveScreen } from '../DraftGuard';
 import { WarehouseField } from '../WarehouseField';
+import { LineOptions } from './LineOptions';
 import { PriceCard } from './PriceCard';
 import { useLineActions } from './useLineActions';
 
@@ -33,7 +33,7 @@ function LineEditor({ draft, line }: { draft: Draft; line: DraftLine }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { removeWithUndo } = useLineActions();
-  const canOverridePrice = usePermission('override_price');
+  const isPortalUser = useUser().role === 'portal';
   const item = useDraftStore((state) => state.saleItems.get(line.itemCode));
   const restriction = getRestriction(item);
   const availableQty = item?.availableQuantities[line.warehouse];
@@ -59,23 +59,7 @@ function LineEditor({ draft, line }: { draft: Draft; line: DraftLine }) {
                 onChange={(warehouse) => changeLine(line.id, { warehouse })}
               />
             </Card>
-            <RowCard>
-              {line.itemType !== 'charge' && (
-                <SwitchRow
-                  title={t('editor.line.dropShip')}
-                  subtitle={t('editor.line.dropShipHint')}
-                  value={line.dropShip}
-                  onChange={(dropShip) => changeLine(line.id, { dropShip })}
-                />
-              )}
-              <SwitchRow
-                title={t('editor.line.discountable')}
-                subtitle={t('editor.line.discountableHint')}
-                value={line.discountable}
-                isDisabled={!canOverridePrice && !item.isDiscountable}
-                onChange={(discountable) => changeLine(line.id, { discountable })}
-              />
-            </RowCard>
+            {!isPortalUser && <LineOptions line={line} item={item} />}
             <Memos itemCode={line.itemCode} />
           </>
         )}

@@ -14,6 +14,7 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStyles } from '@/hooks/useTheme';
 import { joinDetails } from '@/lib/formatters';
 
+import { StepperCaption } from '../StepperCaption';
 import { LineBadges } from './LineBadges';
 import { useLineActions } from './useLineActions';
 
@@ -46,16 +47,13 @@ export const LineRow = memo(function LineRow({
           <Text variant="rowTitle" numberOfLines={2}>
             {line.description}
           </Text>
-
           <Text variant="rowTitle" isNumeric>
             {formatMoney(calculateExtension(line.qty, line.unitPrice))}
           </Text>
         </AdaptiveRow>
         <AdaptiveRow gap="sm" align="flex-start" style={styles.transparent}>
           <Column gap="xs" style={styles.inert}>
-            <Text variant="caption" color="textSecondary" isNumeric>
-              {joinDetails(line.itemCode, formatPrice(line.unitPrice))}
-            </Text>
+            <StepperCaption text={joinDetails(line.itemCode, formatPrice(line.unitPrice))} />
             {!isNarrow && badges}
           </Column>
           <QuantityStepper

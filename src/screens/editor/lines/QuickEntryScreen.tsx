@@ -111,7 +111,7 @@ export function QuickEntryScreen({ navigation }: ScreenProps<'QuickEntry'>) {
     return (
       <Screen
         header={<Header title={t('editor.quickEntry.title')} subtitle={draft.customerName} />}
-        footer={<DoneFooter draft={draft} />}
+        footer={lines.length > 0 && <DoneFooter draft={draft} />}
       >
         {lines.length > 0 ? (
           <QuickEntryList lines={lines} type={draft.type} />

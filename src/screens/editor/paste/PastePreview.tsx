@@ -87,7 +87,10 @@ export function PastePreview({ draft, lines, isAdding, onEdit, onAdd }: PastePre
       {openLine && 'choices' in openLine && (
         <ActionSheet
           isOpen
-          title={t('editor.paste.choose', { text: openLine.text })}
+          title={t(
+            openLine.status === 'noQuantity' ? 'editor.paste.chooseOne' : 'editor.paste.choose',
+            { text: openLine.text },
+          )}
           actions={openLine.choices.map((choice) => ({
             label: `${formatNumber(choice.qty)} × ${choice.item.id}`,
             description: choice.item.description,
