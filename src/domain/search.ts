@@ -8,6 +8,8 @@ export interface QueryWord {
 
 const TOKEN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const WORD_SEPARATOR = /[\s,;]+/;
+/** Such as `12oz`, which a description may spell `12 oz`. */
+const NUMBER_WITH_UNIT = /^(\d+)(\p{L}+)$/u;
 const LATIN_ACCENT = /[\u0300-\u036f]/g;
 
 /** Splits `text` into lower-case runs of letters and digits. */
@@ -24,7 +26,7 @@ export function parseQuery(query: string): QueryWord[] {
   return normalizeTypedText(query)
     .split(WORD_SEPARATOR)
     .flatMap((word) => {
-      const wholeTokens = splitTokens(word);
+      const wholeTokens = splitTokens(word.replace(NUMBER_WITH_UNIT, '$1 $2'));
       const prefix = wholeTokens.pop();
       return prefix ? [{ wholeTokens, prefix }] : [];
     });

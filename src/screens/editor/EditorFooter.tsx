@@ -32,7 +32,8 @@ export function EditorFooter({ draft }: { draft: Draft }) {
   async function openReview() {
     Keyboard.dismiss();
     const renewal = await renewDraft(context);
-    if (!renewal) return;
+    // Another screen, opened during the renewal, could change the draft beneath Review.
+    if (!renewal || !navigation.isFocused()) return;
     if (renewal.hasChanges) {
       toast.warning(t('editor.problems.changed'));
       navigation.navigate('Editor', undefined, { pop: true });

@@ -53,6 +53,8 @@ describe.each([
     { query: 'mun\u0303oz', text: 'Ferretería Muñoz', expectedMatch: true },
     { query: 'van,syr', text: 'Vanilla Syrup', expectedMatch: true },
     { query: '1,000', text: 'Paper Cup, 1,000', expectedMatch: true },
+    { query: 'cup 12oz', text: 'Paper Cup 12 oz', expectedMatch: true },
+    { query: 'cup 12o', text: 'Paper Cup 12oz', expectedMatch: true },
     { query: 'ilk', text: 'Oat Milk', expectedMatch: false },
   ])('$query in $text: $expectedMatch', async ({ query, text, expectedMatch }) => {
     const isCode = text === text.toUpperCase();
