@@ -6,7 +6,7 @@ import { customers, documents, IS_OPEN_INVOICE, IS_OPEN_ORDER, IS_PAID_INVOICE }
 import type { SearchIndex } from './search/searchIndex';
 
 export const DOCUMENT_FILTERS = {
-  orders: ['all', 'late', 'backOrder', 'hold', 'quotes'],
+  orders: ['all', 'quotes', 'late', 'backOrder', 'hold'],
   invoices: ['open', 'overdue', 'paid'],
 } as const;
 
