@@ -118,6 +118,15 @@ async def test_an_unanswered_charge_is_recovered_only_in_the_recovery_period(
     assert get_outcome(result) == expected
 
 
+async def test_a_converted_quote_does_not_hide_a_lost_payment(rep, session):
+    quote = await rep.push_transaction(build_order_of_150(type="quote"))
+    conversion = await pay_order(rep, quoteNumber=quote["erpNumber"])
+    await restore_empty_backup(session)
+    await rep.push_transaction(build_order_of_150(quoteNumber=quote["erpNumber"]))
+
+    assert get_outcome(await rep.push_transaction(conversion)) == ("queued", "payment_pending")
+
+
 async def test_a_check_does_not_void_a_lost_payment(rep, order_with_lost_payment):
     payment_id = order_with_lost_payment["cardPayments"][0]["id"]
     body = {"transactionLocalId": order_with_lost_payment["localId"]}
