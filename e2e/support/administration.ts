@@ -50,7 +50,7 @@ export async function createPendingPayment(rep: ApiDriver, sage: SageControl): P
 
 async function renderSignatureImage(page: Page): Promise<Blob> {
   const dataUrl = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 200 });
+    const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 240 });
     const context = canvas.getContext('2d');
     if (!context) throw new Error('The canvas has no 2d context.');
     context.lineWidth = 5;

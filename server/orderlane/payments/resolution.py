@@ -3,7 +3,7 @@
 from datetime import timedelta
 from http import HTTPStatus
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from orderlane.audit.service import record_audit_event
@@ -23,6 +23,20 @@ IS_RESOLVABLE = or_(
     CardPayment.is_gateway_call_finished,
     CardPayment.created_at < func.now() - MAX_GATEWAY_CALL_DURATION,
 )
+# The ERP may have refused a mistyped reference. No create call is running for a failed submission.
+IS_CORRECTABLE = and_(
+    CardPayment.status == "approved",
+    CardPayment.transaction_local_id.in_(
+        select(Submission.id)
+        .where(Submission.state == "failed", Submission.error_code == ErrorCode.ERP_REJECTED)
+        .correlate(None)
+    ),
+)
+OUTCOME_CONDITIONS = {
+    "approved": or_(CardPayment.status == "pending", IS_CORRECTABLE),
+    "notCharged": CardPayment.status == "pending",
+    "voided": CardPayment.status == "approved",
+}
 
 
 async def load_unresolved_payments(session: AsyncSession) -> list[UnresolvedPaymentRow]:
@@ -30,6 +44,7 @@ async def load_unresolved_payments(session: AsyncSession) -> list[UnresolvedPaym
         select(
             CardPayment.__table__,
             (CardPayment.vault_token == "").label("is_recovered"),
+            IS_CORRECTABLE.label("is_correctable"),
             User.name.label("user_name"),
             func.coalesce(Customer.name, "").label("customer_name"),
             NumberReservation.number.label("order_number"),
@@ -55,15 +70,16 @@ async def apply_payment_resolution(
     session: AsyncSession, admin: User, payment_id: str, resolution: PaymentResolution
 ) -> CardPayment:
     revision = await allocate_revision(session)
-    expected_status = "approved" if resolution.outcome == "voided" else "pending"
     payment = await session.scalar(
-        select(CardPayment).filter_by(id=payment_id, status=expected_status).where(IS_RESOLVABLE)
+        select(CardPayment).where(
+            CardPayment.id == payment_id, IS_RESOLVABLE, OUTCOME_CONDITIONS[resolution.outcome]
+        )
     )
     if payment is None:
         raise ApiError(
             HTTPStatus.CONFLICT,
             ErrorCode.PAYMENT_CHANGED,
-            f"Payment {payment_id} is not a finished attempt with status {expected_status!r}.",
+            f"Payment {payment_id} is not a finished attempt that allows {resolution.outcome!r}.",
         )
     is_approved = resolution.outcome == "approved"
     if is_approved:

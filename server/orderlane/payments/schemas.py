@@ -79,12 +79,14 @@ class UnresolvedPaymentRow(CardPaymentRow):
     authorization_number: str
     submission_state: SubmissionState | None
     is_recovered: bool
+    is_correctable: bool
 
 
 class PaymentResolution(ApiModel):
     """`approved` and `notCharged` resolve a pending payment, and `voided` an approved one.
 
-    `approved` takes the two references that the card gateway shows for the charge.
+    `approved` takes the two references that the card gateway shows for the charge. It also
+    replaces those of a payment that `is_correctable`, whose transaction the ERP has refused.
     """
 
     outcome: Literal["approved", "notCharged", "voided"]

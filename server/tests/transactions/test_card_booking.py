@@ -109,6 +109,31 @@ async def test_an_approval_needs_the_gateways_references(rep, admin, sage):
     assert get_error(await resolve_payment(admin, payment, "approved")) == (422, "invalid_request")
 
 
+async def test_a_reference_that_the_erp_refuses_can_be_corrected(rep, admin, sage):
+    order = build_order_of_150()
+    payment = await create_pending_payment(rep, sage, order)
+    references = {"authorizationNumber": "100001", "gatewayTransactionId": "mistyped"}
+    await resolve_payment(admin, payment, "approved", **references)
+    result = await rep.push_transaction(order)
+    [listed_payment] = await list_unresolved_payments(admin)
+
+    references["gatewayTransactionId"] = "0100001"
+    await resolve_payment(admin, payment, "approved", **references)
+    await admin.resolve(result, "retry")
+    await rep.push_transaction(order)
+
+    assert (listed_payment["isCorrectable"], list_booked_amounts(sage)) == (True, [75])
+
+
+async def test_references_that_the_erp_has_not_refused_cannot_be_replaced(rep, admin):
+    payment = (await charge_card(rep, build_order_of_150())).json()
+
+    references = {"authorizationNumber": "1", "gatewayTransactionId": "2"}
+    response = await resolve_payment(admin, payment, "approved", **references)
+
+    assert get_error(response) == (409, "payment_changed")
+
+
 async def test_a_payment_is_resolved_once(rep, admin, sage):
     payment = await create_pending_payment(rep, sage, build_order_of_150())
     await resolve_payment(admin, payment, "notCharged")

@@ -41,6 +41,7 @@ async function performSync(
   { scope, isPullOnly, onProgress }: SyncRequest,
 ): Promise<SyncReport> {
   let report = createReport(scope);
+  let isServerRestored = false;
 
   function updateReport(nextReport: SyncReport) {
     report = nextReport;
@@ -57,7 +58,7 @@ async function performSync(
   async function handlePage(page: StagedPage) {
     // Before the commit, so that a crash cannot leave the session older than the cursor.
     page.users.forEach((user) => listener.onUserPulled(user));
-    await requeueAfterRestore(account.database, page.startedResets);
+    isServerRestored ||= await requeueAfterRestore(account.database, page.startedResets);
     handleResults(await applyPage(account.database, page, scope));
     updateReport(addPage(report, page));
   }
@@ -80,6 +81,10 @@ async function performSync(
       account.searchIndex.update(account.database),
     );
     if (lastHotlistSequence) await deleteHotlistChanges(account.database, lastHotlistSequence);
+    if (isServerRestored && !isPullOnly) {
+      updateReport({ ...report, phase: 'push' });
+      await pushQueue();
+    }
     return { ...report, phase: 'finished' };
   } catch (error) {
     return { ...report, error: toAppError(error) };

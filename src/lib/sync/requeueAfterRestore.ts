@@ -12,15 +12,16 @@ const RESTORE_INDICATOR_TABLE = 'companySettings';
 
 /**
  * Queues the holds and signatures that the server had accepted, when a pulled page shows that its
- * database was restored. Sending one that the backup contains changes nothing.
+ * database was restored. Sending one that the backup contains changes nothing. Returns whether the
+ * page showed a restore.
  */
 export async function requeueAfterRestore(
   database: Database,
   startedResets: string[],
-): Promise<void> {
-  if (!startedResets.includes(RESTORE_INDICATOR_TABLE)) return;
+): Promise<boolean> {
+  if (!startedResets.includes(RESTORE_INDICATOR_TABLE)) return false;
   const isFirstPull = (await database.$count(syncState)) === 0;
-  if (isFirstPull) return;
+  if (isFirstPull) return false;
   const oldestSignedAt = subDays(new Date(), MAX_BACKUP_AGE_DAYS).toISOString();
   await database.transaction(async (transaction) => {
     await transaction
@@ -34,4 +35,5 @@ export async function requeueAfterRestore(
       .set({ state: 'queued' })
       .where(and(eq(signatures.state, 'synced'), gte(signatures.signedAt, oldestSignedAt)));
   });
+  return true;
 }

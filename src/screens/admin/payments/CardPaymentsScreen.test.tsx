@@ -10,12 +10,12 @@ import type { UnresolvedPaymentRow } from '@/lib/api/generated';
 
 const RESOLVE_ROUTE = 'POST /admin/payments/payment-1/resolution';
 
-async function openPayment(status: UnresolvedPaymentRow['status'], isRecovered = false) {
+async function openPayment(fields: Partial<UnresolvedPaymentRow>) {
   const payment: UnresolvedPaymentRow = {
     id: 'payment-1',
     transactionLocalId: 'order-1',
     amount: '75.00',
-    status,
+    status: 'pending',
     lastFourDigits: '1111',
     message: '',
     createdAt: '2027-03-12T17:00:00Z',
@@ -26,7 +26,9 @@ async function openPayment(status: UnresolvedPaymentRow['status'], isRecovered =
     orderNumber: '0001184',
     authorizationNumber: '',
     submissionState: null,
-    isRecovered,
+    isRecovered: false,
+    isCorrectable: false,
+    ...fields,
   };
   const app = await renderWithResponses({
     'GET /admin/payments': buildResponse([payment]),
@@ -40,7 +42,7 @@ test.each([
   ['pending', 'Not charged', 'notCharged'],
   ['approved', 'Mark as voided', 'voided'],
 ] as const)('a payment that is %s is resolved with "%s"', async (status, label, outcome) => {
-  const { sentBodies } = await openPayment(status);
+  const { sentBodies } = await openPayment({ status });
 
   await pressButtons(label, label);
 
@@ -49,7 +51,7 @@ test.each([
 });
 
 test("an approval needs both of the processor's references", async () => {
-  await openPayment('pending');
+  await openPayment({ status: 'pending' });
 
   await pressButtons('It was approved', 'Save');
 
@@ -57,7 +59,15 @@ test("an approval needs both of the processor's references", async () => {
 });
 
 test('a payment that a restore lost says who reported it', async () => {
-  await openPayment('pending', true);
+  await openPayment({ isRecovered: true });
 
   expect(await screen.findByText(/Dana Reyes took this payment/)).toBeOnTheScreen();
+});
+
+test('references that Sage 100 refused can be entered again', async () => {
+  await openPayment({ status: 'approved', submissionState: 'failed', isCorrectable: true });
+
+  await pressButtons('Correct references');
+
+  expect(await screen.findByLabelText('Transaction ID')).toBeOnTheScreen();
 });

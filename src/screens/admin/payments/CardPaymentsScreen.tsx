@@ -27,8 +27,9 @@ interface PaymentItemProps {
   onApprove: () => void;
 }
 
-function getReason({ status, isRecovered, submissionState }: UnresolvedPaymentRow) {
+function getReason({ status, isRecovered, isCorrectable, submissionState }: UnresolvedPaymentRow) {
   if (status === 'pending') return isRecovered ? 'recovered' : 'pending';
+  if (isCorrectable) return 'refused';
   return submissionState === null ? 'notSent' : 'notBooked';
 }
 
@@ -75,11 +76,11 @@ function PaymentItem({ payment, onApprove }: PaymentItemProps) {
       )}
     >
       <Row gap="sm" wraps>
-        {isPending && (
+        {(isPending || payment.isCorrectable) && (
           <Button
             isCompact
             variant="secondary"
-            label={t('admin.payments.approved.label')}
+            label={t(isPending ? 'admin.payments.approved.label' : 'admin.payments.correct')}
             onPress={onApprove}
           />
         )}

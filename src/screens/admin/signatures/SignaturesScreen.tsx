@@ -43,6 +43,7 @@ export function SignaturesScreen({ navigation }: ScreenProps<'Signatures'>) {
     (client, offset) => listSignatures({ client, query: { search, offset: offset ?? 0 } }),
     (page) => page.nextOffset,
   );
+  const rows = query.data?.flatMap((page) => page.signatures) ?? [];
   const { selectedId, selectRecord } = useSplitSelection((signatureId) =>
     navigation.navigate('SignatureDetail', { signatureId }),
   );
@@ -58,8 +59,7 @@ export function SignaturesScreen({ navigation }: ScreenProps<'Signatures'>) {
   );
   const list = (
     <AdminScreen header={header} query={query}>
-      {(pages, refreshProps) => {
-        const rows = pages.flatMap((page) => page.signatures);
+      {(_, refreshProps) => {
         if (rows.length === 0 && search)
           return <NoMatchesState onClear={() => setSearchText('')} />;
         if (rows.length === 0) return <SignaturesState name="empty" />;
@@ -88,7 +88,7 @@ export function SignaturesScreen({ navigation }: ScreenProps<'Signatures'>) {
   const detail = selectedId ? (
     <SignatureDetail key={selectedId} signatureId={selectedId} hasBackButton={false} />
   ) : (
-    <SignaturesState name="choose" />
+    rows.length > 0 && <SignaturesState name="choose" />
   );
   return <SplitView list={list} detail={detail} />;
 }
