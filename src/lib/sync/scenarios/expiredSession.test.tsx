@@ -29,7 +29,7 @@ test('field scenario 9: the queue is sent once the password is entered', async (
   const { database, passwordField } = await reconnectWithExpiredToken();
 
   await fireEventAsync.changeText(passwordField, logins[0]?.password);
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fireEventAsync(passwordField, 'submitEditing');
 
   await screen.findByText('Order 0001185 was sent');
   expect(await loadStates(database)).toEqual({
