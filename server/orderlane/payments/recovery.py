@@ -43,7 +43,17 @@ async def find_lost_payments(
 async def recover_lost_payments(
     session: AsyncSession, user: User, transaction: PushedTransaction
 ) -> None:
-    """Store each lost payment as `pending`, for the administrator to resolve. Commits `session`.
+    """Commits `session`."""
+    if await find_lost_payments(session, transaction):
+        customer_id = await resolve_customer_id(session, user, transaction.customer_id)
+        await store_lost_payments(session, user, transaction, customer_id)
+    await session.commit()
+
+
+async def store_lost_payments(
+    session: AsyncSession, user: User, transaction: PushedTransaction, customer_id: str
+) -> None:
+    """Store each lost payment as `pending`, for the administrator to resolve.
 
     The ERP cannot look up an authorization, and a device's claim is no proof of one.
     """
@@ -55,7 +65,7 @@ async def recover_lost_payments(
                 user_id=user.id,
                 transaction_local_id=str(transaction.local_id),
                 transaction_type=transaction.type,
-                customer_id=await resolve_customer_id(session, user, transaction.customer_id),
+                customer_id=customer_id,
                 payment_type=(await load_company_settings(session)).card_payment_type,
                 amount=payment.amount,
                 last_four_digits=payment.last_four_digits,
@@ -66,4 +76,3 @@ async def recover_lost_payments(
             )
             .on_conflict_do_nothing()
         )
-    await session.commit()

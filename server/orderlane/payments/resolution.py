@@ -58,7 +58,7 @@ async def load_unresolved_payments(session: AsyncSession) -> list[UnresolvedPaym
         )
         .where(
             CardPayment.status.in_(ACTIVE_STATUSES),
-            Submission.state.is_distinct_from("synced"),
+            or_(CardPayment.status == "pending", Submission.state.is_distinct_from("synced")),
             IS_RESOLVABLE,
         )
         .order_by(CardPayment.created_at)

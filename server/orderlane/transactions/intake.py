@@ -5,10 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from orderlane.database import JsonObject
 from orderlane.error_codes import ErrorCode
 from orderlane.payments.attachment import build_lock_error, load_active_payments
+from orderlane.payments.recovery import store_lost_payments
 from orderlane.transactions.errors import SubmissionError
 from orderlane.transactions.models import Submission
 from orderlane.transactions.parsing import ParsedRecord
-from orderlane.transactions.schemas import SubmissionKind, SubmissionRow
+from orderlane.transactions.schemas import PushedTransaction, SubmissionKind, SubmissionRow
 from orderlane.transactions.transitions import set_submission_state
 from orderlane.users.models import User
 
@@ -31,6 +32,10 @@ async def store_record(
     elif version > stored.version and stored.state in REPLACEABLE_STATES:
         await replace_submission(session, stored, record)
     elif not await has_same_content(session, stored, record):
+        # After a restore, an earlier version can be booked before the paid one arrives again.
+        if record.kind == "transaction" and record.error is None:
+            transaction = PushedTransaction.model_validate(record.payload)
+            await store_lost_payments(session, user, transaction, stored.customer_id)
         return build_conflict_result(stored, version)
     else:
         await repeat_submission(session, stored, version, revision)

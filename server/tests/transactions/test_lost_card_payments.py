@@ -127,6 +127,17 @@ async def test_a_converted_quote_does_not_hide_a_lost_payment(rep, session):
     assert get_outcome(await rep.push_transaction(conversion)) == ("queued", "payment_pending")
 
 
+async def test_the_administrator_sees_a_lost_payment_that_a_booked_version_lacks(
+    rep, admin, order_with_lost_payment
+):
+    await rep.push_transaction(order_with_lost_payment, cardPayments=[], po="BEFORE")
+
+    await rep.push_transaction(order_with_lost_payment, version=2)
+
+    [payment] = await list_unresolved_payments(admin)
+    assert (payment["amount"], payment["submissionState"]) == ("75.00", "synced")
+
+
 async def test_a_check_does_not_void_a_lost_payment(rep, order_with_lost_payment):
     payment_id = order_with_lost_payment["cardPayments"][0]["id"]
     body = {"transactionLocalId": order_with_lost_payment["localId"]}

@@ -64,6 +64,12 @@ test('a payment that a restore lost says who reported it', async () => {
   expect(await screen.findByText(/Dana Reyes took this payment/)).toBeOnTheScreen();
 });
 
+test('a lost payment of a booked transaction must be entered in Sage 100', async () => {
+  await openPayment({ isRecovered: true, submissionState: 'synced' });
+
+  expect(await screen.findByText(/doesn't show it, enter it there/)).toBeOnTheScreen();
+});
+
 test('references that Sage 100 refused can be entered again', async () => {
   await openPayment({ status: 'approved', submissionState: 'failed', isCorrectable: true });
 

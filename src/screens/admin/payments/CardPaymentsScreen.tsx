@@ -28,6 +28,7 @@ interface PaymentItemProps {
 }
 
 function getReason({ status, isRecovered, isCorrectable, submissionState }: UnresolvedPaymentRow) {
+  if (submissionState === 'synced') return 'bookedEarlier';
   if (status === 'pending') return isRecovered ? 'recovered' : 'pending';
   if (isCorrectable) return 'refused';
   return submissionState === null ? 'notSent' : 'notBooked';
