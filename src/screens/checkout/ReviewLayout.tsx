@@ -2,22 +2,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ReadOnlyLineList } from '@/components/ReadOnlyLineList';
-import { ScrollContent } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { sizes } from '@/constants/theme';
 import type { DraftLine } from '@/domain/draft';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
-/** Lists `lines` beside the cards of `children` on a tablet, and below them on a phone. */
+/**
+ * Lists `lines` beside the cards of `children` on a tablet, and below them on a phone. The cards
+ * stay mounted when a rotation changes the layout, so an open dialog keeps its text.
+ */
 export function ReviewLayout({ lines, children }: { lines: DraftLine[]; children: ReactNode }) {
-  if (!useIsTablet()) return <ReadOnlyLineList lines={lines} header={children} />;
+  const isTablet = useIsTablet();
   return (
     <Row grows align="stretch" style={styles.panes}>
+      {isTablet && (
+        <Column grows>
+          <ReadOnlyLineList lines={lines} />
+        </Column>
+      )}
       <Column grows>
-        <ReadOnlyLineList lines={lines} />
-      </Column>
-      <Column grows>
-        <ScrollContent>{children}</ScrollContent>
+        <ReadOnlyLineList lines={isTablet ? [] : lines} header={children} />
       </Column>
     </Row>
   );
