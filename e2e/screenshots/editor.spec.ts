@@ -12,6 +12,7 @@ import {
   tapSearchResult,
 } from '../support/editorSteps';
 import { expect, test, VIEWPORTS } from '../support/fixtures';
+import { injectSqliteFault } from '../support/sqliteFaults';
 
 const OAT_MILK = 'Oat Milk, case of 12';
 const PASTED_ORDER = `Order for Friday
@@ -86,7 +87,7 @@ test.describe('a rep', () => {
     await startOrder(app, 'Bayview Café');
     await tapMenuAction(app, t('editor.quickEntry.title'));
     await capture('editor-quick-entry-empty');
-    await app.tapButton(t('common.done'));
+    await app.tapButton(t('editor.items.title'));
 
     await tapMenuAction(app, t('editor.paste.title'));
     await capture('editor-paste');
@@ -101,6 +102,8 @@ test.describe('a rep', () => {
     // The scanner belongs to the layout that opened it, so each layout opens its own.
     for (const sizes of [['phone', 'small'], ['tablet']] as const) {
       await page.setViewportSize(VIEWPORTS[sizes[0]]);
+      const searchLabel = t(sizes[0] === 'phone' ? 'editor.items.add' : 'editor.items.search');
+      await expect(app.getField(searchLabel)).toBeVisible();
       await app.tapButton(t('items.scanner.title'));
       await scanBarcode(page, '614141000036');
       await capture('editor-scanner', [...sizes]);
@@ -161,6 +164,19 @@ test.describe('a rep', () => {
     await getItemSearch(app).fill('');
     await openReview(app);
     await capture('editor-line-blocked');
+  });
+
+  test('loading and failed reads', async ({ app, page, t, capture, captureLoading }) => {
+    await startOrder(app, 'Alder Grove Market');
+    await injectSqliteFault(page, 'items', 'fail');
+    await getItemSearch(app).fill('syrup');
+    await capture('editor-search-error');
+
+    await page.reload();
+    await startOrder(app, 'Alder Grove Market');
+    await injectSqliteFault(page, 'items', 'stall');
+    await app.tapButton(t('editor.sources.all.title'));
+    await captureLoading('editor-items-loading');
   });
 
   test('storage failure', async ({ app, page, t, capture }) => {

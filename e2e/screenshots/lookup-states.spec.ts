@@ -1,15 +1,7 @@
-import type { ManagedUser, UserAccess } from '../../src/lib/api/generated';
-import { ApiDriver } from '../support/ApiDriver';
 import { expect, test } from '../support/fixtures';
+import { changeRepAccess } from '../support/officeSteps';
 import { pausePulls } from '../support/pausePulls';
 import { injectSqliteFault } from '../support/sqliteFaults';
-
-async function changeRepAccess(serverUrl: string, changes: Partial<UserAccess>) {
-  const admin = await ApiDriver.signIn(serverUrl, 'admin');
-  const users = await admin.sendRequest<ManagedUser[]>('GET', '/admin/users');
-  const rep = users.find((user) => user.userName === 'dana');
-  await admin.sendRequest('PUT', `/admin/users/${rep?.id}`, { ...rep, ...changes });
-}
 
 test('loading and failed reads', async ({ app, page, t, capture, captureLoading }) => {
   await app.signIn();

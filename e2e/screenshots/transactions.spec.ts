@@ -1,15 +1,23 @@
 import type { Route } from '@playwright/test';
 
-import { ApiDriver } from '../support/ApiDriver';
 import { CHAI, saveChaiOrder, waitForErpNumber } from '../support/checkoutSteps';
 import { addItem, openReview, startOrder, tapMenuAction } from '../support/editorSteps';
 import { expect, test } from '../support/fixtures';
-import { cancelHeldSubmission } from '../support/officeSteps';
+import { cancelHeldSubmission, changeRepAccess } from '../support/officeSteps';
+import { injectSqliteFault } from '../support/sqliteFaults';
 
 test('before the first sync', async ({ app, t, capture }) => {
   await app.signIn();
   await app.openTab(t('common.tabs.Transactions'));
   await capture('transactions-never-synced');
+});
+
+test('a rep who may create nothing', async ({ app, t, capture, server }) => {
+  await changeRepAccess(server.url, { permissions: ['view_orders'] });
+  await app.signIn();
+  await app.runFirstSync();
+  await app.openTab(t('common.tabs.Transactions'));
+  await capture('transactions-no-permission');
 });
 
 test("a portal user's Home", async ({ app, capture }) => {
@@ -71,6 +79,18 @@ test.describe('after the first sync', () => {
     await capture('editor-saved-draft');
   });
 
+  test('loading and failed reads', async ({ app, page, t, capture, captureLoading }) => {
+    await injectSqliteFault(page, 'transactions', 'fail');
+    await app.openTab(t('common.tabs.Transactions'));
+    await capture('transactions-error');
+
+    await page.reload();
+    await expect(app.getText(t('home.due.title'))).toBeVisible();
+    await injectSqliteFault(page, 'transactions', 'stall');
+    await app.openTab(t('common.tabs.Transactions'));
+    await captureLoading('transactions-loading');
+  });
+
   test('the repair of a failed order', async ({ app, t, capture, sage }) => {
     await app.setOffline(true);
     await saveChaiOrder(app, 'Cedar Ridge Lodge', '5');
@@ -110,7 +130,7 @@ test.describe('after the first sync', () => {
     await expect(app.getText(t('transactions.timeline.heldByOffice'))).toBeVisible();
     await capture('transaction-held-by-office');
 
-    await cancelHeldSubmission(await ApiDriver.signIn(server.url, 'admin'));
+    await cancelHeldSubmission(server.url);
     await app.tapButton(t('common.done'));
     await app.getRow(new RegExp(`^${t('home.tiles.sync')}(,|$)`)).click();
     await app.getRow(t('sync.quick.title')).click();
@@ -130,6 +150,7 @@ test('a price that changed after a portal order', async ({ app, t, capture, sage
   await app.tapButton(t('editor.due.addAll'));
   await openReview(app);
   await app.tapButton(t('checkout.save.order'));
+  await expect(app.getText(t('transactions.timeline.waiting'))).toBeVisible();
   await sage.upsertRows('CI_Item', [{ ItemCode: 'CUP-12-M', StandardUnitPrice: '61.00' }]);
   await app.setOffline(false);
   await expect(app.getButton(t('transactions.actions.acceptPrices'))).toBeVisible();

@@ -2,13 +2,23 @@ import type {
   AdminSubmissionPage,
   CompanySettingsFields,
   CompanySettingsRow,
+  ManagedUser,
+  UserAccess,
 } from '../../src/lib/api/generated';
-import type { ApiDriver } from './ApiDriver';
+import { ApiDriver } from './ApiDriver';
 
-export async function updateCompany(
-  admin: ApiDriver,
+export async function changeRepAccess(serverUrl: string, changes: Partial<UserAccess>) {
+  const admin = await ApiDriver.signIn(serverUrl, 'admin');
+  const users = await admin.sendRequest<ManagedUser[]>('GET', '/admin/users');
+  const rep = users.find((user) => user.userName === 'dana');
+  await admin.sendRequest('PUT', `/admin/users/${rep?.id}`, { ...rep, ...changes });
+}
+
+export async function changeCompanySettings(
+  serverUrl: string,
   changes: Partial<CompanySettingsFields>,
 ): Promise<void> {
+  const admin = await ApiDriver.signIn(serverUrl, 'admin');
   const { id: _id, ...fields } = await admin.sendRequest<CompanySettingsRow>(
     'GET',
     '/admin/company',
@@ -16,7 +26,8 @@ export async function updateCompany(
   await admin.sendRequest('PUT', '/admin/company', { ...fields, ...changes });
 }
 
-export async function cancelHeldSubmission(admin: ApiDriver): Promise<void> {
+export async function cancelHeldSubmission(serverUrl: string): Promise<void> {
+  const admin = await ApiDriver.signIn(serverUrl, 'admin');
   const page = await admin.sendRequest<AdminSubmissionPage>('GET', '/admin/submissions?state=hold');
   const [submission] = page.submissions;
   if (!submission) throw new Error('The server has no submission in the state hold.');

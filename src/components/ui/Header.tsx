@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -85,7 +85,7 @@ export function Header({ title, subtitle, actions, hasBackButton = true, childre
           {actions}
         </Row>
       </Row>
-      {children ? (
+      {Children.toArray(children).length > 0 ? (
         <Column gap="md" style={styles.controls}>
           {children}
         </Column>

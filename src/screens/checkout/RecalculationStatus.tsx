@@ -23,32 +23,30 @@ export function RecalculationStatus({ recalculation }: { recalculation: Recalcul
         {t(`checkout.totals.${blocker}`)}
       </Text>
     );
-  if (error && !isFetching) {
-    const message = t('checkout.totals.failed', {
-      reason: describeError(error).replace(/\.$/, ''),
-      code: toAppError(error).code,
-    });
-    return (
-      <Banner
-        tone="warning"
-        message={message}
-        action={{ label: t('common.retry'), onPress: refetch }}
-      />
-    );
-  }
   const status = erpTotals ? 'confirmed' : 'estimated';
   return (
-    <Row gap="sm" style={{ minHeight: sizes.touchTarget, marginVertical: -spacing.sm }}>
-      <Column grows>
-        <Text aria-live="polite" variant="caption" color="textSecondary">
-          {t(`checkout.totals.${isFetching ? 'checking' : status}`)}
-        </Text>
-      </Column>
-      {isFetching ? (
-        <ActivityIndicator color={colors.accent} />
-      ) : (
-        <Button variant="text" label={t('checkout.totals.recalculate')} onPress={refetch} />
+    <>
+      {error && !isFetching && (
+        <Banner
+          tone="warning"
+          message={t('checkout.totals.failed', {
+            reason: describeError(error).replace(/\.$/, ''),
+            code: toAppError(error).code,
+          })}
+        />
       )}
-    </Row>
+      <Row gap="sm" style={{ minHeight: sizes.touchTarget, marginVertical: -spacing.sm }}>
+        <Column grows>
+          <Text aria-live="polite" variant="caption" color="textSecondary">
+            {t(`checkout.totals.${isFetching ? 'checking' : status}`)}
+          </Text>
+        </Column>
+        {isFetching ? (
+          <ActivityIndicator color={colors.accent} />
+        ) : (
+          <Button variant="text" label={t('checkout.totals.recalculate')} onPress={refetch} />
+        )}
+      </Row>
+    </>
   );
 }

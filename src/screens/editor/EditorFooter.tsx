@@ -23,7 +23,9 @@ export function EditorFooter({ draft }: { draft: Draft }) {
   function showProblem(problem: DraftProblem) {
     playWarningHaptic();
     const name = 'line' in problem ? problem.line.description : draft.customerName;
-    toast.warning(t(`editor.problems.${problem.kind}`, { name }));
+    // A restricted line's screen states the restriction and offers only its removal.
+    if (problem.kind !== 'inactive' && problem.kind !== 'blocked')
+      toast.warning(t(`editor.problems.${problem.kind}`, { name }));
     if ('line' in problem) navigation.navigate('EditorLine', { lineId: problem.line.id });
     else if (problem.kind !== 'noLines' && problem.kind !== 'type')
       navigation.navigate('EditorHeader');

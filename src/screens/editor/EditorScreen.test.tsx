@@ -184,6 +184,15 @@ test('Review without a salesperson opens the field that is missing', async () =>
   expect(await screen.findByText('Choose a salesperson.')).toBeOnTheScreen();
 });
 
+test('Review with an item that is no longer sold leads to its removal', async () => {
+  await openEditor({ lines: [VANILLA_LINE, { ...CHAI_LINE, itemCode: 'DELETED' }] });
+
+  await pressButton('Review');
+  await pressButton('Remove line');
+
+  expect(requireDraft().lines).toMatchObject([{ itemCode: 'SYR-VAN' }]);
+});
+
 test('a payment locks the type', async () => {
   await openEditor({ payment: { method: 'cash', amount: '8.00', checkNumber: '' } });
 

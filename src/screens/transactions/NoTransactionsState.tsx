@@ -49,7 +49,7 @@ export function NoTransactionsState({
     <EmptyState
       icon="receipt-outline"
       title={t('transactions.empty.title')}
-      message={t('transactions.empty.message')}
+      message={t(canCreate ? 'transactions.empty.message' : 'transactions.empty.noPermission')}
       action={action}
     />
   );

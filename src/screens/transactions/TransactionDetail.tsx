@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getDisplayedTotal } from '@/domain/totals';
-import { findRequiredAction, listActions } from '@/domain/transactionStates';
+import { findRequiredAction, isCancelledByOffice, listActions } from '@/domain/transactionStates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTransactionRecord } from '@/hooks/useTransactionRecord';
 import type { TransactionRecord } from '@/lib/db/schema';
@@ -81,7 +81,10 @@ export function TransactionDetail({ localId, hasBackButton, onClose }: Transacti
           }
           subtitle={record?.customerName}
           hasBackButton={hasBackButton}
-          actions={record && <ConfirmationButton record={{ ...record, erpNumber }} />}
+          actions={
+            record &&
+            !isCancelledByOffice(record) && <ConfirmationButton record={{ ...record, erpNumber }} />
+          }
         />
       }
       footer={
@@ -90,7 +93,7 @@ export function TransactionDetail({ localId, hasBackButton, onClose }: Transacti
             {followUp && <Button grows variant="secondary" {...followUp} />}
             {hasBackButton && (
               <Button
-                grows
+                grows={!followUp}
                 variant={record && findRequiredAction(record) ? 'secondary' : 'primary'}
                 label={t('common.done')}
                 onPress={onClose}

@@ -18,6 +18,7 @@ export function ShipToField({ draft: { customerId, shipToCode } }: { draft: Draf
   }));
   const shipTos = data?.shipTos ?? [];
   const address = shipTos.find(({ code }) => code === shipToCode) ?? data?.customer;
+  const addressLines = [joinDetails(address?.address1, address?.city), address?.phone];
   return (
     <SelectField
       label={t('editor.header.shipTo')}
@@ -26,7 +27,7 @@ export function ShipToField({ draft: { customerId, shipToCode } }: { draft: Draf
         ...shipTos.map(({ code, name }) => ({ value: code, label: name || code })),
       ]}
       value={shipToCode}
-      hint={address ? joinDetails(address.address1, address.city, address.phone) : undefined}
+      hint={addressLines.filter(Boolean).join('\n')}
       onChange={(code) => changeShipTo(database, code).catch(showErrorToast)}
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NoDataState } from '@/components/NoDataState';
 import { RecordList } from '@/components/ui/RecordList';
 import type { Draft } from '@/domain/draft';
 
@@ -15,7 +15,7 @@ export function CatalogList({ draft }: { draft: Draft }) {
       getKey={(item) => item.id}
       renderRow={(item) => <ItemQuantityRow item={item} />}
       emptyState={
-        <EmptyState
+        <NoDataState
           icon="cube-outline"
           title={t('editor.sources.all.emptyTitle')}
           message={t('editor.sources.all.emptyMessage')}

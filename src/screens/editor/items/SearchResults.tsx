@@ -14,6 +14,7 @@ import { useCompany } from '@/hooks/useCompany';
 import { reportRefusals } from '@/hooks/useEditorContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeRestriction } from '@/lib/describeAvailability';
+import { describePriceUnit } from '@/lib/describeUnit';
 import { joinDetails } from '@/lib/formatters';
 import { requestConfirmation } from '@/stores/confirmation';
 import { addItems } from '@/stores/editor/lineEdits';
@@ -65,7 +66,7 @@ export function SearchResults({ draft, query, onQueryChange }: ItemSearchProps) 
       renderRow={(item) => (
         <ListRow
           title={item.description || item.id}
-          subtitle={joinDetails(item.id, item.unit)}
+          subtitle={joinDetails(item.id, item.unit && describePriceUnit(item.unit))}
           leading={
             item.restriction ? (
               <IconTile icon="ban-outline" tone="neutral" />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Memos } from '@/components/Memos';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import type { Draft, DraftLine } from '@/domain/draft';
@@ -11,6 +11,7 @@ import { getRestriction } from '@/domain/draftLines';
 import { useUser } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeRestriction } from '@/lib/describeAvailability';
+import { describePriceUnit } from '@/lib/describeUnit';
 import { joinDetails } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/types';
 import { useDraft, useDraftStore } from '@/stores/draft';
@@ -37,17 +38,34 @@ function LineEditor({ draft, line }: { draft: Draft; line: DraftLine }) {
   const item = useDraftStore((state) => state.saleItems.get(line.itemCode));
   const restriction = getRestriction(item);
   const availableQty = item?.availableQuantities[line.warehouse];
+  const header = (
+    <Header
+      title={line.description}
+      subtitle={joinDetails(line.itemCode, line.unit && describePriceUnit(line.unit))}
+    />
+  );
 
+  if (restriction) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="ban-outline"
+          tone="danger"
+          title={t(`editor.restrictions.${restriction}`)}
+          message={describeRestriction(restriction, line.description)}
+          action={{
+            label: t('editor.line.remove'),
+            icon: 'trash-outline',
+            onPress: () => removeWithUndo(line),
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      header={<Header title={line.description} subtitle={joinDetails(line.itemCode, line.unit)} />}
-      footer={<DoneFooter draft={draft} />}
-    >
+    <Screen header={header} footer={<DoneFooter draft={draft} />}>
       <ScrollContent>
-        {restriction && (
-          <Banner tone="danger" message={describeRestriction(restriction, line.description)} />
-        )}
-        {item && !restriction && (
+        {item && (
           <>
             <PriceCard line={line} item={item} type={draft.type} />
             <Card>
