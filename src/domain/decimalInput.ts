@@ -12,6 +12,7 @@ export interface DecimalLimits {
   decimalPlaces: number;
   allowsZero: boolean;
   ignoresMinusSign?: boolean;
+  ignoresPercentSign?: boolean;
 }
 
 export const QUANTITY_LIMITS: DecimalLimits = { max: '99999', decimalPlaces: 4, allowsZero: false };
@@ -74,7 +75,8 @@ export function parseLimitedDecimal(
   const unsignedText = limits.ignoresMinusSign
     ? normalizeTypedText(text).replace(/^\s*-/, '')
     : text;
-  const input = parseDecimalInput(unsignedText, decimalSeparator);
+  const numberText = limits.ignoresPercentSign ? unsignedText.replace(/%\s*$/, '') : unsignedText;
+  const input = parseDecimalInput(numberText, decimalSeparator);
   if (input.value === null) return input;
   const value = Big(input.value);
   if (value.eq(0) && !limits.allowsZero) return rejectInput('zero');

@@ -42,6 +42,8 @@ export function EditorFooter({ draft }: { draft: Draft }) {
     } else if (renewal.problem) {
       showProblem(renewal.problem);
     } else {
+      // An Undo that is still offered would change the draft after its validation.
+      toast.dismiss();
       navigation.navigate('Review');
     }
   }

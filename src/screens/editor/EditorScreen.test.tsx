@@ -165,6 +165,26 @@ test('Undo restores a line that went down to 0', async () => {
   expect(await screen.findByLabelText('Quantity of Vanilla Syrup')).toHaveDisplayValue('1');
 });
 
+test('Review withdraws the Undo of a removed line', async () => {
+  await openEditor({ lines: [VANILLA_LINE, CHAI_LINE] });
+  await pressButton('Decrease Vanilla Syrup');
+  await screen.findByText('Undo');
+
+  await pressButton('Review');
+
+  await screen.findByText('Review order');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('the discount may be typed with its percent sign', async () => {
+  await openEditor();
+  await pressButton(/^Ships/);
+
+  await fillField('Discount (%)', '7.5 %');
+
+  expect(requireDraft().discountPct).toBe('7.5');
+});
+
 test('Undo takes out only what Add all due added', async () => {
   await openEditor({ lines: [CHAI_LINE] });
   await pressButton('Last purchases');

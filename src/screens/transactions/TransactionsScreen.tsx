@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { PageHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -120,12 +121,19 @@ export function TransactionsScreen({
       />
     </Screen>
   );
-  const detail = shownId && (
+  const detail = shownId ? (
     <TransactionDetail
       key={shownId}
       localId={shownId}
       hasBackButton={false}
       onClose={clearSelection}
+    />
+  ) : (
+    <EmptyState
+      icon="receipt-outline"
+      tone="neutral"
+      title={t('transactions.noSelection.title')}
+      message={t('transactions.noSelection.message')}
     />
   );
   return <SplitView list={list} detail={detail} />;

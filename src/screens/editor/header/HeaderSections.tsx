@@ -22,7 +22,12 @@ import { useLockedEdits } from '../useLockedEdits';
 import { WarehouseField } from '../WarehouseField';
 import { ShipToField } from './ShipToField';
 
-const PERCENT_LIMITS: DecimalLimits = { max: '100', decimalPlaces: 3, allowsZero: true };
+const PERCENT_LIMITS: DecimalLimits = {
+  max: '100',
+  decimalPlaces: 3,
+  allowsZero: true,
+  ignoresPercentSign: true,
+};
 const MAX_PO_LENGTH = 30;
 const MAX_COMMENT_LENGTH = 2000;
 
@@ -84,6 +89,7 @@ export function DeliverySection({ draft }: { draft: Draft }) {
           autoCorrect={false}
           returnKeyType="done"
           onChangeText={(po) => updateDraft({ po })}
+          onBlur={() => updateDraft({ po: draft.po.trim() })}
         />
         {!draft.quoteNumber && (
           <TextField
