@@ -1,4 +1,4 @@
-import { ESPRESSO, SYRUP } from './support/checkoutSteps';
+import { ESPRESSO, reviewChaiOrder, SYRUP } from './support/checkoutSteps';
 import {
   addItem,
   getQuantityField,
@@ -150,4 +150,19 @@ test('a tablet shows items beside lines, and rotating loses nothing', async ({ a
   await expect(app.getText('5 lines · estimate')).toBeVisible();
   await openReview(app);
   await expect(app.getButton('Save order')).toBeVisible();
+});
+
+test("Review keeps its open dialog and its lines when a tablet's layout changes to a phone's", async ({
+  app,
+}) => {
+  await app.page.setViewportSize(VIEWPORTS.tablet);
+  await reviewChaiOrder(app, 'Alder Grove Market', '2');
+  const line = app.getText('TEA-CHAI-6 · 2 × $50.00');
+  await expect(line).toBeInViewport();
+  await app.getField('E-mail a confirmation').click();
+
+  await app.page.setViewportSize(VIEWPORTS.phone);
+  await app.tapButton('Cancel');
+
+  await expect(line).toBeInViewport();
 });

@@ -93,7 +93,7 @@ export function TransactionDetail({ localId, hasBackButton, onClose }: Transacti
             {followUp && <Button grows variant="secondary" {...followUp} />}
             {hasBackButton && (
               <Button
-                grows={!followUp}
+                grows
                 variant={record && findRequiredAction(record) ? 'secondary' : 'primary'}
                 label={t('common.done')}
                 onPress={onClose}
