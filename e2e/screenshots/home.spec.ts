@@ -60,5 +60,6 @@ test('Home with unfinished work', async ({ app, page, t, server, capture }) => {
   await app.tapButton(t('common.back'));
   await app.tapButton(t('common.back'));
   await expect(app.getText(t('home.attention.draft', { count: 1 }))).toBeVisible();
+  await app.getButton(t('common.newTransaction')).scrollIntoViewIfNeeded();
   await capture('home-draft');
 });
