@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type {
   AdminSubmissionPage,
   CompanySettingsFields,
@@ -35,4 +37,13 @@ export async function cancelHeldSubmission(serverUrl: string): Promise<void> {
     action: 'cancel',
     version: submission.version,
   });
+}
+
+/** Starts a full scan, and waits until a first pull contains `expectedText`. */
+export async function refreshMirrorUntil(serverUrl: string, expectedText: string): Promise<void> {
+  const admin = await ApiDriver.signIn(serverUrl, 'admin');
+  await admin.sendRequest('POST', '/admin/erp-connection/refresh');
+  await expect
+    .poll(async () => JSON.stringify(await admin.sendRequest('GET', '/sync/pull')))
+    .toContain(expectedText);
 }

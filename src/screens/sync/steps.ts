@@ -1,6 +1,6 @@
 import { listSentResults } from '@/lib/describeSync';
 import { countPulledRows, type SyncReport } from '@/lib/sync/report';
-import type { StoredTableName } from '@/lib/sync/tables';
+import { STORED_TABLE_NAMES, type StoredTableName } from '@/lib/sync/tables';
 
 export type StepName = 'sent' | 'customers' | 'items' | 'documents';
 export type StepState = 'waiting' | 'running' | 'done' | 'stopped';
@@ -11,23 +11,14 @@ export interface Step {
   count: number;
 }
 
-/** In the order in which the server sends them. */
+const ITEMS_INDEX = STORED_TABLE_NAMES.indexOf('items');
+const DOCUMENTS_INDEX = STORED_TABLE_NAMES.indexOf('purchaseHistory');
+
+/** Every table is in one group, in the order in which the server sends them. */
 const TABLE_GROUPS: { name: StepName; tableNames: StoredTableName[] }[] = [
-  { name: 'customers', tableNames: ['customers', 'shipTos', 'contacts', 'customerSales'] },
-  {
-    name: 'items',
-    tableNames: [
-      'items',
-      'itemAliases',
-      'warehouseQuantities',
-      'priceRules',
-      'priceLevelOverrides',
-      'purchaseControls',
-      'memos',
-      'extraFields',
-    ],
-  },
-  { name: 'documents', tableNames: ['purchaseHistory', 'customerBalances', 'documents'] },
+  { name: 'customers', tableNames: STORED_TABLE_NAMES.slice(0, ITEMS_INDEX) },
+  { name: 'items', tableNames: STORED_TABLE_NAMES.slice(ITEMS_INDEX, DOCUMENTS_INDEX) },
+  { name: 'documents', tableNames: STORED_TABLE_NAMES.slice(DOCUMENTS_INDEX) },
 ];
 
 /** The share of the progress bar that is full when the push has ended. */
