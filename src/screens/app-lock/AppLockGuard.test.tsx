@@ -1,16 +1,20 @@
 import { renderApp } from '@dev/testing/renderApp';
 import { pressButtons } from '@dev/testing/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { usePreventScreenCapture } from 'expo-screen-capture';
 import { AppState, type AppStateStatus, Platform } from 'react-native';
 
 import { requestConfirmation } from '@/stores/confirmation';
 import { useSettings } from '@/stores/settings';
+
+jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
 
 const LOCK_TITLE = 'Orderlane is locked';
 
 let appStateListeners: Set<(state: AppStateStatus) => void>;
 
 beforeEach(() => {
+  jest.mocked(usePreventScreenCapture).mockClear();
   AppState.currentState = 'active';
   appStateListeners = new Set();
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
@@ -132,6 +136,20 @@ describe('the app switcher', () => {
     await setAppState('inactive');
 
     expect(hasCover()).toBe(Platform.OS === 'ios');
+  });
+
+  test('gets no snapshot of the window, on Android', async () => {
+    await launchUnlockedApp();
+
+    const isWindowSecure = jest.mocked(usePreventScreenCapture).mock.calls.length > 0;
+
+    expect(isWindowSecure).toBe(Platform.OS === 'android');
+  });
+
+  test('gets its snapshot with the lock off', async () => {
+    await launchApp(false, 'confirmed');
+
+    expect(usePreventScreenCapture).not.toHaveBeenCalled();
   });
 
   test('leaves no cover after a return to the app', async () => {

@@ -1,3 +1,4 @@
+import { usePreventScreenCapture } from 'expo-screen-capture';
 import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
@@ -10,6 +11,12 @@ import { LockScreen } from './LockScreen';
 
 /** A call, the map or the camera's permission dialog takes the app away for less than this. */
 const LOCK_DELAY_MS = 60_000;
+
+/** Android takes its snapshot before JavaScript can draw a cover, but not of a secure window. */
+function SecureWindow() {
+  usePreventScreenCapture();
+  return null;
+}
 
 /** Covers the app at launch and after time in the background. `children` show when unlocked. */
 export function AppLockGuard({ children }: { children: ReactNode }) {
@@ -37,11 +44,11 @@ export function AppLockGuard({ children }: { children: ReactNode }) {
     return () => subscription.remove();
   }, [isEnabled, isLocked]);
 
-  if (isLocked) return <LockScreen onUnlock={unlockApp} />;
   return (
     <>
-      {children}
-      {isEnabled && Platform.OS === 'ios' && <AppSwitcherCover />}
+      {isLocked ? <LockScreen onUnlock={unlockApp} /> : children}
+      {isEnabled && !isLocked && Platform.OS === 'ios' && <AppSwitcherCover />}
+      {isEnabled && Platform.OS === 'android' && <SecureWindow />}
     </>
   );
 }
