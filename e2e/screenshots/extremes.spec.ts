@@ -1,6 +1,6 @@
 import { CHAI } from '../support/checkoutSteps';
 import { addItem, openReview, startOrder } from '../support/editorSteps';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { refreshMirrorUntil } from '../support/officeSteps';
 
 const LONG_NAME = 'Aberdeen Cooperative Wholesale Grocers Association';
