@@ -41,7 +41,7 @@ async def fill_page(snapshot: Snapshot, tables: Sequence[SyncedTable], page_size
         position = snapshot.get_position(table)
         if table.name not in snapshot.positions:
             page.started_resets.append(table.name)
-        limit = min(page_size - page.row_count, table.max_page_row_count or page_size)
+        limit = min(page_size - page.row_count, table.max_page_row_count)
         if table_page := await read_table_page(snapshot, table, limit):
             page.row_count += table_page.row_count
             if table_page.rows_json:

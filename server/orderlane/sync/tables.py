@@ -74,6 +74,8 @@ from orderlane.transactions.schemas import SubmissionRow
 from orderlane.users.models import User
 from orderlane.users.schemas import UserRow
 
+NARROW_ROWS_PER_PAGE = 10_000
+ROWS_PER_PAGE = 5000
 WIDE_ROWS_PER_PAGE = 1000
 
 
@@ -81,13 +83,13 @@ WIDE_ROWS_PER_PAGE = 1000
 class SyncedTable:
     """A user receives the `schema` columns of the rows that pass all `filters`.
 
-    `max_page_row_count` bounds the bytes of a page, and so a device's memory, where rows are wide.
+    `max_page_row_count` bounds the bytes of a page, and so a device's memory.
     """
 
     model: type[SyncedModel]
     schema: type[ApiModel]
     filters: Sequence[RowFilter] = ()
-    max_page_row_count: int | None = None
+    max_page_row_count: int = ROWS_PER_PAGE
 
     @cached_property
     def name(self) -> str:
@@ -156,11 +158,13 @@ SYNCED_TABLES = [
             filter_by_item(ItemAlias.item_code),
             allow_null(filter_by_customer, ItemAlias.customer_id),
         ],
+        NARROW_ROWS_PER_PAGE,
     ),
     SyncedTable(
         WarehouseQuantity,
         WarehouseQuantityRow,
         [filter_by_permission("view_stock"), filter_by_item(WarehouseQuantity.item_code)],
+        NARROW_ROWS_PER_PAGE,
     ),
     SyncedTable(
         PriceRule,
