@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { openAdministration } from '../support/administration';
 import { ApiDriver, buildOrder } from '../support/ApiDriver';
 import { scanBarcode } from '../support/camera';
+import { CHAI } from '../support/checkoutSteps';
+import { addItem, openReview, startOrder } from '../support/editorSteps';
 import { expect, test } from '../support/fixtures';
-import { changeRepAccess, refreshMirrorUntil } from '../support/officeSteps';
+import { changeCompanySettings, changeRepAccess, refreshMirrorUntil } from '../support/officeSteps';
 import { pausePulls } from '../support/pausePulls';
+import { relaunchWithDraft } from '../support/relaunchWithDraft';
 
 test('a barcode that two items share', async ({ app, page, t, sage, server, capture }) => {
   const barcode = '4006381333931';
@@ -78,4 +81,39 @@ test('a slow, a refused and an unreadable answer', async ({
   await app.getRow(t('admin.devices.description')).click();
   await expect(app.getText(t('common.crash.title'))).toBeVisible();
   await capture('crash');
+});
+
+test('a hotlist and a missing warehouse in the editor', async ({
+  app,
+  page,
+  t,
+  server,
+  capture,
+}) => {
+  const rep = await ApiDriver.signIn(server.url, 'rep');
+  const hotlist = { hotlistId: randomUUID(), kind: 'item', name: 'Winter menu', memberId: null };
+  const hotlistChanges = [
+    { ...hotlist, operation: 'create' },
+    ...['SYR-VAN', 'COF-ESP-5'].map((memberId) => ({ ...hotlist, operation: 'add', memberId })),
+  ];
+  await rep.sendRequest('POST', '/sync/push', { customers: [], transactions: [], hotlistChanges });
+  await changeCompanySettings(server.url, { requireWarehouse: true });
+  await app.signIn();
+  await app.runFirstSync();
+  await startOrder(app, 'Alder Grove Market');
+  await addItem(app, CHAI);
+
+  await app.tapButton(t('editor.sources.lastPurchases.title'));
+  await page.getByRole('radio', { name: t('editor.sources.hotlists.title') }).click();
+  await capture('editor-hotlist');
+
+  await relaunchWithDraft(page, (draft) => ({
+    ...draft,
+    warehouse: '',
+    lines: draft.lines.map((line) => ({ ...line, warehouse: '' })),
+  }));
+  await app.getRow(t('editor.start.resume')).click();
+  await openReview(app);
+  await expect(app.getText(t('editor.header.warehouseRequired'))).toBeVisible();
+  await capture('editor-warehouse-missing');
 });
