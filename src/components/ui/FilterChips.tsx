@@ -1,4 +1,6 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { radii, sizes, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
@@ -12,15 +14,27 @@ export interface ChoiceProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** One choice among filters, for a header. It scrolls past the page margins. */
+/** One choice among filters, for a header. It scrolls past the page margins, to the chosen one. */
 export function FilterChips<Value extends string>({
   options,
   value,
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [width, setWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const scrollOffset = Math.max(0, (chipCenters[value] ?? 0) - width / 2);
+
+  useEffect(() => {
+    if (width > 0) scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, width, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -36,6 +50,12 @@ export function FilterChips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipCenters((centers) => ({
+                ...centers,
+                [option.value]: layout.x + layout.width / 2,
+              }))
+            }
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>
